@@ -1,0 +1,38 @@
+const {bookModule} = require('./tools/book/bundled.js');
+const {sampleBook} = require('./tools/book/sample.js');
+
+const PLAIN_NODE = ['logic', 'tools', 'native'].map(
+  folder => `<rootDir>/__tests__/${folder}/`,
+);
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  testRegex: '/__tests__/.*\\.test\\.js$',
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {...shared, displayName: 'node', roots: PLAIN_NODE},
+    {
+      ...shared,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testPathIgnorePatterns: [...PLAIN_NODE, '/node_modules/'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+      moduleNameMapper: {
+        '^bundled-book$': bookModule(sampleBook()),
+        '^react-native-draggable-flatlist$':
+          '<rootDir>/node_modules/react-native-draggable-flatlist/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      transformIgnorePatterns: [
+        '/build/books/',
+        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|@reduxjs|immer|react-redux|i18n-js|make-plural))',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+import {generateBook} from './generate.js';
+
+export const sampleBook = () => generateBook(650);
