@@ -1,3 +1,13 @@
-import {generateBook} from './generate.js';
+import fs from 'node:fs';
+import path from 'node:path';
 
-export const sampleBook = () => generateBook(650);
+import {importBook} from '../hymnal/importBook.js';
+import {SAMPLE} from '../paths.cjs';
+
+const inSample = name => path.join(SAMPLE, name);
+
+/** The model-written book that a build carries until a real one is imported. */
+export function sampleBook() {
+  const about = JSON.parse(fs.readFileSync(inSample('about.json'), 'utf8'));
+  return importBook(inSample('himnario-de-muestra.txt'), {about}).book;
+}

@@ -1,0 +1,74 @@
+import {fold} from '../../logic/fold.js';
+import {isObject, isString, isText} from '../../logic/shapes.js';
+import {cleanLine, cleanLyrics} from './cleanText.js';
+import {readableTitle} from './readableTitle.js';
+
+// A line wholly in brackets is an echo or a direction, and no one looks it up.
+const ASIDE = /^(\([^()]*\)|\[[^[\]]*\])[.:,;]?$/;
+const DIRECTION =
+  /^(discante( coral)?|(al )?un[ií]sono|solista|d[uú]o|damas|varones)[.:]?$/i;
+
+const isSung = line =>
+  isText(line) && !ASIDE.test(line) && !DIRECTION.test(line);
+
+function firstLineOf(given, stanzas, chorus, title) {
+  const lines = [given, stanzas, chorus]
+    .flat()
+    .filter(isString)
+    .flatMap(text => text.split('\n'));
+  return lines.find(isSung) ?? title;
+}
+
+const mapValues = (value, change) =>
+  isObject(value)
+    ? Object.fromEntries(
+        Object.entries(value).map(([key, item]) => [key, change(item)]),
+      )
+    : value;
+
+const withoutBlanks = value =>
+  isObject(value)
+    ? Object.fromEntries(
+        Object.entries(value).filter(
+          ([, text]) => text !== '' && text !== null,
+        ),
+      )
+    : value;
+
+const foldIfText = value => (isString(value) ? fold(value) : '');
+
+const blankToNull = value => (value === '' ? null : (value ?? null));
+
+/** A draft hymn as a Hymn record. `names` are the words that keep a capital. */
+export function hymnRecord(draft, names) {
+  const typedTitle = cleanLine(draft.title);
+  const title = isString(typedTitle)
+    ? readableTitle(typedTitle, names)
+    : typedTitle;
+  const stanzas = Array.isArray(draft.stanzas)
+    ? draft.stanzas.map(cleanLyrics)
+    : draft.stanzas;
+  const chorus = blankToNull(cleanLyrics(draft.chorus));
+  const firstLine = firstLineOf(
+    cleanLyrics(draft.firstLine),
+    stanzas,
+    chorus,
+    title,
+  );
+
+  return {
+    number: draft.number,
+    title,
+    titleFolded: foldIfText(title),
+    firstLine,
+    firstLineFolded: foldIfText(firstLine),
+    stanzas,
+    chorus,
+    ...(draft.chorusFirst && {chorusFirst: draft.chorusFirst}),
+    ...(draft.chorusAfter && {
+      chorusAfter: mapValues(draft.chorusAfter, cleanLyrics),
+    }),
+    credits: withoutBlanks(mapValues(draft.credits ?? {}, cleanLine)),
+    audioKey: blankToNull(draft.audioKey),
+  };
+}

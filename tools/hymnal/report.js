@@ -1,0 +1,36 @@
+const describe = ({file, line, cause}) =>
+  `${file}${line ? `:${line}` : ''}: ${cause}`;
+
+/** One "file:line: cause" line for each finding. */
+export const describeAll = findings => findings.map(describe).join('\n');
+
+const byPlace = (a, b) =>
+  a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0);
+
+/** Something the user can put right. `problems` holds `{file, line, cause}`. */
+export class ImportFailure extends Error {
+  constructor(problems) {
+    super(describeAll(problems));
+    this.name = 'ImportFailure';
+    this.problems = problems;
+  }
+}
+
+/**
+ * Collects what is wrong with a source, so that one run can tell it all.
+ * A problem fails the import and a warning does not. A place is `{file, line}`.
+ */
+export function createReport() {
+  const problems = [];
+  const warnings = [];
+  return {
+    warnings,
+    problem: (place, cause) => problems.push({...place, cause}),
+    warn: (place, cause) => warnings.push({...place, cause}),
+    failOnProblems() {
+      if (problems.length > 0) {
+        throw new ImportFailure(problems.sort(byPlace));
+      }
+    },
+  };
+}
