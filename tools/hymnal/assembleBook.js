@@ -1,5 +1,6 @@
-import {hymnProblems, outlineProblems} from '../../logic/bookValidation.js';
-import {isHymnNumber, isString} from '../../logic/shapes.js';
+import {hymnProblems} from '../../logic/bookValidation.js';
+import {isString} from '../../logic/shapes.js';
+import {checkOutline} from './checkOutline.js';
 import {cleanLine} from './cleanText.js';
 import {hymnRecord} from './hymnRecord.js';
 import {properNames} from './properNames.js';
@@ -24,11 +25,7 @@ export function assembleBook(draft, report) {
   const themes = collectThemes(draft);
   const about = {...draft.about, title: cleanLine(draft.about.title)};
 
-  const numbers = hymns.map(hymn => hymn.number).filter(isHymnNumber);
-  const placeOf = locator(draft, themes);
-  outlineProblems({about, numbers, themes}).forEach(cause =>
-    report.problem(placeOf(cause), cause),
-  );
+  checkOutline({...draft, about, themes}, report);
 
   return {
     about,
@@ -48,17 +45,4 @@ function recordProblems(record) {
         ? `hymn ${record.number} has no lyrics`
         : cause,
     );
-}
-
-// The app's validation knows no files, but opens each sentence with its subject.
-function locator(draft, themes) {
-  const places = new Map([
-    ...draft.hymns.map(hymn => [`hymn ${hymn.number}`, hymn.place]),
-    ...themes.flatMap(theme => [
-      [`theme ${theme.id}`, theme.place],
-      [`theme ${theme.name}`, theme.place],
-    ]),
-  ]);
-  return cause =>
-    places.get(cause.replace(/(: [^:]*| appears twice)$/, '')) ?? draft.place;
 }

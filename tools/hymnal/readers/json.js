@@ -45,6 +45,18 @@ function parseWithOffsets(file, text) {
   return tree;
 }
 
+// JSON.parse keeps only the last of two equal keys, which would lose hymns.
+function checkKeys(tree, placeOf) {
+  const seen = new Set();
+  for (const [key] of tree.children.map(property => property.children)) {
+    if (seen.has(key.value)) {
+      const cause = `"${key.value}" is given twice`;
+      throw new ImportFailure([{...placeOf(key), cause}]);
+    }
+    seen.add(key.value);
+  }
+}
+
 function knownFields({place, value}, report) {
   const known = Object.entries(value).filter(([name]) => {
     if (!HYMN_FIELDS.has(name)) {
@@ -64,6 +76,9 @@ export function readJson(file, report) {
   const book = isBareList ? {hymns: json} : json;
   const nodeOf = key => findNodeAtLocation(tree, [key]);
   const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
+  if (tree.type === 'object') {
+    checkKeys(tree, placeOf);
+  }
 
   const objectsIn = (key, node) => {
     if (!node) {
