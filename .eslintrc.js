@@ -17,6 +17,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2022: true},
+  settings: {'import/ignore': ['node_modules']},
   ignorePatterns: ['build/', 'dist/', 'android/', 'ios/'],
   rules: {
     'no-shadow': 'error',

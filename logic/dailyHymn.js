@@ -1,3 +1,5 @@
+export const DAILY_HYMN_LABEL = 'Himno del día';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FIRST_DAY = Date.UTC(2000, 0, 1);
 const STRIDE = 7919;

@@ -1,4 +1,5 @@
 import {fold} from './fold.js';
+import {firstAtLeast} from './sortedNumbers.js';
 
 const NUMBER_QUERY = /^(?:himno ?)?0*(\d+)$/;
 
@@ -10,20 +11,6 @@ export function numberInQuery(query) {
 function numberIn(folded) {
   const match = NUMBER_QUERY.exec(folded);
   return match && Number(match[1]);
-}
-
-function firstAtLeast(sorted, value) {
-  let low = 0;
-  let high = sorted.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (sorted[middle] < value) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
 }
 
 /** 45, then 450–459, then 4500–4599: one run of the sorted list for each. */

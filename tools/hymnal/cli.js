@@ -1,6 +1,6 @@
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 
+import {userPath} from '../command.js';
 import {IMPORTED_BOOK} from '../paths.cjs';
 import {writeBook} from './files.js';
 import {importBook} from './importBook.js';
@@ -13,9 +13,6 @@ const USAGE = `Usage: npm run hymnal -- SOURCE [--out FILE]
   --out FILE  write the book there instead of bundling it with the app`;
 
 const OPTIONS = {out: {type: 'string'}, help: {type: 'boolean', short: 'h'}};
-
-// npm runs scripts in the project's root, wherever the user typed the command.
-const userPath = typed => path.resolve(process.env.INIT_CWD ?? '', typed);
 
 function fail(message) {
   console.error(message);

@@ -1,0 +1,26 @@
+import {configureStore} from '@reduxjs/toolkit';
+
+import {createQueue} from '../storage/queue';
+import {recentSlice} from './history';
+import {launchSlice} from './launch';
+import {noticeSlice} from './notice';
+import {savedSlice} from './saved';
+
+const SLICES = [launchSlice, noticeSlice, recentSlice, savedSlice];
+
+export function createStore() {
+  return configureStore({
+    reducer: Object.fromEntries(
+      SLICES.map(({name, reducer}) => [name, reducer]),
+    ),
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: {enqueue: createQueue()}},
+        // In development these walk every note and collection on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    // The browser extension could otherwise read private notes.
+    devTools: false,
+  });
+}

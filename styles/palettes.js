@@ -1,0 +1,33 @@
+// `accent` reads only on cards; `deepAccent` reads on bars and the page too.
+export const PALETTES = {
+  light: {
+    isDark: false,
+    bar: '#93b5b3',
+    page: '#c8dad3',
+    card: '#f2f6f5',
+    accent: '#0f7a72',
+    deepAccent: '#08453f',
+    onAccent: '#f2f6f5',
+    ink: '#1d2b2a',
+    softInk: '#435754',
+    rule: '#b9cdc7',
+    danger: '#96231f',
+    shadow: 'rgba(15, 122, 114, 0.22)',
+    scrim: 'rgba(12, 28, 27, 0.55)',
+  },
+  dark: {
+    isDark: true,
+    bar: '#223c3a',
+    page: '#0f1a19',
+    card: '#1a2928',
+    accent: '#72cdc2',
+    deepAccent: '#a3e2da',
+    onAccent: '#0b1f1d',
+    ink: '#e6efed',
+    softInk: '#a9bfbb',
+    rule: '#334947',
+    danger: '#f4a9a1',
+    shadow: 'rgba(0, 0, 0, 0.45)',
+    scrim: 'rgba(0, 0, 0, 0.7)',
+  },
+};

@@ -1,0 +1,16 @@
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+
+/** A path as the user meant it: npm runs scripts from the project's root. */
+export const userPath = file =>
+  file && path.resolve(process.env.INIT_CWD ?? '.', file);
+
+/** Runs `main` with the parsed options, and turns a failure into one message. */
+export async function runCommand(options, main) {
+  try {
+    await main(parseArgs({options}).values);
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}

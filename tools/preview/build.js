@@ -1,0 +1,58 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import Metro from 'metro';
+
+import {metroConfig} from '../metro.js';
+import {ROOT} from '../paths.cjs';
+import {previewPage} from './page.js';
+
+const LITERATA = '@expo-google-fonts/literata';
+
+export const ICON_FONT = {
+  family: 'MaterialIcons-Regular',
+  style: 'normal',
+  source: '@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf',
+};
+
+const FONTS = [
+  ICON_FONT,
+  {
+    family: 'Literata',
+    style: 'normal',
+    source: `${LITERATA}/400Regular/Literata_400Regular.ttf`,
+  },
+  {
+    family: 'Literata',
+    style: 'italic',
+    source: `${LITERATA}/400Regular_Italic/Literata_400Regular_Italic.ttf`,
+  },
+];
+
+/** Writes a production build for browsers into `out`, as static files. */
+export async function buildPreview({
+  out,
+  book,
+  entry = 'index.web.js',
+  fonts = FONTS,
+}) {
+  // Babel reads this to leave development code out.
+  process.env.NODE_ENV = 'production';
+  const config = metroConfig(book);
+  const {code} = await Metro.runBuild(
+    {...config, reporter: {update() {}}},
+    {entry, platform: 'web', dev: false, minify: !process.env.HYMNAL_READABLE},
+  );
+
+  fs.mkdirSync(out, {recursive: true});
+  fs.writeFileSync(path.join(out, 'app.js'), code);
+  const copied = fonts.map(({source, ...font}) => {
+    const name = path.basename(source);
+    fs.copyFileSync(
+      path.join(ROOT, 'node_modules', source),
+      path.join(out, name),
+    );
+    return {...font, name};
+  });
+  fs.writeFileSync(path.join(out, 'index.html'), previewPage(copied));
+}
