@@ -1,0 +1,38 @@
+import {disk} from './disk';
+import {phone} from './phone';
+
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('./disk').asyncStorage,
+);
+jest.mock(
+  '@sayem314/react-native-keep-awake',
+  () => require('./phone').keepAwake,
+);
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{languageCode: require('./phone').phone.language}],
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The stack navigator and the draggable list use InteractionManager, and React
+// Native says once that it is deprecated. Get that out of the way.
+const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+require('react-native').InteractionManager;
+warn.mockRestore();
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: new Date(2027, 0, 10, 10, 30)});
+  await disk.reset();
+  phone.reset();
+  // A warning from React or a library fails the test that caused it.
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockClear();
+  }
+});
+
+afterEach(() => {
+  expect([...console.warn.mock.calls, ...console.error.mock.calls]).toEqual([]);
+});

@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import {Provider, useDispatch, useSelector} from 'react-redux';
+
+import {createStore} from './data/store/createStore';
+import {finishLaunch, loadEssentials, selectLaunch} from './data/store/launch';
+import {Frame} from './navigation/Frame';
+import {Routes} from './navigation/Routes';
+import {afterPaint} from './pages/afterPaint';
+import {BookGuard} from './pages/DamagedBook/BookGuard';
+import {DamagedBookPage} from './pages/DamagedBook/DamagedBookPage';
+
+function startStore() {
+  const store = createStore();
+  store.dispatch(loadEssentials());
+  return store;
+}
+
+function Launch() {
+  const dispatch = useDispatch();
+  const stage = useSelector(selectLaunch);
+  useEffect(() => {
+    if (stage === 'ready') {
+      return afterPaint(() => dispatch(finishLaunch()));
+    }
+  }, [dispatch, stage]);
+
+  if (stage === 'damagedBook') {
+    return <DamagedBookPage />;
+  }
+  return stage === 'ready' && <Routes />;
+}
+
+export function App() {
+  const [store] = useState(startStore);
+  return (
+    <Provider store={store}>
+      <Frame>
+        <BookGuard>
+          <Launch />
+        </BookGuard>
+      </Frame>
+    </Provider>
+  );
+}

@@ -1,0 +1,3 @@
+import {readingChecks} from './readingChecks';
+
+describe('on the sample book', readingChecks);

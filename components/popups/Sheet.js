@@ -1,0 +1,98 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {say} from '../../logic/localization';
+import {COLUMN, CORNER, SPACE} from '../../styles/metrics';
+import {themed} from '../../styles/theme';
+import {GlyphButton} from '../buttons/GlyphButton';
+import {Prose} from '../text/Prose';
+
+/** A popup at the foot of the screen. It shows for as long as it is mounted. */
+export function Sheet({title, onClose, testID, children}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      transparent>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={[styles.outside, {minHeight: insets.top + SPACE.xl}]}
+          tabIndex={-1}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={styles.sheet}
+          testID={testID}>
+          <ScrollView
+            contentContainerStyle={{paddingBottom: insets.bottom + SPACE.s}}
+            keyboardShouldPersistTaps="handled">
+            <View style={styles.header}>
+              <Prose kind="heading" style={styles.title}>
+                {title}
+              </Prose>
+              <GlyphButton
+                glyph="close"
+                label={say('actions.close')}
+                onPress={onClose}
+                testID={`${testID}.close`}
+              />
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** The padded part of a sheet, for what is not a full-width row. */
+export function SheetBody({children}) {
+  return <View style={useStyles().body}>{children}</View>;
+}
+
+export function SheetButtons({children}) {
+  return <View style={useStyles().buttons}>{children}</View>;
+}
+
+const useStyles = themed(palette =>
+  StyleSheet.create({
+    scrim: {backgroundColor: palette.scrim, flex: 1},
+    outside: {flexGrow: 1},
+    sheet: {
+      ...COLUMN,
+      backgroundColor: palette.card,
+      borderTopLeftRadius: CORNER * 1.5,
+      borderTopRightRadius: CORNER * 1.5,
+      flexShrink: 1,
+      overflow: 'hidden',
+    },
+    header: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      padding: SPACE.s,
+      paddingLeft: SPACE.l,
+    },
+    title: {flex: 1, fontSize: 20},
+    body: {gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s},
+    buttons: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: SPACE.s,
+      justifyContent: 'flex-end',
+    },
+  }),
+);

@@ -1,0 +1,6 @@
+import {MaterialIcons} from '@react-native-vector-icons/material-icons/static';
+
+/** A Material icon. Its control carries the label, so screen readers skip it. */
+export function Glyph({size = 26, ...props}) {
+  return <MaterialIcons aria-hidden size={size} {...props} />;
+}

@@ -1,0 +1,32 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {Prose} from '../../components/text/Prose';
+import {aboutBook} from '../../data/hymnal/book';
+import {say} from '../../logic/localization';
+import {COLUMN, SPACE} from '../../styles/metrics';
+import {Page} from '../Page';
+import {DailyCard} from './DailyCard';
+import {RecentStrip} from './RecentStrip';
+
+export function HomePage() {
+  return (
+    <Page title={say('appName')}>
+      <ScrollView>
+        <RecentStrip />
+        <View style={styles.column}>
+          <DailyCard />
+          {aboutBook.sample && (
+            <Prose kind="aside" style={styles.sample} testID="home.sample">
+              {say('home.sample')}
+            </Prose>
+          )}
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {...COLUMN, gap: SPACE.l, padding: SPACE.l},
+  sample: {textAlign: 'center'},
+});

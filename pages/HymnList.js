@@ -1,0 +1,40 @@
+import {memo, useMemo} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+
+import {HymnRow} from '../components/lists/HymnRow';
+import {getHymn} from '../data/hymnal/book';
+import {COLUMN} from '../styles/metrics';
+import {useOpenHymn} from './useOpenHymn';
+
+/** The row that opens hymn `number`. Its test id is `${listID}.row.${number}`. */
+export const OpeningRow = memo(function Row({number, listID, ...props}) {
+  const openHymn = useOpenHymn();
+  const hymn = useMemo(() => getHymn(number), [number]);
+  return (
+    <HymnRow
+      hymn={hymn}
+      onPress={() => openHymn(number)}
+      testID={`${listID}.row.${number}`}
+      {...props}
+    />
+  );
+});
+
+export function HymnList({numbers, listID, ...props}) {
+  return (
+    <FlatList
+      contentContainerStyle={styles.column}
+      data={numbers}
+      initialNumToRender={12}
+      keyExtractor={String}
+      renderItem={({item}) => <OpeningRow listID={listID} number={item} />}
+      testID={`${listID}.list`}
+      windowSize={7}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: COLUMN,
+});

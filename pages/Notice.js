@@ -1,0 +1,39 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {NoticeBar} from '../components/bars/NoticeBar';
+import {undoRemoval} from '../data/store/history';
+import {noticeClosed, selectNotice} from '../data/store/notice';
+import {say} from '../logic/localization';
+
+// Long enough to read slowly and then reach Undo.
+const SHOWN_FOR_MS = 12000;
+
+function NoticeIfFocused({notice}) {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && !notice.staysOpen) {
+      const timer = setTimeout(() => dispatch(noticeClosed()), SHOWN_FOR_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [dispatch, isFocused, notice]);
+
+  return (
+    isFocused && (
+      <NoticeBar
+        isError={notice.isError}
+        message={say(notice.phrase, notice.values)}
+        onClose={() => dispatch(noticeClosed())}
+        onUndo={notice.offersUndo && (() => dispatch(undoRemoval()))}
+      />
+    )
+  );
+}
+
+/** The store's message. Every page has one, and the page in front shows it. */
+export function Notice() {
+  const notice = useSelector(selectNotice);
+  return notice && <NoticeIfFocused notice={notice} />;
+}

@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, Text, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {SizeChoice} from '../../components/inputs/SizeChoice';
+import {MenuRow} from '../../components/lists/MenuRow';
+import {ConfirmSheet} from '../../components/popups/ConfirmSheet';
+import {clearHistory} from '../../data/store/history';
+import {changeSettings, selectTextSize} from '../../data/store/settings';
+import {say} from '../../logic/localization';
+import {COLUMN, SPACE} from '../../styles/metrics';
+import {themed} from '../../styles/theme';
+import {LYRIC_LINE} from '../../styles/type';
+import {Page} from '../Page';
+
+function TextSizeSetting() {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const size = useSelector(selectTextSize);
+  return (
+    <View>
+      <MenuRow glyph="format-size" label={say('settings.textSize')} />
+      <View style={styles.sizes}>
+        <SizeChoice
+          label={say('settings.textSize')}
+          onChange={fontSize => dispatch(changeSettings({fontSize}))}
+          testID="settings.fontSize"
+          value={size}
+        />
+        <Text style={[LYRIC_LINE[size], styles.sample]}>
+          {say('settings.textSample')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function ClearHistorySetting() {
+  const dispatch = useDispatch();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <MenuRow
+        glyph="history"
+        label={say('settings.clearHistory')}
+        onPress={() => setIsAsking(true)}
+        testID="settings.clearHistory"
+      />
+      {isAsking && (
+        <ConfirmSheet
+          confirmLabel={say('actions.clear')}
+          message={say('settings.clearHistoryQuestion')}
+          onClose={() => setIsAsking(false)}
+          onConfirm={() => dispatch(clearHistory())}
+          title={say('settings.clearHistory')}
+        />
+      )}
+    </>
+  );
+}
+
+export function SettingsPage() {
+  return (
+    <Page title={say('tabs.settings')}>
+      <ScrollView contentContainerStyle={useStyles().column}>
+        <TextSizeSetting />
+        <ClearHistorySetting />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const useStyles = themed(palette =>
+  StyleSheet.create({
+    column: {...COLUMN, gap: SPACE.m, paddingVertical: SPACE.m},
+    sizes: {
+      backgroundColor: palette.card,
+      gap: SPACE.m,
+      paddingBottom: SPACE.s,
+      paddingHorizontal: SPACE.l,
+    },
+    sample: {color: palette.ink},
+  }),
+);
