@@ -7,9 +7,3 @@ export function packed(book) {
   new Function('module', packBook(book))(module);
   return module.exports;
 }
-
-export const historyOf = (...numbers) =>
-  numbers.map(hymnNumber => ({
-    hymnNumber,
-    openedAt: '2027-01-03T16:00:00.000Z',
-  }));

@@ -11,8 +11,8 @@ import {
 } from '../../data/store/history';
 import {loadEssentials} from '../../data/store/launch';
 import {loadSaved} from '../../data/store/saved';
-import {historyOf} from '../../jest/books';
 import {disk} from '../../jest/disk';
+import {historyOf} from '../../tools/book/userData';
 
 const IN_BOOK = 60;
 

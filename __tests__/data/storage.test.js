@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {readRecord, writeRecord} from '../../data/storage/disk';
 import {launch, recent, relaunch, tap, visit} from '../../jest/app';
-import {historyOf} from '../../jest/books';
 import {disk} from '../../jest/disk';
+import {historyOf} from '../../tools/book/userData';
 
 const setAside = () =>
   Object.entries(disk.contents())

@@ -1,6 +1,6 @@
 import {launch, recent, tap} from '../../jest/app';
-import {historyOf} from '../../jest/books';
 import {disk} from '../../jest/disk';
+import {historyOf} from '../../tools/book/userData';
 
 const mockRenders = [];
 

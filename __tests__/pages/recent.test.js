@@ -15,8 +15,8 @@ import {
   visit,
   wait,
 } from '../../jest/app';
-import {historyOf} from '../../jest/books';
 import {disk} from '../../jest/disk';
+import {historyOf} from '../../tools/book/userData';
 
 const EVEN_IF_COVERED = {includeHiddenElements: true};
 

@@ -1,0 +1,23 @@
+import {defineConfig} from '@playwright/test';
+
+import {chromiumOptions} from '../tools/chromium.js';
+
+export default defineConfig({
+  testMatch: '*.e2e.js',
+  globalSetup: './support/servePreviews.js',
+  outputDir: '../build/e2e-results',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: '50%',
+  reporter: 'list',
+  timeout: 90000,
+  expect: {timeout: 10000},
+  use: {
+    actionTimeout: 15000,
+    hasTouch: true,
+    launchOptions: chromiumOptions(),
+    locale: 'es-MX',
+    timezoneId: 'America/Chicago',
+    viewport: {width: 390, height: 844},
+  },
+});

@@ -1,0 +1,46 @@
+import {expect, test} from './support/app.js';
+
+test.use({book: 'generated'});
+
+test('"11" gives 11, then 110 to 119, and never 211', async ({app}) => {
+  await app.launch();
+  await app.search('11');
+  await app.expectShown(
+    'search.row',
+    [11, 110, 111, 112, 113, 114, 115, 116, 117, 118, 119],
+  );
+});
+
+test('Enter opens a number, and on return the next number replaces it', async ({
+  app,
+  page,
+}) => {
+  const field = app.byId('search.input');
+  await app.launch();
+  await app.tap('tab.search');
+  await expect(field).toBeFocused();
+  await expect(field).toHaveAttribute(
+    'placeholder',
+    'Número, título o primera línea',
+  );
+  await page.keyboard.type('45', {delay: 50});
+  await page.keyboard.press('Enter');
+  await app.expectHymn(45);
+
+  await app.tap('nav.back');
+  await expect(field).toBeFocused();
+  await expect(field).toHaveJSProperty('selectionStart', 0);
+  await page.keyboard.type('300');
+  await expect(field).toHaveValue('300');
+});
+
+test('Back returns to the list where it was left', async ({app}) => {
+  const list = app.byId('search.list');
+  await app.launch();
+  await app.tap('tab.search');
+  await app.byId('search.row.30').scrollIntoViewIfNeeded();
+  const offset = await list.evaluate(element => element.scrollTop);
+  await app.tap('search.row.30', 'nav.back');
+  expect(offset).toBeGreaterThan(1000);
+  await expect(list).toHaveJSProperty('scrollTop', offset);
+});

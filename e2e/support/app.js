@@ -1,0 +1,102 @@
+import {test as base, expect} from '@playwright/test';
+
+import {fingerOn, mouseOn} from './pointers.js';
+
+export {expect};
+
+function driverFor(page, url) {
+  // Covered screens stay in the page, so only what shows counts.
+  const byId = testID => page.getByTestId(testID).filter({visible: true});
+
+  const app = {
+    page,
+    byId,
+    text: text => page.getByText(text, {exact: true}).filter({visible: true}),
+    card: number => byId(`home.recent.card.${number}`),
+    finger: fingerOn(page),
+    mouse: mouseOn(page),
+
+    /** Starts the app, after storing `saved`, an object of keys and values. */
+    async launch(saved) {
+      if (saved) {
+        await page.goto(`${url}blank`);
+        await page.evaluate(values => {
+          for (const [key, data] of Object.entries(values)) {
+            localStorage.setItem(key, JSON.stringify({version: 1, data}));
+          }
+        }, saved);
+      }
+      await page.goto(url);
+      await byId('home.daily').waitFor();
+    },
+    stored: key =>
+      page.evaluate(name => JSON.parse(localStorage.getItem(name))?.data, key),
+
+    async tap(...testIDs) {
+      for (const testID of testIDs) {
+        await byId(testID).click();
+      }
+    },
+    async search(query) {
+      await app.tap('tab.search');
+      await byId('search.input').fill(query);
+    },
+    async openHymn(number) {
+      await app.search(String(number));
+      await app.tap(`search.row.${number}`);
+      await app.expectHymn(number);
+    },
+    async visit(...numbers) {
+      for (const number of numbers) {
+        await app.openHymn(number);
+        await app.tap('nav.back');
+      }
+      await app.tap('tab.home');
+    },
+    setHidden: isHidden =>
+      page.evaluate(hidden => {
+        Object.defineProperty(document, 'visibilityState', {
+          configurable: true,
+          value: hidden ? 'hidden' : 'visible',
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, isHidden),
+
+    numbersShown: prefix =>
+      byId(new RegExp(`^${prefix}\\.\\d+$`)).evaluateAll(elements =>
+        elements.map(({dataset}) => Number(dataset.testid.split('.').pop())),
+      ),
+    expectShown: (prefix, numbers) =>
+      expect.poll(() => app.numbersShown(prefix)).toEqual(numbers),
+    expectRecent: numbers => app.expectShown('home.recent.card', numbers),
+    expectHymn: number =>
+      expect(byId('hymn.header').locator('> :first-child')).toHaveText(
+        String(number),
+      ),
+  };
+  return app;
+}
+
+/** Every test also fails on a page error, or a request to another host. */
+export const test = base.extend({
+  book: ['sample', {option: true}],
+
+  async app({page, book}, use) {
+    const url = process.env[`PREVIEW_URL_${book}`];
+    const faults = [];
+    page.on('pageerror', error => faults.push(error.stack));
+    page.on('request', request => {
+      if (
+        !/^(blob:|data:|about:)/.test(request.url()) &&
+        !request.url().startsWith(url)
+      ) {
+        faults.push(`asked for ${request.url()}`);
+      }
+    });
+    await page.route(`${url}blank`, route =>
+      route.fulfill({contentType: 'text/html', body: ''}),
+    );
+    await use(driverFor(page, url));
+    expect(faults).toEqual([]);
+  },
+});

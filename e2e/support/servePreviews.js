@@ -1,0 +1,24 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import {buildPreview} from '../../tools/preview/build.js';
+import {serveFolder} from '../../tools/preview/server.js';
+import {BOOKS} from './books.js';
+
+/** Builds and serves a preview of each book, and tells the tests where. */
+export default async function servePreviews() {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'hymnal-e2e-'));
+  const servers = [];
+  for (const [name, makeBook] of Object.entries(BOOKS)) {
+    const out = path.join(folder, name);
+    await buildPreview({out, book: makeBook()});
+    const server = await serveFolder(out);
+    servers.push(server);
+    process.env[`PREVIEW_URL_${name}`] = server.url;
+  }
+  return () => {
+    servers.forEach(server => server.close());
+    fs.rmSync(folder, {recursive: true});
+  };
+}
