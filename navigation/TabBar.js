@@ -2,7 +2,7 @@ import {BottomBar} from '../components/bars/BottomBar';
 import {BarButton} from '../components/buttons/BarButton';
 import {say} from '../logic/localization';
 
-export const TAB_GLYPHS = {
+const TAB_GLYPHS = {
   home: 'home',
   search: 'search',
   collections: 'library-books',

@@ -22,8 +22,7 @@ const screensOf = (Screen, pages) =>
 
 /**
  * Five tabs under one stack. `tabs` and `stacked` map route names to functions
- * that give the page, so a page's code loads when it is first shown. The
- * benchmark's empty app uses this too, with blank pages.
+ * that give the page, so a page's code loads when it is first shown.
  */
 export function TabsUnderStack({tabs, stacked, children}) {
   const palette = usePalette();

@@ -81,7 +81,7 @@ function driverFor(page, url) {
 export const test = base.extend({
   book: ['sample', {option: true}],
 
-  async app({page, book}, use) {
+  async app({page, book}, provide) {
     const url = process.env[`PREVIEW_URL_${book}`];
     const faults = [];
     page.on('pageerror', error => faults.push(error.stack));
@@ -96,7 +96,7 @@ export const test = base.extend({
     await page.route(`${url}blank`, route =>
       route.fulfill({contentType: 'text/html', body: ''}),
     );
-    await use(driverFor(page, url));
+    await provide(driverFor(page, url));
     expect(faults).toEqual([]);
   },
 });
