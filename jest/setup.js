@@ -1,4 +1,5 @@
 import {disk} from './disk';
+import {resetDevice} from './device';
 import {phone} from './phone';
 
 jest.mock(
@@ -17,6 +18,19 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('../device/notifier', () => require('./device'));
+jest.mock('../device/player', () => require('./device'));
+jest.mock('../device/audioFiles', () => require('./device'));
+jest.mock('../device/sampleAudio', () => ({SAMPLE_AUDIO_BASE: 'audio'}));
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('react-native-html-to-pdf', () => ({generatePDF: jest.fn()}));
+jest.mock('react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+}));
+
 // The stack navigator and the draggable list use InteractionManager, and React
 // Native says once that it is deprecated. Get that out of the way.
 const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -27,6 +41,7 @@ beforeEach(async () => {
   jest.useFakeTimers({now: new Date(2027, 0, 10, 10, 30)});
   await disk.reset();
   phone.reset();
+  resetDevice();
   // A warning from React or a library fails the test that caused it.
   for (const level of ['warn', 'error']) {
     jest.spyOn(console, level).mockClear();

@@ -1,5 +1,12 @@
+import {AboutPage} from '../pages/AboutPage';
+import {CollectionPage} from '../pages/Collections/CollectionPage';
+import {CollectionsPage} from '../pages/Collections/CollectionsPage';
+import {ThemePage} from '../pages/Collections/ThemePage';
+import {DailyNotification} from '../pages/DailyNotification';
+import {FavoritesPage} from '../pages/FavoritesPage';
 import {HomePage} from '../pages/Home/HomePage';
 import {HymnPage} from '../pages/Hymn/HymnPage';
+import {NotePage} from '../pages/NotePage';
 import {SearchPage} from '../pages/Search/SearchPage';
 import {SettingsPage} from '../pages/Settings/SettingsPage';
 import {TabsUnderStack} from './TabsUnderStack';
@@ -8,15 +15,23 @@ import {TabsUnderStack} from './TabsUnderStack';
 const TABS = {
   home: () => HomePage,
   search: () => SearchPage,
-  collections: () => SettingsPage,
-  favorites: () => SettingsPage,
+  collections: () => CollectionsPage,
+  favorites: () => FavoritesPage,
   settings: () => SettingsPage,
 };
 
 const STACKED = {
   hymn: () => HymnPage,
+  note: () => NotePage,
+  collection: () => CollectionPage,
+  theme: () => ThemePage,
+  about: () => AboutPage,
 };
 
 export function Routes() {
-  return <TabsUnderStack stacked={STACKED} tabs={TABS} />;
+  return (
+    <TabsUnderStack stacked={STACKED} tabs={TABS}>
+      <DailyNotification />
+    </TabsUnderStack>
+  );
 }

@@ -6,6 +6,9 @@ import {getHymn} from '../data/hymnal/book';
 import {COLUMN} from '../styles/metrics';
 import {useOpenHymn} from './useOpenHymn';
 
+/** A screenful of rows at first, and then two more screenfuls either way. */
+export const LIST_WINDOW = {initialNumToRender: 10, windowSize: 5};
+
 /** The row that opens hymn `number`. Its test id is `${listID}.row.${number}`. */
 export const OpeningRow = memo(function Row({number, listID, ...props}) {
   const openHymn = useOpenHymn();
@@ -25,11 +28,10 @@ export function HymnList({numbers, listID, ...props}) {
     <FlatList
       contentContainerStyle={styles.column}
       data={numbers}
-      initialNumToRender={12}
       keyExtractor={String}
       renderItem={({item}) => <OpeningRow listID={listID} number={item} />}
       testID={`${listID}.list`}
-      windowSize={7}
+      {...LIST_WINDOW}
       {...props}
     />
   );

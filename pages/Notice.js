@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {NoticeBar} from '../components/bars/NoticeBar';
@@ -13,19 +13,29 @@ const SHOWN_FOR_MS = 12000;
 function NoticeIfFocused({notice}) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
+  const close = useCallback(
+    () => dispatch(noticeClosed(notice)),
+    [dispatch, notice],
+  );
   useEffect(() => {
     if (isFocused && !notice.staysOpen) {
-      const timer = setTimeout(() => dispatch(noticeClosed()), SHOWN_FOR_MS);
-      return () => clearTimeout(timer);
+      const timer = setTimeout(close, SHOWN_FOR_MS);
+      return () => {
+        clearTimeout(timer);
+        // An error follows the user. Good news belongs to its own page.
+        if (!notice.isError) {
+          close();
+        }
+      };
     }
-  }, [dispatch, isFocused, notice]);
+  }, [close, isFocused, notice]);
 
   return (
     isFocused && (
       <NoticeBar
         isError={notice.isError}
         message={say(notice.phrase, notice.values)}
-        onClose={() => dispatch(noticeClosed())}
+        onClose={close}
         onUndo={notice.offersUndo && (() => dispatch(undoRemoval()))}
       />
     )

@@ -6,11 +6,17 @@ import {Notice} from './Notice';
 
 /** A screen: its title bar, its content, any message, and its `footer`. */
 export function Page({children, footer, hasKeyboard, style, ...titleBar}) {
-  const {left, right} = useSafeAreaInsets();
+  const {bottom, left, right} = useSafeAreaInsets();
+  // A footer or the tab bar keeps clear of the home bar. Other pages must.
+  const marginBottom = titleBar.onBack && !footer ? bottom : 0;
   const content = (
     <>
       <TitleBar {...titleBar} />
-      <View style={[styles.fill, {marginLeft: left, marginRight: right}]}>
+      <View
+        style={[
+          styles.fill,
+          {marginBottom, marginLeft: left, marginRight: right},
+        ]}>
         {children}
         <Notice />
       </View>

@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
 
 import {bookModule} from './book/bundled.js';
@@ -10,8 +13,19 @@ const WEB_ALIASES = {
   '@react-native/assets-registry/registry': WEB_ASSET_REGISTRY,
 };
 
+// Phones refuse plain HTTP, which would look like a lost connection for ever.
+function checkAudioBase() {
+  const {audioBase} = JSON.parse(fs.readFileSync(path.join(ROOT, 'app.json')));
+  if (audioBase && !/^https:\/\/\S+$/.test(audioBase)) {
+    throw new Error(
+      `app.json: audioBase must be an https:// address or null, not "${audioBase}".`,
+    );
+  }
+}
+
 /** Metro's settings for every platform, with `book` as the bundled book. */
 export function metroConfig(book) {
+  checkAudioBase();
   const bookPath = bookModule(book);
 
   function resolveRequest(context, name, platform) {

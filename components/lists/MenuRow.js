@@ -10,7 +10,15 @@ import {Prose} from '../text/Prose';
  * A full-width row with a leading icon. It is a button if it has `onPress`.
  * Children go at its end.
  */
-export function MenuRow({glyph, label, detail, leadsOn, children, ...props}) {
+export function MenuRow({
+  glyph,
+  label,
+  detail,
+  problem,
+  leadsOn,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   const palette = usePalette();
   const Row = props.onPress ? Tappable : View;
@@ -20,6 +28,7 @@ export function MenuRow({glyph, label, detail, leadsOn, children, ...props}) {
       <View style={styles.words}>
         <Prose>{label}</Prose>
         {detail && <Prose kind="aside">{detail}</Prose>}
+        {problem && <Prose kind="error">{problem}</Prose>}
       </View>
       {children}
       {leadsOn && <Glyph name="chevron-right" color={palette.accent} />}

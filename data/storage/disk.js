@@ -1,21 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {Refusal} from '../../logic/refusal';
+
 // Android cannot read back a row over 2 MB, and a character takes up to 3 bytes.
 const LONGEST_VALUE = 650000;
 
-/** `reason` is 'readFailed', 'newer', 'writeFailed' or 'tooLarge'. */
-export class StorageError extends Error {
-  constructor(reason, cause) {
-    super(reason, {cause});
-    this.reason = reason;
-  }
-}
-
-async function attempt(reason, operation) {
+async function attempt(phrase, operation) {
   try {
     return await operation();
   } catch (cause) {
-    throw new StorageError(reason, cause);
+    throw new Refusal(phrase, cause);
   }
 }
 
@@ -33,7 +27,7 @@ function unwrap(record, text) {
     return undefined;
   }
   if (version > versionOf(record)) {
-    throw new StorageError('newer');
+    throw new Refusal('storage.newer');
   }
   return (record.upgrades ?? [])
     .slice(version - 1)
@@ -43,13 +37,17 @@ function unwrap(record, text) {
 /** Stores a record's value. Null removes it. */
 export async function writeRecord(record, data) {
   if (data === null) {
-    return attempt('writeFailed', () => AsyncStorage.removeItem(record.key));
+    return attempt('storage.writeFailed', () =>
+      AsyncStorage.removeItem(record.key),
+    );
   }
   const text = JSON.stringify({version: versionOf(record), data});
   if (text.length > LONGEST_VALUE) {
-    throw new StorageError('tooLarge');
+    throw new Refusal('storage.tooLarge');
   }
-  return attempt('writeFailed', () => AsyncStorage.setItem(record.key, text));
+  return attempt('storage.writeFailed', () =>
+    AsyncStorage.setItem(record.key, text),
+  );
 }
 
 /**
@@ -57,7 +55,7 @@ export async function writeRecord(record, data) {
  * then replaced by what could be salvaged, so it is reported once.
  */
 export async function readRecord(record) {
-  const text = await attempt('readFailed', () =>
+  const text = await attempt('storage.readFailed', () =>
     AsyncStorage.getItem(record.key),
   );
   if (text === null) {
@@ -67,7 +65,7 @@ export async function readRecord(record) {
   const value = record.salvage(data);
   const wasDamaged = !record.isIntact(data);
   if (wasDamaged) {
-    await attempt('readFailed', async () => {
+    await attempt('storage.readFailed', async () => {
       await AsyncStorage.setItem(`damaged.${record.key}.${Date.now()}`, text);
       await writeRecord(record, value);
     });

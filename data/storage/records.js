@@ -66,5 +66,41 @@ export const SETTINGS = {
     ),
 };
 
+export const FAVORITES = listRecord(
+  'favorites',
+  'hymnNumber',
+  ({hymnNumber, addedAt}) => isHymnNumber(hymnNumber) && isString(addedAt),
+);
+
+export const COLLECTIONS = listRecord(
+  'collections',
+  'id',
+  ({id, name, createdAt, updatedAt}) =>
+    [id, name, createdAt, updatedAt].every(isString),
+);
+
+export const ITEMS = listRecord(
+  'items',
+  'collectionId',
+  ({collectionId, hymnNumbers, updatedAt}) =>
+    [collectionId, updatedAt].every(isString) &&
+    isListOf(hymnNumbers, isHymnNumber) &&
+    new Set(hymnNumbers).size === hymnNumbers.length,
+);
+
+export const noteRecord = number =>
+  singleRecord(
+    `notes.${number}`,
+    note => isString(note?.body) && isString(note.updatedAt),
+  );
+
+/** The names of the cached tunes, the one played last coming first. */
+export const PLAYED_AUDIO = {
+  key: 'playedAudio',
+  empty: [],
+  isIntact: data => isListOf(data, isString),
+  salvage: data => (Array.isArray(data) ? data.filter(isString) : []),
+};
+
 /** The hash of the book that has passed validation. */
 export const VALIDATED_BOOK = singleRecord('validatedBook', isString);

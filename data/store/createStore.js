@@ -1,12 +1,21 @@
 import {configureStore} from '@reduxjs/toolkit';
 
-import {createQueue} from '../storage/queue';
+import {createQueue} from '../../logic/queue';
+import {audioSlice} from './audio';
+import {permissionSlice} from './dailyNotification';
 import {recentSlice} from './history';
 import {launchSlice} from './launch';
 import {noticeSlice} from './notice';
 import {savedSlice} from './saved';
 
-const SLICES = [launchSlice, noticeSlice, recentSlice, savedSlice];
+const SLICES = [
+  audioSlice,
+  launchSlice,
+  permissionSlice,
+  noticeSlice,
+  recentSlice,
+  savedSlice,
+];
 
 export function createStore() {
   return configureStore({
@@ -15,7 +24,12 @@ export function createStore() {
     ),
     middleware: defaults =>
       defaults({
-        thunk: {extraArgument: {enqueue: createQueue()}},
+        thunk: {
+          extraArgument: {
+            enqueue: createQueue(),
+            enqueueScheduling: createQueue(),
+          },
+        },
         // In development these walk every note and collection on each action.
         immutableCheck: false,
         serializableCheck: false,

@@ -51,8 +51,9 @@ const reorderHistory = update => (dispatch, getState) =>
       await write(HISTORY, update(read(HISTORY)));
       if (getState().recent.removal) {
         dispatch(removalKept(null));
-        if (selectNotice(getState())?.offersUndo) {
-          dispatch(noticeClosed());
+        const notice = selectNotice(getState());
+        if (notice?.offersUndo) {
+          dispatch(noticeClosed(notice));
         }
       }
     }),

@@ -2,7 +2,14 @@ import {createSlice} from '@reduxjs/toolkit';
 
 import {bookHash} from '../hymnal/book';
 import {checkBookInSteps} from '../hymnal/soundness';
-import {HISTORY, SETTINGS, VALIDATED_BOOK} from '../storage/records';
+import {
+  COLLECTIONS,
+  FAVORITES,
+  HISTORY,
+  ITEMS,
+  SETTINGS,
+  VALIDATED_BOOK,
+} from '../storage/records';
 import {loadSaved, selectSaved, updateSaved} from './saved';
 
 // Storage that never answers must not keep anyone from the hymns.
@@ -48,4 +55,7 @@ const validateBook = () => async (dispatch, getState) => {
 };
 
 /** Does the work that can wait until Home has been painted. */
-export const finishLaunch = () => dispatch => dispatch(validateBook());
+export const finishLaunch = () => dispatch => {
+  dispatch(loadSaved([FAVORITES, COLLECTIONS, ITEMS]));
+  dispatch(validateBook());
+};

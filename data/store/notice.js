@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 
 // The one message on screen: `{phrase, values?, isError?, staysOpen?}` or null.
 export const noticeSlice = createSlice({
@@ -6,7 +6,9 @@ export const noticeSlice = createSlice({
   initialState: null,
   reducers: {
     noticeShown: (_, {payload}) => payload,
-    noticeClosed: () => null,
+    // Closes that message, and not one that has since taken its place.
+    noticeClosed: (state, {payload}) =>
+      state && original(state) === payload ? null : state,
   },
 });
 

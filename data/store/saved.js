@@ -1,7 +1,8 @@
 // The mirror of storage: a value is here only once it has been read or written.
 import {createSlice} from '@reduxjs/toolkit';
 
-import {readRecord, StorageError, writeRecord} from '../storage/disk';
+import {Refusal} from '../../logic/refusal';
+import {readRecord, writeRecord} from '../storage/disk';
 import {errorShown, noticeShown} from './notice';
 
 export const savedSlice = createSlice({
@@ -50,8 +51,8 @@ async function readMissing(records, dispatch, getState) {
  * Runs `change({read, write})` in its turn in the one queue, once `records` are
  * loaded. `write` shows a value only after storage has taken it.
  *
- * Resolves to `{ok: true, result}`, or after a storage fault, which it shows
- * unless `quiet`, to `{ok: false, phrase}`.
+ * Resolves to `{ok: true, result}`, or after a Refusal by storage or by a
+ * rule, which it shows unless `quiet`, to `{ok: false, phrase}`.
  */
 export const changeSaved =
   (records, change, {quiet} = {}) =>
@@ -68,10 +69,10 @@ export const changeSaved =
         await readMissing(records, dispatch, getState);
         return {ok: true, result: await change({read, write})};
       } catch (error) {
-        if (!(error instanceof StorageError)) {
+        if (!(error instanceof Refusal)) {
           throw error;
         }
-        const phrase = `storage.${error.reason}`;
+        const {phrase} = error;
         if (!quiet) {
           dispatch(errorShown(phrase));
         }

@@ -9,4 +9,5 @@ const i18n = new I18n({[language]: phrases}, {locale: language});
 /** The phrase for `key` in the phone's language. */
 export const say = (key, values) => i18n.t(key, values);
 
-export const sayCreditRole = role => say(`credits.${role}`);
+/** Names a credit role, or the note, in a hymn that is shown or shared. */
+export const sayLabel = role => say(`labels.${role}`);

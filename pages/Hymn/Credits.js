@@ -2,18 +2,18 @@ import {StyleSheet, View} from 'react-native';
 
 import {Prose} from '../../components/text/Prose';
 import {creditLines} from '../../logic/hymnLayout';
-import {say, sayCreditRole} from '../../logic/localization';
+import {say, sayLabel} from '../../logic/localization';
 import {SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 
 export function Credits({hymn}) {
   const styles = useStyles();
-  const lines = creditLines(hymn, sayCreditRole);
+  const lines = creditLines(hymn, sayLabel);
   return (
     lines.length > 0 && (
       <View style={styles.credits} testID="hymn.credits">
         <Prose kind="heading" style={styles.heading}>
-          {say('credits.title')}
+          {say('labels.credits')}
         </Prose>
         {lines.map(line => (
           <Prose key={line} kind="aside">

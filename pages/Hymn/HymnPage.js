@@ -3,13 +3,16 @@ import {useEffect, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
+import {canListenTo} from '../../data/audio/cache';
 import {getHymn} from '../../data/hymnal/book';
 import {hymnSlid} from '../../data/store/history';
 import {holdScreenAwake} from '../../device/screenAwake';
 import {themed} from '../../styles/theme';
 import {Page} from '../Page';
 import {HymnToolbar} from './HymnToolbar';
+import {ListenBar} from './ListenBar';
 import {Lyrics} from './Lyrics';
+import {NotePreview} from './NotePreview';
 
 /** Tells the Recent strip to keep still while this page slides over it. */
 function useSlideReports(navigation) {
@@ -30,16 +33,20 @@ export function HymnPage({navigation, route}) {
   const hymn = useMemo(() => getHymn(number), [number]);
   useSlideReports(navigation);
   useFocusEffect(holdScreenAwake);
+  const editNote = () => navigation.navigate('note', {number});
 
   return (
     <Page
-      footer={<HymnToolbar hymn={hymn} />}
+      footer={<HymnToolbar hymn={hymn} onEditNote={editNote} />}
       number={number}
       onBack={navigation.goBack}
       style={useStyles().page}
       testID="hymn.header"
       title={hymn.title}>
-      <Lyrics hymn={hymn} resumedStanza={stanza} />
+      <Lyrics hymn={hymn} resumedStanza={stanza}>
+        <NotePreview number={number} onPress={editNote} />
+      </Lyrics>
+      {canListenTo(hymn) && <ListenBar hymn={hymn} />}
     </Page>
   );
 }

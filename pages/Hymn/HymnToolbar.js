@@ -1,21 +1,67 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {BottomBar} from '../../components/bars/BottomBar';
 import {BarButton} from '../../components/buttons/BarButton';
+import {selectIsFavorite, setFavorite} from '../../data/store/favorites';
+import {selectNote} from '../../data/store/notes';
 import {cycleTextSize, selectTextSize} from '../../data/store/settings';
 import {say} from '../../logic/localization';
+import {AddToCollectionSheet} from './AddToCollectionSheet';
+import {ShareSheet} from './ShareSheet';
 
-export function HymnToolbar() {
+export function HymnToolbar({hymn, onEditNote}) {
+  const {number} = hymn;
   const dispatch = useDispatch();
   const size = useSelector(selectTextSize);
+  const isFavorite = useSelector(state => selectIsFavorite(state, number));
+  const note = useSelector(state => selectNote(state, number));
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
   return (
     <BottomBar>
       <BarButton
+        aria-label={say('hymn.changeSize', {size})}
         glyph="format-size"
         label={say('hymn.size', {size})}
         onPress={() => dispatch(cycleTextSize())}
         testID="hymn.fontSize"
       />
+      <BarButton
+        aria-label={say(isFavorite ? 'favorites.remove' : 'favorites.add')}
+        glyph={isFavorite ? 'favorite' : 'favorite-border'}
+        label={say('hymn.favorite')}
+        onPress={() => dispatch(setFavorite(number, !isFavorite))}
+        testID="hymn.favorite"
+      />
+      <BarButton
+        aria-label={say(note ? 'note.edit' : 'note.add')}
+        glyph={note ? 'sticky-note-2' : 'edit-note'}
+        label={say('labels.note')}
+        onPress={onEditNote}
+        testID="hymn.note"
+      />
+      <BarButton
+        aria-label={say('collections.add')}
+        glyph="playlist-add"
+        label={say('hymn.collection')}
+        onPress={() => setSheet('collections')}
+        testID="hymn.addToCollection"
+      />
+      <BarButton
+        aria-label={say('share.title')}
+        glyph="share"
+        label={say('share.title')}
+        onPress={() => setSheet('share')}
+        testID="hymn.share"
+      />
+      {sheet === 'collections' && (
+        <AddToCollectionSheet number={number} onClose={close} />
+      )}
+      {sheet === 'share' && (
+        <ShareSheet hymn={hymn} note={note} onClose={close} />
+      )}
     </BottomBar>
   );
 }

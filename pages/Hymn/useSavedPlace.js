@@ -1,9 +1,8 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {savePlace} from '../../data/store/history';
-import {onAppLeave} from '../../device/appState';
+import {useOnLeaving} from './useOnLeaving';
 
 const SETTLE_MS = 500;
 
@@ -38,14 +37,6 @@ export function useSavedPlace(number, resumedStanza) {
   const [keeper] = useState(() =>
     createKeeper(dispatch, number, resumedStanza),
   );
-  useFocusEffect(
-    useCallback(() => {
-      const stopListening = onAppLeave(keeper.save);
-      return () => {
-        stopListening();
-        keeper.save();
-      };
-    }, [keeper]),
-  );
+  useOnLeaving(keeper.save);
   return keeper.moveTo;
 }

@@ -12,6 +12,7 @@ import {COLUMN, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {LYRIC_LINE} from '../../styles/type';
 import {Page} from '../Page';
+import {NotificationSetting} from './NotificationSetting';
 
 function TextSizeSetting() {
   const styles = useStyles();
@@ -59,12 +60,22 @@ function ClearHistorySetting() {
   );
 }
 
-export function SettingsPage() {
+export function SettingsPage({navigation}) {
   return (
     <Page title={say('tabs.settings')}>
       <ScrollView contentContainerStyle={useStyles().column}>
+        <NotificationSetting />
         <TextSizeSetting />
-        <ClearHistorySetting />
+        <View>
+          <ClearHistorySetting />
+          <MenuRow
+            glyph="info-outline"
+            label={say('about.title')}
+            leadsOn
+            onPress={() => navigation.navigate('about')}
+            testID="settings.about"
+          />
+        </View>
       </ScrollView>
     </Page>
   );

@@ -4,7 +4,7 @@ import path from 'node:path';
 import Metro from 'metro';
 
 import {metroConfig} from '../metro.js';
-import {ROOT} from '../paths.cjs';
+import {ROOT, SAMPLE} from '../paths.cjs';
 import {previewPage} from './page.js';
 
 const LITERATA = '@expo-google-fonts/literata';
@@ -46,6 +46,11 @@ export async function buildPreview({
 
   fs.mkdirSync(out, {recursive: true});
   fs.writeFileSync(path.join(out, 'app.js'), code);
+  if (book.about?.sample) {
+    fs.cpSync(path.join(SAMPLE, 'audio'), path.join(out, 'audio'), {
+      recursive: true,
+    });
+  }
   const copied = fonts.map(({source, ...font}) => {
     const name = path.basename(source);
     fs.copyFileSync(

@@ -1,0 +1,42 @@
+import {audioBase as configuredBase} from '../../app.json';
+import {audioFiles} from '../../device/audioFiles';
+import {SAMPLE_AUDIO_BASE} from '../../device/sampleAudio';
+import {audioUrl, cacheName, filesToEvict} from '../../logic/audioCache';
+import {aboutBook} from '../hymnal/book';
+import {PLAYED_AUDIO} from '../storage/records';
+import {selectSaved, updateSaved} from '../store/saved';
+import {downloadTune} from './download';
+
+const audioBase = configuredBase || (aboutBook.sample && SAMPLE_AUDIO_BASE);
+
+export const canListenTo = hymn => Boolean(audioBase && hymn.audioKey);
+
+export const forgetTune = key =>
+  audioFiles.remove(cacheName(key)).catch(() => {});
+
+/** Resolves to a local address for a tune, which it downloads if need be. */
+export const cachedTune = (key, signal) => async (dispatch, getState) => {
+  const name = cacheName(key);
+  let files = await audioFiles.list();
+  if (!files.some(file => file.name === name) && !signal.aborted) {
+    await downloadTune(audioUrl(audioBase, key), name, signal);
+    files = await audioFiles.list();
+  }
+  // A newer request may have a download under way, which eviction would delete.
+  if (signal.aborted) {
+    throw new Error('The tune is no longer wanted');
+  }
+
+  const present = new Set(files.map(file => file.name));
+  const withThisFirst = played => [
+    name,
+    ...played.filter(other => other !== name && present.has(other)),
+  ];
+  // If the order cannot be saved the tune still plays, and is not evicted.
+  await dispatch(updateSaved(PLAYED_AUDIO, withThisFirst, {quiet: true}));
+  const played = withThisFirst(selectSaved(getState(), PLAYED_AUDIO));
+  await Promise.allSettled(
+    filesToEvict(files, played).map(file => audioFiles.remove(file.name)),
+  );
+  return audioFiles.uriOf(name);
+};

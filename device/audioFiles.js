@@ -1,0 +1,52 @@
+import RNFS from 'react-native-fs';
+
+// The folder's path changes between installs, so only names are ever stored.
+const FOLDER = `${RNFS.CachesDirectoryPath}/audio`;
+const PROGRESS_EVERY_MS = 250;
+
+const pathOf = name => `${FOLDER}/${name}`;
+
+export const audioFiles = {
+  /** Resolves to the `{name, size}` of each file. */
+  async list() {
+    // The system may have purged the folder.
+    await RNFS.mkdir(FOLDER);
+    const entries = await RNFS.readDir(FOLDER);
+    return entries.map(({name, size}) => ({name, size: Number(size)}));
+  },
+
+  /**
+   * Gives `{finished, cancel}`. `finished` resolves to `{status, size,
+   * expectedSize}` for any answer, and on iOS may never settle.
+   */
+  download(url, name, onProgress) {
+    let expectedSize = 0;
+    const {jobId, promise} = RNFS.downloadFile({
+      fromUrl: url,
+      toFile: pathOf(name),
+      cacheable: false,
+      connectionTimeout: 15000,
+      progressInterval: PROGRESS_EVERY_MS,
+      // iOS reports progress only if `begin` is given too.
+      begin: ({contentLength}) => {
+        expectedSize = contentLength;
+        onProgress(contentLength);
+      },
+      progress: ({bytesWritten}) => onProgress(bytesWritten),
+    });
+    return {
+      finished: promise.then(({statusCode, bytesWritten}) => ({
+        status: statusCode,
+        size: bytesWritten,
+        expectedSize,
+      })),
+      cancel: () => RNFS.stopDownload(jobId),
+    };
+  },
+
+  head: (name, length) => RNFS.read(pathOf(name), length, 0, 'ascii'),
+  rename: (from, to) => RNFS.moveFile(pathOf(from), pathOf(to)),
+  /** Rejects if there is no such file. */
+  remove: name => RNFS.unlink(pathOf(name)),
+  uriOf: async name => `file://${pathOf(name)}`,
+};

@@ -1,0 +1,69 @@
+// The same files as on a phone, kept in the browser's Cache Storage.
+const openCache = () => caches.open('audio');
+
+const addressOf = name => `/audio-cache/${name}`;
+
+async function blobOf(name) {
+  const response = await (await openCache()).match(addressOf(name));
+  return response.blob();
+}
+
+const put = async (name, blob) =>
+  (await openCache()).put(addressOf(name), new Response(blob));
+
+async function fetchInto(url, name, onProgress, signal) {
+  const response = await fetch(url, {
+    cache: 'no-store',
+    credentials: 'omit',
+    referrerPolicy: 'no-referrer',
+    signal,
+  });
+  let size = 0;
+  const counter = new TransformStream({
+    transform(chunk, stream) {
+      onProgress((size += chunk.length));
+      stream.enqueue(chunk);
+    },
+  });
+  const {headers, status} = response;
+  await put(
+    name,
+    await new Response(response.body.pipeThrough(counter), {headers}).blob(),
+  );
+  return {status, size, expectedSize: Number(headers.get('content-length'))};
+}
+
+let lastUri;
+
+export const audioFiles = {
+  async list() {
+    const requests = await (await openCache()).keys();
+    const names = requests.map(({url}) => url.split('/').pop());
+    return Promise.all(
+      names.map(async name => ({name, size: (await blobOf(name)).size})),
+    );
+  },
+
+  download(url, name, onProgress) {
+    const controller = new AbortController();
+    return {
+      finished: fetchInto(url, name, onProgress, controller.signal),
+      cancel: () => controller.abort(),
+    };
+  },
+
+  async head(name, length) {
+    const bytes = await (await blobOf(name)).slice(0, length).arrayBuffer();
+    return String.fromCharCode(...new Uint8Array(bytes));
+  },
+  async rename(from, to) {
+    await put(to, await blobOf(from));
+    await audioFiles.remove(from);
+  },
+  remove: async name => (await openCache()).delete(addressOf(name)),
+  async uriOf(name) {
+    URL.revokeObjectURL(lastUri);
+    lastUri = URL.createObjectURL(await blobOf(name));
+    return lastUri;
+  },
+};

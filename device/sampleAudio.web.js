@@ -1,0 +1,2 @@
+// The preview serves them beside its page.
+export const SAMPLE_AUDIO_BASE = 'audio';

@@ -1,0 +1,49 @@
+// Stand-ins for the Notifier, the Player and the audio files.
+
+export const notifier = {
+  requestPermission: async () => notifier.permission,
+  readPermission: async () => notifier.permission,
+  async schedule(date, title, body, payload) {
+    notifier.scheduled = [
+      ...notifier.scheduled.filter(
+        other =>
+          other.date > new Date() &&
+          other.date.toDateString() !== date.toDateString(),
+      ),
+      {date, title, body, payload},
+    ];
+  },
+  async cancelAll() {
+    notifier.scheduled = [];
+  },
+  onOpen(handler) {
+    notifier.tap = handler;
+    return () => {};
+  },
+};
+
+export const player = {
+  play: async () => player.emit({status: 'playing'}),
+  pause: async () => player.emit({status: 'paused'}),
+  stop: jest.fn(async () => {}),
+  onStatus(handler) {
+    player.emit = handler;
+  },
+};
+
+/** An empty cache on a phone in airplane mode, unless a test adds `files`. */
+export const audioFiles = {
+  list: async () => audioFiles.files,
+  download: () => ({
+    finished: Promise.reject(new Error('offline')),
+    cancel() {},
+  }),
+  remove: async () => {},
+  uriOf: async name => `file:///cache/${name}`,
+};
+
+export function resetDevice() {
+  Object.assign(notifier, {permission: 'granted', scheduled: []});
+  audioFiles.files = [];
+  player.stop.mockClear();
+}

@@ -1,0 +1,23 @@
+import moment from 'moment';
+
+const DAYS_AHEAD = 30;
+
+/** Today at `time`, which is "HH:mm". */
+export const dateAt = time => moment(time, 'HH:mm').toDate();
+
+export const timeOf = date => moment(date).format('HH:mm');
+
+/** The next 30 moments at which the wall clock reads `time`, one for each day. */
+export function notificationDates(now, time) {
+  const [hour, minute] = time.split(':').map(Number);
+  return Array.from({length: DAYS_AHEAD + 1}, (_, days) =>
+    moment(now)
+      .set({hour: 12})
+      .add(days, 'days')
+      .set({hour, minute})
+      .startOf('minute')
+      .toDate(),
+  )
+    .filter(date => date > now)
+    .slice(0, DAYS_AHEAD);
+}

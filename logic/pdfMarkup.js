@@ -1,0 +1,57 @@
+import escape from 'escape-html';
+
+import {
+  CHORUS_LABEL,
+  creditLines,
+  hymnHeading,
+  sungOrder,
+} from './hymnLayout.js';
+import {PAPER, pdfPages, PRINT} from './pdfPages.js';
+
+// No fixed heights, and no break after the last page: iOS would add a blank one.
+const styleSheet = margin => `
+@page { size: A4; margin: ${margin}pt }
+body { margin: 0; color: #000; overflow-wrap: anywhere; -webkit-text-size-adjust: none;
+  font: ${PRINT.fontSize}pt/${PRINT.lineHeight}pt Georgia, "Noto Serif", "Times New Roman", serif }
+section + section { page-break-before: always }
+h1 { font-size: ${PRINT.headingSize}pt; line-height: ${PRINT.headingHeight}pt; margin: 0 0 ${PRINT.headingGap}pt }
+p { margin: 0 }
+.columns { display: flex; column-gap: ${PRINT.columnGap}pt }
+.columns > div { flex: 1; min-width: 0 }
+.stanza, .chorus { page-break-inside: avoid; padding-bottom: ${PRINT.partGap}pt }
+.stanza { padding-left: ${PRINT.stanzaIndent}pt }
+.stanza > b { float: left; margin-left: -${PRINT.stanzaIndent}pt }
+.chorus { padding-left: ${PRINT.chorusIndent}pt; font-style: italic }
+.columns p { padding-left: ${PRINT.wrapIndent}pt; text-indent: -${PRINT.wrapIndent}pt }
+.note { margin-top: ${PRINT.partGap}pt; white-space: pre-wrap }`;
+
+const paragraphs = lines =>
+  lines.map(line => `<p>${escape(line)}</p>`).join('');
+
+const partMarkup = ({kind, index, lines}) =>
+  `<div class="${kind}"><b>${kind === 'chorus' ? CHORUS_LABEL : index}</b>${paragraphs(lines)}</div>`;
+
+const columnMarkup = parts => `<div>${parts.map(partMarkup).join('')}</div>`;
+
+function hymnMarkup({hymn, note}, labelOf) {
+  const heading = hymnHeading(hymn);
+  const credits = creditLines(hymn, labelOf);
+  const pages = pdfPages({heading, credits, parts: sungOrder(hymn)}).map(
+    columns =>
+      `<h1>${escape(heading)}</h1><div class="columns">${columns.map(columnMarkup).join('')}</div>`,
+  );
+  const noteMarkup = note
+    ? `<p class="note"><b>${labelOf('note')}:</b> ${escape(note)}</p>`
+    : '';
+  return `<section>${pages.join('</section><section>')}${paragraphs(credits)}${noteMarkup}</section>`;
+}
+
+/**
+ * The HTML that becomes a PDF, with each of `entries`, `{hymn, note?}`, starting
+ * a page. `margin` is 0 where the printer adds its own.
+ */
+export const pdfMarkup = ({title, entries, labelOf, margin = PAPER.margin}) =>
+  `<!doctype html><html lang="es"><head><meta charset="utf-8"><title>${escape(title)}</title>` +
+  `<style>${styleSheet(margin)}</style></head><body>` +
+  entries.map(entry => hymnMarkup(entry, labelOf)).join('') +
+  '</body></html>';

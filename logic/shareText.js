@@ -1,0 +1,23 @@
+import {
+  CHORUS_LABEL,
+  creditLines,
+  hymnHeading,
+  sungOrder,
+} from './hymnLayout.js';
+
+/** A hymn as plain text. `labelOf` names each credit role, and `note`. */
+export function shareText({hymn, note}, labelOf) {
+  const parts = sungOrder(hymn).map(({kind, index, lines}) => [
+    kind === 'chorus' ? CHORUS_LABEL : index,
+    ...lines,
+  ]);
+  return [
+    [hymnHeading(hymn)],
+    ...parts,
+    creditLines(hymn, labelOf),
+    note ? [`${labelOf('note')}:`, note] : [],
+  ]
+    .filter(lines => lines.length > 0)
+    .map(lines => lines.join('\n'))
+    .join('\n\n');
+}

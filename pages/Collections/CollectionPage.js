@@ -1,0 +1,37 @@
+import {useEffect} from 'react';
+import {useSelector} from 'react-redux';
+
+import {EmptyState} from '../../components/lists/EmptyState';
+import {selectCollection} from '../../data/store/collections';
+import {say} from '../../logic/localization';
+import {Page} from '../Page';
+import {CollectionToolbar} from './CollectionToolbar';
+import {ReorderableHymns} from './ReorderableHymns';
+
+export function CollectionPage({navigation, route}) {
+  const collection = useSelector(state =>
+    selectCollection(state, route.params.id),
+  );
+  const isDeleted = !collection;
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  return (
+    collection && (
+      <Page
+        footer={<CollectionToolbar collection={collection} />}
+        onBack={navigation.goBack}
+        testID="collection.header"
+        title={collection.name}>
+        {collection.hymnNumbers.length > 0 ? (
+          <ReorderableHymns collection={collection} />
+        ) : (
+          <EmptyState glyph="playlist-add" message={say('collections.empty')} />
+        )}
+      </Page>
+    )
+  );
+}

@@ -1,0 +1,41 @@
+import {useDispatch, useSelector} from 'react-redux';
+
+import {EmptyState} from '../components/lists/EmptyState';
+import {
+  selectAreFavoritesLoaded,
+  selectFavoriteNumbers,
+  setFavorite,
+} from '../data/store/favorites';
+import {say} from '../logic/localization';
+import {HymnList} from './HymnList';
+import {Page} from './Page';
+import {RemovableRow} from './RemovableRow';
+
+export function FavoritesPage() {
+  const dispatch = useDispatch();
+  const numbers = useSelector(selectFavoriteNumbers);
+  const isLoaded = useSelector(selectAreFavoritesLoaded);
+  return (
+    <Page title={say('tabs.favorites')}>
+      <HymnList
+        ListEmptyComponent={
+          isLoaded ? (
+            <EmptyState
+              glyph="favorite-border"
+              message={say('favorites.none')}
+            />
+          ) : null
+        }
+        listID="favorites"
+        numbers={numbers}
+        renderItem={({item}) => (
+          <RemovableRow
+            listID="favorites"
+            number={item}
+            onRemove={() => dispatch(setFavorite(item, false))}
+          />
+        )}
+      />
+    </Page>
+  );
+}

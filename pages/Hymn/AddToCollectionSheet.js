@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {MenuRow} from '../../components/lists/MenuRow';
+import {NameForm} from '../../components/popups/NameForm';
+import {Sheet} from '../../components/popups/Sheet';
+import {
+  addToCollection,
+  createCollection,
+  selectCollections,
+} from '../../data/store/collections';
+import {noticeShown} from '../../data/store/notice';
+import {say} from '../../logic/localization';
+
+// The sheet covers the page's messages, so it shows refusals itself.
+const QUIET = {quiet: true};
+
+export function AddToCollectionSheet({number, onClose}) {
+  const dispatch = useDispatch();
+  const collections = useSelector(selectCollections);
+  const [isNaming, setIsNaming] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+
+  async function announcing(change) {
+    const outcome = await dispatch(change);
+    if (outcome.ok) {
+      dispatch(noticeShown({phrase: 'collections.added'}));
+    }
+    return outcome;
+  }
+
+  async function addTo(id) {
+    const {ok, phrase} = await announcing(addToCollection(id, number, QUIET));
+    return ok ? onClose() : setRefusal({id, phrase});
+  }
+
+  const rowFor = ({id, name, hymnNumbers}, index) => (
+    <MenuRow
+      aria-checked={hymnNumbers.includes(number)}
+      detail={say('hymnCount', {count: hymnNumbers.length})}
+      glyph={
+        hymnNumbers.includes(number) ? 'check-circle' : 'radio-button-unchecked'
+      }
+      key={id}
+      label={name}
+      onPress={() => addTo(id)}
+      problem={refusal?.id === id && say(refusal.phrase)}
+      role="checkbox"
+      testID={`addTo.row.${index + 1}`}
+    />
+  );
+
+  return (
+    <Sheet
+      onClose={onClose}
+      testID="addTo"
+      title={say(isNaming ? 'collections.new' : 'collections.add')}>
+      {isNaming ? (
+        <NameForm
+          onClose={onClose}
+          onSubmit={name => announcing(createCollection(name, [number], QUIET))}
+        />
+      ) : (
+        <>
+          <MenuRow
+            glyph="add"
+            label={say('collections.new')}
+            onPress={() => setIsNaming(true)}
+            testID="addTo.new"
+          />
+          {collections.map(rowFor)}
+        </>
+      )}
+    </Sheet>
+  );
+}
