@@ -35,7 +35,6 @@ test('damage that breaks Home itself ends on the same screen', async () => {
   console.error.mockImplementationOnce(() => {});
   await launch();
   expect(screen.getByText('Reinstall the app')).toBeVisible();
-  console.error.mockClear();
 });
 
 test('a book is validated once, and again when it changes', async () => {
