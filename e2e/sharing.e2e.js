@@ -73,3 +73,31 @@ test("the real book's 634 hymns print as 634 pages", async ({page}) => {
     /Pages: +634\n/,
   );
 });
+
+test('six stanzas with a chorus stay whole at 12 pt, and the next hymn starts a page', async ({
+  page,
+}) => {
+  const [long, short] = [8, 11].map(number =>
+    BOOKS.sample().hymns.find(hymn => hymn.number === number),
+  );
+  await page.setContent(markupOf([long, short]));
+  const input = await page.pdf({preferCSSPageSize: true});
+  const read = (tool, ...options) =>
+    execFileSync(tool, options, {input, encoding: 'utf8'});
+  const [first, second, rest] = read('pdftotext', '-raw', '-', '-').split('\f');
+  for (const stanza of long.stanzas) {
+    expect(first).toContain(stanza);
+  }
+  expect(second).toMatch(/^11\. /);
+  expect(rest).toBe('');
+  const sizes = read(
+    'pdftohtml',
+    '-xml',
+    '-stdout',
+    '-zoom',
+    '1',
+    '-',
+    'hymns',
+  ).match(/size="\d+"/g);
+  expect(new Set(sizes)).toEqual(new Set(['size="16"', 'size="12"']));
+});
