@@ -7,7 +7,7 @@ import {COLUMN} from '../styles/metrics';
 import {useOpenHymn} from './useOpenHymn';
 
 /** A screenful of rows at first, and then two more screenfuls either way. */
-export const LIST_WINDOW = {initialNumToRender: 10, windowSize: 5};
+export const LIST_WINDOW = {initialNumToRender: 12, windowSize: 5};
 
 /** The row that opens hymn `number`. Its test id is `${listID}.row.${number}`. */
 export const OpeningRow = memo(function Row({number, listID, ...props}) {
