@@ -38,7 +38,10 @@ test('Back returns to the list where it was left', async ({app}) => {
   const list = app.byId('search.list');
   await app.launch();
   await app.tap('tab.search');
-  await app.byId('search.row.30').scrollIntoViewIfNeeded();
+  // Rows are drawn as the list nears them.
+  for (const number of [12, 20, 30]) {
+    await app.byId(`search.row.${number}`).scrollIntoViewIfNeeded();
+  }
   const offset = await list.evaluate(element => element.scrollTop);
   await app.tap('search.row.30', 'nav.back');
   expect(offset).toBeGreaterThan(1000);
