@@ -12,7 +12,11 @@ const USAGE = `Usage: npm run hymnal -- SOURCE [--out FILE]
   SOURCE      a hymnbook as plain text or JSON (see docs/hymnbooks.md)
   --out FILE  write the book there instead of bundling it with the app`;
 
-const OPTIONS = {out: {type: 'string'}, help: {type: 'boolean', short: 'h'}};
+const OPTIONS = {
+  out: {type: 'string'},
+  audio: {type: 'string'},
+  help: {type: 'boolean', short: 'h'},
+};
 
 function fail(message) {
   console.error(message);
@@ -36,7 +40,7 @@ function run() {
     return fail(`${source}: the book would replace its own source`);
   }
 
-  const {book, warnings} = importBook(source);
+  const {book, warnings} = importBook(source, {audio: userPath(values.audio)});
   writeBook(out, book);
   if (warnings.length > 0) {
     console.warn(`Worth checking:\n${describeAll(warnings)}\n`);

@@ -6,6 +6,7 @@ import {ImportFailure} from './report.js';
 const CAUSES = {
   ENOENT: 'there is no such file',
   EISDIR: 'this is a folder, not a file',
+  ENOTDIR: 'this is a file, not a folder',
   EACCES: 'permission denied',
 };
 
@@ -17,6 +18,12 @@ function onFile(file, verb, action) {
     throw new ImportFailure([{file, cause}]);
   }
 }
+
+/** A folder's entries in name order, without the hidden ones. */
+export const listFolder = folder =>
+  onFile(folder, 'read', () => fs.readdirSync(folder, {withFileTypes: true}))
+    .filter(entry => !entry.name.startsWith('.'))
+    .sort((a, b) => (a.name < b.name ? -1 : 1));
 
 /** A UTF-8 file's text, with "\n" between its lines. */
 export function readText(file) {

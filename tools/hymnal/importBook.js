@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import {assembleBook} from './assembleBook.js';
+import {withAudio} from './audio.js';
 import {readJson} from './readers/json.js';
 import {readPlainText} from './readers/plainText.js';
 import {createReport} from './report.js';
@@ -26,6 +27,9 @@ export function importBook(source, options = {}) {
     ...options.about,
   };
   const book = assembleBook({...draft, about}, report);
+  if (options.audio) {
+    book.hymns = withAudio(book.hymns, options.audio, report);
+  }
   report.failOnProblems();
   return {book, warnings: report.warnings};
 }
