@@ -43,15 +43,23 @@ const HYMN_FIELDS = [
   ['audioKey', 'text or null', isTextOrNull],
 ];
 
-/** What is wrong with one Hymn record, as sentences. Empty when it is sound. */
-export function hymnProblems(hymn) {
+const sentences = faults => faults.map(fault => fault.cause);
+
+/** What is wrong with one Hymn record, as `{field, cause}`. */
+export function hymnFaults(hymn) {
   if (!isObject(hymn)) {
-    return ['a hymn must be an object'];
+    return [{cause: 'a hymn must be an object'}];
   }
   return HYMN_FIELDS.filter(([name, , test]) => !test(hymn[name], hymn)).map(
-    ([name, expected]) => `hymn ${hymn.number}: ${name} must be ${expected}`,
+    ([field, expected]) => ({
+      field,
+      cause: `hymn ${hymn.number}: ${field} must be ${expected}`,
+    }),
   );
 }
+
+/** The same as sentences. Empty when the record is sound. */
+export const hymnProblems = hymn => sentences(hymnFaults(hymn));
 
 function themeProblems(theme, numbers) {
   if (
@@ -66,40 +74,62 @@ function themeProblems(theme, numbers) {
       .filter(number => !numbers.has(number))
       .map(number => `theme ${theme.name}: there is no hymn ${number}`),
     ...repeats(theme.hymnNumbers).map(
-      number => `theme ${theme.name}: hymn ${number} is listed twice`,
+      ([, number]) => `theme ${theme.name}: hymn ${number} is listed twice`,
     ),
   ];
 }
 
+// Each value that came earlier too, as `[index, value]`.
 function repeats(values) {
   const seen = new Set();
-  return values.filter(value => seen.has(value) || !seen.add(value));
+  const found = [];
+  values.forEach((value, index) => {
+    if (seen.has(value)) {
+      found.push([index, value]);
+    }
+    seen.add(value);
+  });
+  return found;
 }
 
-/** What is wrong with a book apart from the inside of its Hymn records. */
-export function outlineProblems({about, numbers, themes}) {
-  const problems = repeats(numbers).map(n => `hymn ${n} appears twice`);
-  if (!isText(about?.title)) {
-    problems.push('about.title must be text');
-  }
-  if (!isString(about?.credits ?? '')) {
-    problems.push('about.credits must be text');
-  }
-  if (numbers.length === 0) {
-    problems.push('the book has no hymns');
-  }
+function themeFaults(themes, numbers) {
   if (!Array.isArray(themes)) {
-    return [...problems, 'themes must be a list'];
+    return [{cause: 'themes must be a list'}];
   }
   const known = new Set(numbers);
   return [
-    ...problems,
-    ...themes.flatMap(theme => themeProblems(theme, known)),
-    ...repeats(themes.map(theme => theme?.id)).map(
-      id => `theme ${id} appears twice`,
+    ...themes.flatMap((theme, themeIndex) =>
+      themeProblems(theme, known).map(cause => ({themeIndex, cause})),
     ),
+    ...repeats(themes.map(theme => theme?.id)).map(([themeIndex, id]) => ({
+      themeIndex,
+      cause: `theme ${id} appears twice`,
+    })),
   ];
 }
+
+/**
+ * What is wrong with a book apart from the inside of its Hymn records, as
+ * `{cause}`, with a `numberIndex` or `themeIndex` where one entry is at fault.
+ */
+export function outlineFaults({about, numbers, themes}) {
+  const general = [
+    !isText(about?.title) && 'about.title must be text',
+    !isString(about?.credits ?? '') && 'about.credits must be text',
+    numbers.length === 0 && 'the book has no hymns',
+  ];
+  return [
+    ...repeats(numbers).map(([numberIndex, number]) => ({
+      numberIndex,
+      cause: `hymn ${number} appears twice`,
+    })),
+    ...general.filter(Boolean).map(cause => ({cause})),
+    ...themeFaults(themes, numbers),
+  ];
+}
+
+/** The same as sentences. Empty when the outline is sound. */
+export const outlineProblems = outline => sentences(outlineFaults(outline));
 
 /** What is wrong with a whole `{about, hymns, themes}` book. */
 export function bookProblems(book) {

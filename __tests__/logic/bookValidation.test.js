@@ -1,4 +1,8 @@
-import {bookProblems} from '../../logic/bookValidation.js';
+import {
+  bookProblems,
+  hymnFaults,
+  outlineFaults,
+} from '../../logic/bookValidation.js';
 import {generateBook} from '../../tools/book/generate.js';
 
 test('generated books are valid, and the same for the same seed', () => {
@@ -25,4 +29,14 @@ test.each([
   const book = generateBook(5);
   damage(book);
   expect(bookProblems(book)).toContainEqual(expect.stringContaining(problem));
+});
+
+test('a fault points at its field, number or theme', () => {
+  const {about, hymns, themes} = generateBook(2);
+  expect(hymnFaults({...hymns[0], title: ''})).toMatchObject([
+    {field: 'title'},
+  ]);
+  expect(
+    outlineFaults({about, numbers: [1, 2, 1], themes: [themes[0], {}]}),
+  ).toMatchObject([{numberIndex: 2}, {themeIndex: 1}]);
 });
