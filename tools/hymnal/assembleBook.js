@@ -1,15 +1,46 @@
-import {hymnProblems} from '../../logic/bookValidation.js';
-import {isString} from '../../logic/shapes.js';
-import {checkOutline} from './checkOutline.js';
-import {cleanLine} from './cleanText.js';
+import {hymnFaults, outlineFaults} from '../../logic/bookValidation.js';
+import {isHymnNumber, isString} from '../../logic/shapes.js';
+import {aboutRecord} from './about.js';
 import {hymnRecord} from './hymnRecord.js';
 import {properNames} from './properNames.js';
 import {collectThemes} from './themes.js';
 
+// A field that the importer works out fails only because its source did.
+const DERIVED_FIELDS = ['titleFolded', 'firstLine', 'firstLineFolded'];
+
+function checkRecord(record, place, report) {
+  for (const {field, cause} of hymnFaults(record)) {
+    if (field === 'stanzas' && record.stanzas?.length === 0) {
+      report.problem(place, `hymn ${record.number} has no lyrics`);
+    } else if (!DERIVED_FIELDS.includes(field)) {
+      report.problem(place, cause);
+    }
+  }
+}
+
+function checkOutline({place, about, hymns, themes}, report) {
+  // A bad number is reported with its hymn, and needs no second mention.
+  const numbered = hymns.filter(hymn => isHymnNumber(hymn.number));
+  const numbers = numbered.map(hymn => hymn.number);
+  const firsts = new Map(
+    numbered.map(hymn => [hymn.number, hymn.place]).reverse(),
+  );
+  for (const fault of outlineFaults({about, numbers, themes})) {
+    const entry = numbered[fault.numberIndex] ?? themes[fault.themeIndex];
+    const first = firsts.get(numbers[fault.numberIndex]);
+    const elsewhere = first && first.file !== entry.place.file;
+    report.problem(
+      entry?.place ?? place,
+      elsewhere ? `${fault.cause}, first in ${first.file}` : fault.cause,
+    );
+  }
+}
+
 /**
  * The step that every reader feeds: it cleans, folds and validates a draft,
  * `{place, about, hymns, themes}`. A draft hymn has a Hymn record's own fields,
- * as found, and `tags`. Each hymn and theme has the `place` where it starts.
+ * as found, with `tags` and a `copyright`. Each hymn and theme has the `place`
+ * where it starts.
  */
 export function assembleBook(draft, report) {
   const names = properNames(
@@ -19,11 +50,11 @@ export function assembleBook(draft, report) {
   );
   const hymns = draft.hymns.map(hymn => {
     const record = hymnRecord(hymn, names);
-    recordProblems(record).forEach(cause => report.problem(hymn.place, cause));
+    checkRecord(record, hymn.place, report);
     return record;
   });
   const themes = collectThemes(draft);
-  const about = {...draft.about, title: cleanLine(draft.about.title)};
+  const about = aboutRecord(draft);
 
   checkOutline({...draft, about, themes}, report);
 
@@ -32,17 +63,4 @@ export function assembleBook(draft, report) {
     hymns: hymns.sort((a, b) => a.number - b.number),
     themes: themes.map(({place, ...theme}) => theme),
   };
-}
-
-// A field that the importer works out fails only because its source did.
-const DERIVED_FIELD = /: (titleFolded|firstLine|firstLineFolded) must/;
-
-function recordProblems(record) {
-  return hymnProblems(record)
-    .filter(cause => !DERIVED_FIELD.test(cause))
-    .map(cause =>
-      record.stanzas?.length === 0 && cause.includes(': stanzas must')
-        ? `hymn ${record.number} has no lyrics`
-        : cause,
-    );
 }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import {listFolder} from './files.js';
+import {isHidden, listFolder} from './files.js';
 
 const LEADING_NUMBER = /^\d+(?![\p{L}\d])/u;
 
@@ -29,7 +29,7 @@ export function withAudio(hymns, folder, report) {
     return keys.has(number) && `hymn ${number} has "${keys.get(number)}.mp3"`;
   };
 
-  for (const entry of listFolder(folder)) {
+  for (const entry of listFolder(folder).filter(each => !isHidden(each))) {
     const number = Number(LEADING_NUMBER.exec(entry.name)?.[0]);
     const cause = entry.isDirectory()
       ? 'folders inside the audio folder are not read'

@@ -1,20 +1,37 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {userPath} from '../command.js';
 import {IMPORTED_BOOK} from '../paths.cjs';
-import {writeBook} from './files.js';
+import {isReadOnly, writeJsonFiles} from './files.js';
 import {importBook} from './importBook.js';
-import {describeAll, ImportFailure} from './report.js';
+import {numbersBeside} from './numbering.js';
+import {describeAll, ImportFailure, refuse} from './report.js';
 import {summaryOf} from './summary.js';
 
-const USAGE = `Usage: npm run hymnal -- SOURCE [--out FILE]
+const USAGE = `Usage: npm run hymnal -- SOURCE [options]
 
-  SOURCE      a hymnbook as plain text or JSON (see docs/hymnbooks.md)
-  --out FILE  write the book there instead of bundling it with the app`;
+  SOURCE           a text or JSON file, or a folder of OpenLyrics or ChordPro
+  --out FILE       write the book there instead of bundling it with the app
+  --themes FILE    add themes, from lines such as "Navidad: 101-120, 305"
+  --audio DIR      link each hymn to its recording there, such as 45.mp3
+  --title TEXT     the book's title, for About
+  --credits TEXT   the book's credits, for About
+  --encoding NAME  of files with no byte-order mark (default: utf-8)
+  --numbers FILE   where to keep the numbers given to unnumbered songs
+                   (default: SOURCE.numbers.json)
+
+docs/hymnbooks.md describes the formats.`;
 
 const OPTIONS = {
   out: {type: 'string'},
+  themes: {type: 'string'},
   audio: {type: 'string'},
+  title: {type: 'string'},
+  credits: {type: 'string'},
+  encoding: {type: 'string'},
+  numbers: {type: 'string'},
   help: {type: 'boolean', short: 'h'},
 };
 
@@ -23,33 +40,70 @@ function fail(message) {
   process.exitCode = 1;
 }
 
-function run() {
+// A book written elsewhere can take its numbers along. The bundled book cannot:
+// git ignores it, and its numbers must outlive the clone.
+function usualNumbersFile(source, out) {
+  const beside = numbersBeside(source);
+  return out && !fs.existsSync(beside) && isReadOnly(path.dirname(beside))
+    ? path.join(path.dirname(out), path.basename(beside))
+    : beside;
+}
+
+function importAndSave(source, values) {
+  const {title, credits, encoding} = values;
+  const [themes, audio, namedOut, namedNumbers] = [
+    values.themes,
+    values.audio,
+    values.out,
+    values.numbers,
+  ].map(userPath);
+  const out = namedOut ?? IMPORTED_BOOK;
+  const numbers = namedNumbers ?? usualNumbersFile(source, namedOut);
+  if ([source, themes, numbers].includes(out)) {
+    refuse({file: out}, 'the book would replace its own source');
+  }
+
+  const about = {...(title && {title}), ...(credits && {credits})};
+  const result = importBook(source, {about, encoding, themes, audio, numbers});
+  const {book, warnings, numbersToSave} = result;
+  if (numbersToSave && isReadOnly(path.dirname(numbers))) {
+    refuse(
+      {file: numbers},
+      'this folder is read-only; keep the numbers elsewhere with --numbers FILE',
+    );
+  }
+  // The numbers go first: a book must never hold one that is not on file.
+  writeJsonFiles([
+    ...(numbersToSave ? [[numbers, numbersToSave]] : []),
+    [out, book],
+  ]);
+
+  if (warnings.length > 0) {
+    console.warn(`Worth checking:\n${describeAll(warnings)}\n`);
+  }
+  console.log(`${summaryOf(result)}\nWritten to ${out}`);
+  if (numbersToSave) {
+    console.log(
+      `Keep ${numbers}: with it, later imports move no number (see --numbers).`,
+    );
+  }
+}
+
+try {
   const {values, positionals} = parseArgs({
     options: OPTIONS,
     allowPositionals: true,
   });
   if (values.help) {
-    return console.log(USAGE);
+    console.log(USAGE);
+  } else if (
+    positionals.length !== 1 ||
+    [...positionals, ...Object.values(values)].includes('')
+  ) {
+    fail(USAGE);
+  } else {
+    importAndSave(userPath(positionals[0]), values);
   }
-  if (positionals.length !== 1) {
-    return fail(USAGE);
-  }
-  const source = userPath(positionals[0]);
-  const out = values.out === undefined ? IMPORTED_BOOK : userPath(values.out);
-  if (out === source) {
-    return fail(`${source}: the book would replace its own source`);
-  }
-
-  const {book, warnings} = importBook(source, {audio: userPath(values.audio)});
-  writeBook(out, book);
-  if (warnings.length > 0) {
-    console.warn(`Worth checking:\n${describeAll(warnings)}\n`);
-  }
-  console.log(`${summaryOf(book)}\nWritten to ${out}`);
-}
-
-try {
-  run();
 } catch (error) {
   if (error instanceof ImportFailure) {
     fail(`${error.message}\n\nNothing was imported.`);

@@ -1,7 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import {ImportFailure} from './report.js';
+import whatwgEncoding from 'whatwg-encoding';
+
+import {cleanLine} from './cleanText.js';
+import {checkLimit} from './limits.js';
+import {refuse} from './report.js';
 
 const CAUSES = {
   ENOENT: 'there is no such file',
@@ -10,45 +14,115 @@ const CAUSES = {
   EACCES: 'permission denied',
 };
 
+// What a wrong encoding leaves in the text, and the option that puts it right.
+const GARBLED = [
+  [/\0/, 'try --encoding utf-16le'],
+  [/Ã[¡©\u00ad³º±]/, 'its accents are garbled; try --encoding utf-8'],
+  [/\ufffd/, 'try --encoding windows-1252'],
+];
+
 function onFile(file, verb, action) {
   try {
     return action();
   } catch (error) {
-    const cause = `cannot ${verb} it: ${CAUSES[error.code] ?? error.message}`;
-    throw new ImportFailure([{file, cause}]);
+    refuse({file}, `cannot ${verb} it: ${CAUSES[error.code] ?? error.message}`);
   }
 }
 
-/** A folder's entries in name order, without the hidden ones. */
-export const listFolder = folder =>
-  onFile(folder, 'read', () => fs.readdirSync(folder, {withFileTypes: true}))
-    .filter(entry => !entry.name.startsWith('.'))
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
+export const statOf = file => onFile(file, 'read', () => fs.statSync(file));
 
-/** A UTF-8 file's text, with "\n" between its lines. */
-export function readText(file) {
+/** A folder's entries in name order. */
+export const listFolder = folder =>
+  onFile(folder, 'read', () =>
+    fs.readdirSync(folder, {withFileTypes: true}),
+  ).sort((a, b) => (a.name < b.name ? -1 : 1));
+
+export const isHidden = entry => entry.name.startsWith('.');
+
+/** Gives the place of an offset. Rising offsets cost one pass over the text. */
+export function placeFinder(file, text) {
+  let line = 1;
+  let lineEnd = text.indexOf('\n');
+  return offset => {
+    while (lineEnd >= 0 && lineEnd < offset) {
+      line++;
+      lineEnd = text.indexOf('\n', lineEnd + 1);
+    }
+    return {file, line};
+  };
+}
+
+/** A file's text, with "\n" between its lines. A BOM outranks `encoding`. */
+export function readText(file, encoding = 'utf-8') {
+  const name =
+    whatwgEncoding.labelToName(encoding) ??
+    refuse({file: '--encoding'}, `"${encoding}" is not a known encoding`);
+  checkLimit('bytes', statOf(file).size, {file});
   const bytes = onFile(file, 'read', () => fs.readFileSync(file));
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
-  // The decoder leaves U+FFFD for each bad byte, which tells us the line.
-  const garbled = text.search(/[\0\ufffd]/);
-  if (garbled >= 0) {
-    const line = text.slice(0, garbled).split('\n').length;
-    const cause = 'this is not UTF-8 text; save the file as UTF-8';
-    throw new ImportFailure([{file, line, cause}]);
+  const text = whatwgEncoding
+    .decode(bytes, name)
+    .replace(/\r\r\n|\r\n?/g, '\n');
+  for (const [sign, advice] of GARBLED) {
+    const offset = text.search(sign);
+    if (offset >= 0) {
+      refuse(
+        placeFinder(file, text)(offset),
+        `this does not read as ${name} text: ${advice}`,
+      );
+    }
   }
   return text;
 }
 
-/** Replaces `file` in one step, so that a failure leaves the old book whole. */
-export function writeBook(file, book) {
-  const draft = `${file}.${process.pid}.draft`;
-  onFile(file, 'write', () => {
-    fs.mkdirSync(path.dirname(file), {recursive: true});
-    try {
-      fs.writeFileSync(draft, `${JSON.stringify(book, null, 2)}\n`);
-      fs.renameSync(draft, file);
-    } finally {
-      fs.rmSync(draft, {force: true});
-    }
+/** A file's cleaned lines, as `{text, place}`. */
+export function readLines(file, encoding) {
+  const whole = readText(file, encoding);
+  checkLimit('lines', placeFinder(file, whole)(whole.length).line, {file});
+  return whole.split('\n').flatMap((typed, index) => {
+    const place = {file, line: index + 1};
+    // Word processors have line breaks of their own, which editors do not count.
+    return typed.split(/[\v\u2028\u2029]/).map(piece => {
+      checkLimit('lineLength', piece.length, place);
+      return {text: cleanLine(piece), place};
+    });
   });
+}
+
+/** Whether a folder forbids writing, or is marked so: root could ignore that. */
+export function isReadOnly(folder) {
+  try {
+    fs.accessSync(folder, fs.constants.W_OK);
+    // eslint-disable-next-line no-bitwise
+    return (fs.statSync(folder).mode & 0o222) === 0;
+  } catch (error) {
+    return error.code !== 'ENOENT';
+  }
+}
+
+/**
+ * Saves `[file, value]` pairs as JSON. All are drafted before any is replaced,
+ * and each is replaced in one step, so that a failure leaves the old ones whole.
+ */
+export function writeJsonFiles(pairs) {
+  const drafts = new Map();
+  try {
+    for (const [file, value] of pairs) {
+      onFile(file, 'write', () => {
+        if (fs.statSync(file, {throwIfNoEntry: false})?.isDirectory()) {
+          throw new Error(CAUSES.EISDIR);
+        }
+        fs.mkdirSync(path.dirname(file), {recursive: true});
+        drafts.set(file, `${file}.${process.pid}.draft`);
+        fs.writeFileSync(
+          drafts.get(file),
+          `${JSON.stringify(value, null, 2)}\n`,
+        );
+      });
+    }
+    drafts.forEach((draft, file) =>
+      onFile(file, 'write', () => fs.renameSync(draft, file)),
+    );
+  } finally {
+    drafts.forEach(draft => fs.rmSync(draft, {force: true}));
+  }
 }

@@ -1,6 +1,7 @@
 import {fold} from '../../logic/fold.js';
 import {isObject, isString, isText} from '../../logic/shapes.js';
-import {cleanLine, cleanLyrics} from './cleanText.js';
+import {cleanLine, cleanLyrics, cleanStanza} from './cleanText.js';
+import {checkLimit} from './limits.js';
 import {readableTitle} from './readableTitle.js';
 
 // A line wholly in brackets is an echo or a direction, and no one looks it up.
@@ -42,15 +43,16 @@ const blankToNull = value => (value === '' ? null : (value ?? null));
 /** A draft hymn as a Hymn record. `names` are the words that keep a capital. */
 export function hymnRecord(draft, names) {
   const typedTitle = cleanLine(draft.title);
+  checkLimit('lineLength', typedTitle?.length, draft.place);
   const title = isString(typedTitle)
     ? readableTitle(typedTitle, names)
     : typedTitle;
   const stanzas = Array.isArray(draft.stanzas)
-    ? draft.stanzas.map(cleanLyrics)
+    ? draft.stanzas.map(cleanStanza)
     : draft.stanzas;
   const chorus = blankToNull(cleanLyrics(draft.chorus));
   const firstLine = firstLineOf(
-    cleanLyrics(draft.firstLine),
+    cleanStanza(draft.firstLine, 0),
     stanzas,
     chorus,
     title,

@@ -16,6 +16,11 @@ export class ImportFailure extends Error {
   }
 }
 
+/** Gives up on a file that cannot be read any further. */
+export function refuse(place, cause) {
+  throw new ImportFailure([{...place, cause}]);
+}
+
 /**
  * Collects what is wrong with a source, so that one run can tell it all.
  * A problem fails the import and a warning does not. A place is `{file, line}`.
@@ -27,6 +32,18 @@ export function createReport() {
     warnings,
     problem: (place, cause) => problems.push({...place, cause}),
     warn: (place, cause) => warnings.push({...place, cause}),
+    /** Gives what `read` gives, or notes its failure and gives `fallback`. */
+    attempt(read, fallback) {
+      try {
+        return read();
+      } catch (error) {
+        if (!(error instanceof ImportFailure)) {
+          throw error;
+        }
+        error.problems.forEach(problem => problems.push(problem));
+        return fallback;
+      }
+    },
     failOnProblems() {
       if (problems.length > 0) {
         throw new ImportFailure(problems.sort(byPlace));

@@ -1,5 +1,32 @@
-/** What an imported book holds, as lines for the person who imported it. */
-export function summaryOf({about, hymns, themes}) {
+import path from 'node:path';
+
+import {groupBy} from './groupBy.js';
+
+const MOST_LISTED = 20;
+
+function listOf(items) {
+  const more = items.length - MOST_LISTED;
+  const shown = items.slice(0, MOST_LISTED).join(', ') || 'none';
+  return more > 0 ? `${shown} and ${more} more` : shown;
+}
+
+const gapsIn = hymns =>
+  hymns.flatMap(({number}, index) => {
+    const [from, to] = [(hymns[index - 1]?.number ?? 0) + 1, number - 1];
+    if (from > to) {
+      return [];
+    }
+    return from === to ? `${from}` : `${from}-${to}`;
+  });
+
+const kindsOf = files =>
+  [...groupBy(files, file => path.extname(file).toLowerCase() || 'other')].map(
+    ([kind, group]) => `${group.length} ${kind}`,
+  );
+
+/** What an import gave, as lines for the person who ran it. */
+export function summaryOf({book, warnings, skipped = []}) {
+  const {about, hymns, themes} = book;
   const count = test => hymns.filter(test).length;
   const sizes = themes.map(
     ({name, hymnNumbers}) => `${name} (${hymnNumbers.length})`,
@@ -7,8 +34,15 @@ export function summaryOf({about, hymns, themes}) {
   return [
     about.title,
     `  Hymns: ${hymns.length}, numbered ${hymns[0].number} to ${hymns.at(-1).number}`,
+    `  Gaps in the numbering: ${listOf(gapsIn(hymns))}`,
     `  With a chorus: ${count(hymn => hymn.chorus)}`,
     `  With credits: ${count(hymn => Object.keys(hymn.credits).length > 0)}`,
-    `  Themes: ${sizes.join(', ') || 'none'}`,
-  ].join('\n');
+    `  With audio: ${count(hymn => hymn.audioKey)}`,
+    `  Themes: ${listOf(sizes)}`,
+    skipped.length > 0 &&
+      `  Other files skipped: ${skipped.length} (${listOf(kindsOf(skipped))})`,
+    `  Left out or worth checking: ${warnings.length > 0 ? `${warnings.length}, listed above` : 'nothing'}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

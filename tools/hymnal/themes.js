@@ -1,7 +1,9 @@
 import {fold} from '../../logic/fold.js';
 import {isString} from '../../logic/shapes.js';
 import {cleanLine} from './cleanText.js';
+import {groupBy} from './groupBy.js';
 
+// Names that differ only in case or accents are one theme, named as first typed.
 const themeId = name => fold(name).replace(/ /g, '-');
 
 function listedTheme({place, id, name, hymnNumbers}) {
@@ -13,26 +15,33 @@ function listedTheme({place, id, name, hymnNumbers}) {
   };
 }
 
-// Tags that differ only in case or accents are one theme, named as first typed.
 function taggedThemes(hymns) {
-  const themes = new Map();
-  for (const {place, number, tags = []} of hymns) {
-    for (const name of tags.map(cleanLine)) {
-      const id = themeId(name);
-      if (!themes.has(id)) {
-        themes.set(id, {place, id, name, hymnNumbers: new Set()});
-      }
-      themes.get(id).hymnNumbers.add(number);
-    }
-  }
-  return [...themes.values()].map(theme => ({
-    ...theme,
-    hymnNumbers: [...theme.hymnNumbers].sort((a, b) => a - b),
+  const tags = hymns.flatMap(({place, number, tags: names = []}) =>
+    names.filter(fold).map(name => ({place, name, number})),
+  );
+  return [...groupBy(tags, tag => themeId(tag.name)).values()].map(group => ({
+    ...group[0],
+    hymnNumbers: group.map(tag => tag.number).sort((a, b) => a - b),
   }));
 }
 
-/** A draft's ThemeCollection records, each still with its `place`. */
-export const collectThemes = ({themes = [], hymns}) => [
-  ...themes.map(listedTheme),
-  ...taggedThemes(hymns),
-];
+/**
+ * A draft's ThemeCollection records, each still with its `place`: its own
+ * `themes`, joined by name with its `addedThemes` and its hymns' tags.
+ */
+export function collectThemes({themes = [], addedThemes = [], hymns}) {
+  const additions = groupBy([...addedThemes, ...taggedThemes(hymns)], theme =>
+    themeId(theme.name),
+  );
+  const joined = group => ({
+    ...listedTheme(group[0]),
+    hymnNumbers: [...new Set(group.flatMap(theme => theme.hymnNumbers))],
+  });
+  const own = themes.map(theme => {
+    const id = isString(theme.name) && themeId(theme.name);
+    const more = additions.get(id);
+    additions.delete(id);
+    return more ? joined([theme, ...more]) : listedTheme(theme);
+  });
+  return [...own, ...[...additions.values()].map(joined)];
+}

@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import {importBook} from '../../../tools/hymnal/importBook.js';
@@ -7,7 +6,6 @@ import {scratchFolder} from './scratch.js';
 const {pathOf, save} = scratchFolder();
 
 function importWith(...names) {
-  fs.mkdirSync(pathOf('audio'));
   names.forEach(name => save(`audio/${name}`, ''));
   const source = save('libro.txt', '## 4. Uno\nUna\n\n## 45. Dos\nOtra\n');
   const {book, warnings} = importBook(source, {audio: pathOf('audio')});

@@ -49,9 +49,11 @@ test.each([
     ['falta.txt', '--out', 'book.json'],
     'falta.txt: cannot read it: there is no such file',
   ],
-  [['folder', '--out', 'book.json'], 'cannot read it: this is a folder'],
+  [['folder', '--out', 'book.json'], 'no OpenLyrics or ChordPro song'],
   [['libro.txt', '--out', 'folder'], 'cannot write it: this is a folder'],
   [['libro.txt', '--out', 'libro.txt'], 'would replace its own source'],
+  [['libro.txt', '--out', 'b.json', '--encoding', 'x'], 'not a known encoding'],
+  [['libro.txt', '--out', 'b.json', '--audio', 'x'], 'there is no such file'],
   [['--out', 'book.json'], 'Usage:'],
   [['libro.txt', '--out', 'book.json', '--fast'], "Unknown option '--fast'"],
 ])('%j fails with a plain message and writes nothing', (args, message) => {
@@ -63,4 +65,80 @@ test.each([
   expect(stderr).not.toMatch(/^\s+at /m);
   expect(fs.readdirSync(pathOf()).sort()).toEqual(['folder', 'libro.txt']);
   expect(contentOf('libro.txt')).toBe(GOOD);
+});
+
+test('the options reach the book, and the summary tells all', () => {
+  save(
+    'libro.txt',
+    Buffer.from(`${GOOD}## 9. Canción\nÑ\nTr. Autor de prueba`, 'latin1'),
+  );
+  save('temas.txt', 'Bautismo: 4-9');
+  save('audio/009.mp3', '');
+  const {stdout, stderr} = hymnal(
+    ...'libro.txt --out b.json --themes temas.txt --audio audio'.split(' '),
+    ...['--encoding', 'windows-1252', '--title', 'Mío', '--credits', 'Cedido'],
+  );
+  expect(JSON.parse(contentOf('b.json')).about).toEqual({
+    title: 'Mío',
+    credits: 'Cedido',
+  });
+  expect(stderr).toContain('temas.txt:1: theme Bautismo: the book has gaps');
+  expect(stdout.split('\n').slice(0, 8)).toEqual([
+    'Mío',
+    '  Hymns: 2, numbered 4 to 9',
+    '  Gaps in the numbering: 1-3, 5-8',
+    '  With a chorus: 1',
+    '  With credits: 1',
+    '  With audio: 1',
+    '  Themes: Bautismo (2), Navidad (1)',
+    '  Left out or worth checking: 1, listed above',
+  ]);
+});
+
+describe('unnumbered songs', () => {
+  const addSong = title =>
+    save(`in/cantos/${title}.cho`, `{t: ${title}}\nLa de ${title}`);
+  const titles = () =>
+    JSON.parse(contentOf('out/b.json')).hymns.map(hymn => hymn.title);
+  const run = (...args) => hymnal('in/cantos', '--out', 'out/b.json', ...args);
+  const lock = () => fs.chmodSync(pathOf('in'), 0o555);
+  beforeEach(() => addSong('Monte'));
+  afterEach(() => fs.chmodSync(pathOf('in'), 0o755));
+
+  test.each([
+    ['beside the source', [], 'in/cantos.numbers.json', () => {}],
+    ['where asked', ['--numbers', 'n/n.json'], 'n/n.json', lock],
+    [
+      'beside the book, from a read-only place',
+      [],
+      'out/cantos.numbers.json',
+      lock,
+    ],
+  ])('keep their numbers %s', (_, args, file, prepare) => {
+    save('in/cantos/leeme.txt', '');
+    prepare();
+    const {stdout} = run(...args);
+    expect(stdout).toContain('Other files skipped: 1 (1 .txt)');
+    expect(stdout).toContain(`Keep ${pathOf(file)}`);
+    addSong('Alba');
+    run(...args);
+    expect(titles()).toEqual(['Monte', 'Alba']);
+    expect(JSON.parse(contentOf(file))).toHaveLength(2);
+  });
+
+  test('are refused if their numbers cannot be brought up to date', () => {
+    run();
+    lock();
+    addSong('Alba');
+    const {status, stderr} = run();
+    expect(status).toBe(1);
+    expect(stderr).toContain('--numbers FILE');
+    expect(titles()).toEqual(['Monte']);
+  });
+
+  test('leave no numbers behind when the book cannot be written', () => {
+    fs.mkdirSync(pathOf('out/b.json'), {recursive: true});
+    expect(run().status).toBe(1);
+    expect(fs.readdirSync(pathOf('in'))).toEqual(['cantos']);
+  });
 });

@@ -3,8 +3,12 @@ import path from 'node:path';
 
 import {bookProblems} from '../../../logic/bookValidation.js';
 import {sungOrder} from '../../../logic/hymnLayout.js';
+import {bookAsText} from '../../../tools/hymnal/bookAsText.js';
 import {importBook} from '../../../tools/hymnal/importBook.js';
-import {REAL_BOOKS} from '../../../tools/paths.cjs';
+import {REAL_BOOKS, ROOT} from '../../../tools/paths.cjs';
+import {scratchFolder} from './scratch.js';
+
+const {save} = scratchFolder();
 
 const SOURCE = path.join(REAL_BOOKS, 'text', 'himnario-majestuoso.txt');
 
@@ -71,6 +75,34 @@ function readSource() {
           sung: sungOrder(imported).map(({kind, lines}) => [kind, lines]),
         }).toEqual(expected);
       });
+    });
+
+    test('the example themes file fits it', () => {
+      const themes = path.join(
+        ROOT,
+        'examples',
+        'himnos-majestuosos-temas.txt',
+      );
+      const themed = importBook(SOURCE, {themes}).book.themes;
+      expect(themed.slice(0, 3)).toMatchObject([
+        {name: 'Navidad', hymnNumbers: expect.arrayContaining([193, 216, 530])},
+        {name: 'Bautismo', hymnNumbers: expect.arrayContaining([620])},
+        {name: 'Día de la Madre', hymnNumbers: [632, 550]},
+      ]);
+    });
+
+    test.each([
+      ['numbered', {}],
+      ['unnumbered', {stanzaNumber: () => ''}],
+    ])('typed with bare headings and %s stanzas, it reads back', (_, style) => {
+      const source = save('libro.txt', bookAsText(book, style));
+      expect(importBook(source).book.hymns).toEqual(book.hymns);
+    });
+
+    test('the book that it becomes imports unchanged', () => {
+      expect(importBook(save('libro.json', JSON.stringify(book))).book).toEqual(
+        book,
+      );
     });
 
     test('no numbers or markup reach the lyrics', () => {

@@ -1,31 +1,50 @@
+import {groupBy} from '../groupBy.js';
+
+const textOf = parts => parts.flatMap(part => part.lines).join('\n');
+
 /**
- * Turns `{kind, lines}` parts, in the order they are written, into a Hymn's
- * stanza and chorus fields. A chorus is sung after every stanza until a
- * different one is written.
+ * Turns `{kind, lines, isFinal}` parts, in the order they are written, into a
+ * Hymn's stanza and chorus fields. Whatever is not a chorus is a stanza. A chorus
+ * is sung after every stanza until a different one is written or, if the order
+ * `isExact`, only where it stands.
  */
-export function arrangeParts(parts) {
+export function arrangeParts(parts, isExact) {
   const stanzas = [];
-  // From the count of stanzas before a chorus to its text.
-  const choruses = new Map();
-  for (const {kind, lines} of parts) {
-    if (kind === 'stanza') {
-      stanzas.push(lines.join('\n'));
+  const written = [];
+  for (const part of parts) {
+    if (part.kind === 'chorus') {
+      written.push({...part, after: stanzas.length});
     } else {
-      const earlier = choruses.get(stanzas.length) ?? [];
-      choruses.set(stanzas.length, [earlier, lines].flat().join('\n'));
+      stanzas.push(textOf([part]));
     }
   }
-
-  const [chorus = null] = choruses.values();
   if (stanzas.length === 0) {
     // A short song may be all chorus, and a record needs a stanza.
-    return {stanzas: chorus ? [chorus] : [], chorus: null};
+    return {stanzas: written.map(part => textOf([part])), chorus: null};
   }
 
+  // From the count of stanzas before a chorus to its text.
+  const choruses = new Map(
+    [...groupBy(written, part => (part.isFinal ? 'final' : part.after))].map(
+      ([after, group]) => [after, textOf(group)],
+    ),
+  );
+  const final = choruses.get('final');
+  choruses.delete('final');
+  const [usual = null] = choruses.values();
+  // The final chorus takes the usual one's place, unless that would lose text.
+  const last = choruses.get(stanzas.length);
+  if (final) {
+    const keepsLast =
+      last && (last !== usual || stanzas.length === 1 || isExact);
+    choruses.set(stanzas.length, keepsLast ? `${last}\n${final}` : final);
+  }
+
+  const chorus = usual ?? final ?? null;
   const chorusAfter = {};
-  let current = chorus;
+  let current = usual;
   for (let stanza = 1; stanza <= stanzas.length; stanza++) {
-    current = choruses.get(stanza) ?? current;
+    current = choruses.get(stanza) ?? (isExact ? null : current);
     if (current !== chorus) {
       chorusAfter[stanza] = current;
     }

@@ -1,8 +1,9 @@
 import {findNodeAtLocation, parseTree, printParseErrorCode} from 'jsonc-parser';
 
 import {isObject} from '../../../logic/shapes.js';
-import {readText} from '../files.js';
-import {ImportFailure} from '../report.js';
+import {placeFinder, readText} from '../files.js';
+import {checkLimit} from '../limits.js';
+import {refuse} from '../report.js';
 
 const HYMN_FIELDS = new Set([
   'number',
@@ -18,19 +19,6 @@ const HYMN_FIELDS = new Set([
   'audioKey',
 ]);
 
-// Gives the place of an offset. Rising offsets cost one pass over the text.
-function placeFinder(file, text) {
-  let line = 1;
-  let lineEnd = text.indexOf('\n');
-  return offset => {
-    while (lineEnd >= 0 && lineEnd < offset) {
-      line++;
-      lineEnd = text.indexOf('\n', lineEnd + 1);
-    }
-    return {file, line};
-  };
-}
-
 // JSON.parse cannot say on which line a value or a mistake is.
 function parseWithOffsets(file, text) {
   const errors = [];
@@ -40,7 +28,7 @@ function parseWithOffsets(file, text) {
     const [{error, offset}] = errors;
     const reason = printParseErrorCode(error).replace(/\B[A-Z]/g, ' $&');
     const cause = `this is not valid JSON: ${reason.toLowerCase()}`;
-    throw new ImportFailure([{...placeFinder(file, text)(offset), cause}]);
+    refuse(placeFinder(file, text)(offset), cause);
   }
   return tree;
 }
@@ -50,8 +38,7 @@ function checkKeys(tree, placeOf) {
   const seen = new Set();
   for (const [key] of tree.children.map(property => property.children)) {
     if (seen.has(key.value)) {
-      const cause = `"${key.value}" is given twice`;
-      throw new ImportFailure([{...placeOf(key), cause}]);
+      refuse(placeOf(key), `"${key.value}" is given twice`);
     }
     seen.add(key.value);
   }
@@ -64,12 +51,13 @@ function knownFields({place, value}, report) {
     }
     return HYMN_FIELDS.has(name);
   });
-  return {...Object.fromEntries(known), place};
+  // A record states its number: a missing one is a mistake, not a request.
+  return {number: null, ...Object.fromEntries(known), place};
 }
 
 /** Reads `{about, hymns, themes}`, or a bare list of Hymn records, as a draft. */
-export function readJson(file, report) {
-  const text = readText(file);
+export function readJson(file, {encoding}, report) {
+  const text = readText(file, encoding);
   const tree = parseWithOffsets(file, text);
   const isBareList = tree.type === 'array';
   const json = JSON.parse(text);
@@ -88,6 +76,7 @@ export function readJson(file, report) {
       report.problem(placeOf(node), `${key} must be a list`);
       return [];
     }
+    checkLimit('hymns', node.children.length, {file});
     const placeAt = placeFinder(file, text);
     return node.children.flatMap((child, index) => {
       const item = {place: placeAt(child.offset), value: book[key][index]};

@@ -1,0 +1,235 @@
+// Plain text as people type it, with none of the @ markers.
+import fc from 'fast-check';
+
+import {shareText} from '../../../logic/shareText.js';
+import {generateBook} from '../../../tools/book/generate.js';
+import {sampleBook} from '../../../tools/book/sample.js';
+import {bookAsText} from '../../../tools/hymnal/bookAsText.js';
+import {importBook} from '../../../tools/hymnal/importBook.js';
+import {briefly, causesOf, scratchFolder} from './scratch.js';
+
+const {save, problemsOf} = scratchFolder();
+
+// In these texts "|" is a blank line and "/" a line break.
+const typed = text => text.replaceAll('|', '\n\n').replaceAll('/', '\n');
+const read = text => importBook(save('libro.txt', typed(text)));
+const outline = text =>
+  read(text).book.hymns.map(
+    hymn => `${hymn.number} ${hymn.title}: ${briefly(hymn)}`,
+  );
+
+test.each([
+  '45. Alba clara',
+  '045 - Alba clara',
+  '45.- Alba clara',
+  '45) Alba clara',
+  '45 Alba clara',
+  'HIMNO 45 - Alba clara',
+  'Himno N° 45: Alba clara',
+  'Himno #45 — Alba clara',
+  'HIMNO 45/Alba clara',
+  '## 45. ALBA CLARA',
+  '# 45 Alba clara',
+  '45. Alba clara/-----',
+])('%s is a heading', heading => {
+  expect(
+    outline(`${heading}|1. a/b|2. c/d|${heading.replace('45', '46')}|e/f`),
+  ).toEqual(['45 Alba clara: a+b c+d', '46 Alba clara: e+f']);
+});
+
+describe('a bare number', () => {
+  const TWO = ['1 Uno: a+b c+d', '2 Dos: e+f'];
+  test.each([
+    ['with numbered stanzas', '1. Uno|1. a/b|2. c/d|2. Dos|1. e/f', TWO],
+    ['with unnumbered stanzas', '1. Uno|a/b|c/d|2. Dos|e/f', TWO],
+    ['right above its lyrics', '1. Uno/a/b|c/d|2. Dos/e/f', TWO],
+    ['with no blank line at all', '1. Uno/1. a/b/2. c/d/2. Dos/1. e/f', TWO],
+    ['after an unnumbered first stanza', '1. Uno|a/b|2. c/d|2. Dos|e/f', TWO],
+    ['among other kinds of heading', '## 1. Uno|1. a/b|2. c/d|2. Dos|e/f', TWO],
+    [
+      'that the next stanza would have',
+      '1. Uno|1. a/b|2. Dos|e/f',
+      ['1 Uno: a+b', TWO[1]],
+    ],
+    [
+      'among one-line stanzas',
+      '1. Uno|1. a|2. b|3. c|2. Dos|1. d|2. e',
+      ['1 Uno: a b c', '2 Dos: d e'],
+    ],
+    ['out of order', '9. Nueve|a/b|2. Dos|e/f', [TWO[1], '9 Nueve: a+b']],
+    [
+      'in the lyrics',
+      '1. Uno|40 días/y 40 noches',
+      ['1 Uno: 40 días+y 40 noches'],
+    ],
+  ])('%s', (_, text, expected) => {
+    expect(outline(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['1. Uno/a/b|2. Dos/1. c/d|2. e/f|3. Tres/g/h', 12],
+    ['1. Uno|a/b|2. Dos/c/d', 6],
+  ])('that could be either is refused: %s', (text, line) => {
+    expect(problemsOf('libro.txt', typed(text))).toEqual([
+      expect.stringMatching(`^${line}: .* may start a hymn or a stanza; write`),
+    ]);
+  });
+
+  test('that would fill a gap in the numbering is worth checking', () => {
+    expect(read('1. Uno|1. a/b|2. c/d|3. Tres|1. e/f').warnings).toMatchObject([
+      {line: 6, cause: expect.stringContaining('has no hymn 2')},
+    ]);
+  });
+
+  test('can be made clear as the refusal advises', () => {
+    expect(outline('1. Uno|a/b|HIMNO 2 - Dos/c/d')).toHaveLength(2);
+    expect(outline('1. Uno|a/b|Estrofa 2: c/d')).toEqual([TWO[0]]);
+  });
+
+  test('that is repeated, lettered or over nothing is refused', () => {
+    const text = '11. A|a/b|11. B|a/b|12a. C|a/b|13. D|14. E|a/b';
+    expect(problemsOf('libro.txt', typed(text))).toEqual([
+      '6: hymn 11 appears twice',
+      '11: hymn 12a: number must be a whole number from 1',
+      '16: hymn 13 has no lyrics',
+    ]);
+  });
+});
+
+test.each([
+  ['a|CORO/X|b', 'a <X> b <X>'],
+  ['a|Coro: X/Y|b', 'a <X+Y> b <X+Y>'],
+  ['a|Estribillo|X|b', 'a <X> b <X>'],
+  ['a/[Coro]/X|b|(Coro)|c', 'a <X> b <X> c <X>'],
+  ['a|CORO|X|b|CORO|X|c', 'a <X> b <X> c <X>'],
+  ['a|Coro/X|b|X|c', 'a <X> b <X> c <X>'],
+  ['a|Coro/Ven ya/X|b|Coro: Ven...', 'a <Ven ya+X> b <Ven ya+X>'],
+  ['a|CORO/X|ÚLTIMO CORO/Y|b|c', 'a <X> b <X> c <Y>'],
+  ['a|b|CORO/X|Coro final|Y', 'a <X> b <Y>'],
+  ['a|b|Coro final/Y', 'a b <Y>'],
+  ['a|Coro 1/X|b|Coro 2/Y|c|Coro 1', 'a <X> b <Y> c <X>'],
+  ['1/a|Estrofa 2/b|3 - c|Puente/d', 'a b c d'],
+  ['Canta el/coro.|Coro de aves/Coro,', 'Canta el+coro. Coro de aves+Coro,'],
+])('%s is sung %s', (text, expected) => {
+  expect(outline(`7. Canto|${text}`)).toEqual([`7 Canto: ${expected}`]);
+});
+
+test.each([
+  [
+    'LETRA: A/MÚSICA: B/Tr. C/Tonada: D',
+    {lyricist: 'A', composer: 'B', translator: 'C', tune: 'D'},
+  ],
+  ['Letra y música: A (1900)', {lyricist: 'A (1900)', composer: 'A (1900)'}],
+  [
+    'Letra: A, tr. B; Musica: C',
+    {lyricist: 'A', translator: 'B', composer: 'C'},
+  ],
+  ['(Trad. A)/Traducción: B', {translator: 'A; B'}],
+])('%s is a credit, above or below the lyrics', (lines, credits) => {
+  const {hymns} = read(
+    `1. Uno/${lines}|Dijo: ven/b|2. Dos|Dijo: ven/b/${lines}`,
+  ).book;
+  const expected = {credits, stanzas: ['Dijo: ven\nb']};
+  expect(hymns).toMatchObject([expected, expected]);
+  expect(hymns[0].credits).toEqual(credits);
+});
+
+test('the title page and copyright notices go in About', () => {
+  const {book, warnings} = read(
+    '# Cantos/1998|1. Uno|a/b/© Editorial de prueba',
+  );
+  expect(book.about).toEqual({
+    title: 'Cantos',
+    credits: '1998\n© Editorial de prueba (n.º 1)',
+  });
+  expect(warnings).toHaveLength(1);
+});
+
+test('lyrics above the first heading, or a heading with no number, are refused', () => {
+  expect(
+    problemsOf('libro.txt', typed('Libro|a/b/c/d|## 1. Uno/e|## Dos/f')),
+  ).toEqual([
+    expect.stringMatching(/^3: this text belongs to no hymn/),
+    expect.stringMatching(/^11: "## Dos" needs a number/),
+  ]);
+});
+
+test('a book with no numbers at all is numbered by title', () => {
+  expect(outline('# Libro|## Río|1. a/b|2. c|## ¡Alba!|d')).toEqual([
+    '1 ¡Alba!: d',
+    '2 Río: a+b c',
+  ]);
+});
+
+test.each([
+  ['a|Coro (2 veces)/X', 'the direction "(2 veces)" is left out'],
+  ['a|b|c|d|e|f', 'each stanza is one line; is the text double-spaced?'],
+])('%s is worth checking', (text, cause) => {
+  expect(causesOf(read(`7. Canto|${text}`).warnings)).toEqual([cause]);
+});
+
+test('hymns shared from the app as text read back', () => {
+  const {hymns} = sampleBook();
+  const text = hymns.map(hymn =>
+    shareText({hymn: {...hymn, credits: {}}}, String),
+  );
+  const {book} = importBook(save('libro.txt', text.join('\n\n')));
+  expect(book.hymns.map(briefly)).toEqual(hymns.map(briefly));
+});
+
+test('random books, typed in random styles, read back', () => {
+  const styles = fc.record({
+    heading: fc.constantFrom(
+      hymn => `${hymn.number}. ${hymn.title}`,
+      hymn => `${hymn.number} - ${hymn.title}`,
+      hymn => `HIMNO ${hymn.number} - ${hymn.title}`,
+      hymn => `## ${hymn.number}. ${hymn.title}`,
+    ),
+    underHeading: fc.constantFrom('\n', '\n\n', '\n\n\n'),
+    stanzaNumber: fc.constantFrom(
+      () => '',
+      n => `${n}. `,
+      n => `${n}) `,
+      n => `Estrofa ${n}\n`,
+    ),
+    chorusLabel: fc.constantFrom('CORO\n', 'Coro: ', 'Estribillo\n', '@CORO\n'),
+    repeatsChorus: fc.boolean(),
+  });
+  // Small steps keep hymn numbers in the range of stanza numbers.
+  const shapes = fc.array(
+    fc.record({
+      step: fc.constantFrom(1, 1, 1, 2, 30),
+      stanzas: fc.integer({min: 1, max: 5}),
+      chorus: fc.constantFrom('usual', 'first', 'changing'),
+    }),
+    {minLength: 1, maxLength: 12},
+  );
+  const shaped = (hymn, number, shape) => {
+    const stanzas = hymn.stanzas.slice(0, shape.stanzas);
+    const kind = hymn.chorus && stanzas.length > 1 && shape.chorus;
+    return {
+      ...hymn,
+      number,
+      stanzas,
+      ...(kind === 'first' && {chorusFirst: true}),
+      ...(kind === 'changing' && {chorusAfter: {[stanzas.length]: 'Otro fin'}}),
+    };
+  };
+
+  fc.assert(
+    fc.property(fc.nat(9999), shapes, styles, (seed, list, style) => {
+      const {about, hymns} = generateBook(list.length, seed);
+      let number = 0;
+      const book = {
+        about,
+        themes: [],
+        hymns: hymns.map((hymn, at) =>
+          shaped(hymn, (number += list[at].step), list[at]),
+        ),
+      };
+      const source = save('libro.txt', bookAsText(book, style));
+      expect(importBook(source).book).toEqual(book);
+    }),
+    {seed: 645, numRuns: 1000},
+  );
+});

@@ -1,0 +1,17 @@
+import {refuse} from './report.js';
+
+// Far past any real book. The last three keep one odd file from taking minutes.
+const LIMITS = {
+  hymns: [20000, '20,000 hymns'],
+  bytes: [50e6, '50 MB'],
+  lines: [2e6, '2,000,000 lines'],
+  lineLength: [2000, '2,000 characters in a line'],
+  parts: [500, '500 stanzas and choruses in a hymn'],
+};
+
+export function checkLimit(name, amount, place) {
+  const [most, inWords] = LIMITS[name];
+  if (amount > most) {
+    refuse(place, `this is past the limit of ${inWords}`);
+  }
+}

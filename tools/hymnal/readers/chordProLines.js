@@ -1,0 +1,72 @@
+import {cleanLine} from '../cleanText.js';
+import {chordSheet} from '../libraries.cjs';
+import {labelOf} from './labels.js';
+
+// Bar lines, rests and the like, which stand between brackets as chords do.
+const CHORD_SIGN = /^(N\.?C\.?|[^\p{L}]*)$/iu;
+
+function lyricsOf(item, place, report) {
+  const {Chord, ChordLyricsPair, Comment} = chordSheet();
+  if (item instanceof Comment) {
+    // Only a "#" that starts a line starts a comment.
+    return `#${item.content}`;
+  }
+  if (!(item instanceof ChordLyricsPair)) {
+    report.warn(place, 'a %{…} expression is left out');
+    return '';
+  }
+  const chord = item.chords.replace(/[()]/g, '');
+  if (!CHORD_SIGN.test(chord) && !Chord.parse(chord)) {
+    report.warn(place, `"[${item.chords}]" is left out as if it were a chord`);
+  }
+  return item.lyrics ?? '';
+}
+
+/**
+ * What one line of ChordPro holds: directives as `{place, name, value}`, and
+ * lyrics without chords as `{place, text}`. The parser is given a line at a
+ * time, since it stops at the first mistake and slows down on long files.
+ */
+export function parseChordProLine(line, report) {
+  const {text, place} = line;
+  if (text.startsWith('#')) {
+    return [];
+  }
+  if (!/[[{\\]/.test(text) || (/^\[[^\]]*\]:?$/.test(text) && labelOf(text))) {
+    return [line];
+  }
+
+  const {ChordProParser, Tag} = chordSheet();
+  let items;
+  try {
+    items = new ChordProParser().parse(text).lines.flatMap(each => each.items);
+  } catch (error) {
+    const column = error.location?.start.column ?? 1;
+    report.problem(
+      place,
+      `this is not valid ChordPro at column ${column}; is a [ or a { left open?`,
+    );
+    return [];
+  }
+  const lyrics = cleanLine(
+    items
+      .filter(item => !(item instanceof Tag))
+      .map(item => lyricsOf(item, place, report))
+      .join(''),
+  );
+  const directives = items
+    .filter(item => item instanceof Tag)
+    .map(tag => ({
+      place,
+      // A tag knows its short names, such as "soc", in lower case only.
+      name: new Tag(tag.name.toLowerCase()).name,
+      value: cleanLine(tag.attributes.label ?? tag.value),
+    }));
+  const ends = ({name}) => name.startsWith('end_of_');
+  return [
+    ...directives.filter(directive => !ends(directive)),
+    // A line of chords alone is not a blank line: it parts no stanzas.
+    ...(/[\p{L}\d]/u.test(lyrics) ? [{place, text: lyrics}] : []),
+    ...directives.filter(ends),
+  ];
+}

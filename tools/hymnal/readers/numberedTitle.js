@@ -1,0 +1,30 @@
+const NUMBERED =
+  /^(himno (?:n[°ºo]?\.?[°º]? ?|n[uú]mero |# ?)?)?(\d+(?:[a-z](?![\p{L}])| ?bis\b)?)(?:( ?(?:\.-|[.:)\-–—]))(?!\d)| |$) ?(.*)$/iu;
+
+/** A typed number such as "045". One such as "12a" stays text, and is refused. */
+export const hymnNumber = typed =>
+  /^\d+$/.test(typed) ? Number(typed) : typed;
+
+/**
+ * Splits "45. Título" or "HIMNO 45 - Título" into `{number, mark, title}`, where
+ * `mark` is the punctuation between them. Gives undefined if no number leads.
+ */
+export function numberedTitle(text) {
+  const [, word, typed, mark = '', title] = NUMBERED.exec(text) ?? [];
+  return (
+    typed && {
+      number: hymnNumber(typed),
+      mark: mark.trim(),
+      title,
+      saysHymn: Boolean(word),
+    }
+  );
+}
+
+/** A song's `{title, number}`. "002 - Título" has a number; "40 días" has none. */
+export function splitSongTitle(text) {
+  const {number, mark, title, saysHymn} = numberedTitle(text) ?? {};
+  return title && (mark || saysHymn || text.startsWith('0'))
+    ? {number, title}
+    : {title: text};
+}

@@ -1,0 +1,68 @@
+import {isHymnNumber} from '../../../logic/shapes.js';
+import {readLines} from '../files.js';
+
+const NAMED = /^(.*\p{L}.*):(.*)$/u;
+const RANGE = /^(\d+)(?:-(\d+))?$/;
+
+const itemsOf = list =>
+  list
+    .replace(/\.$/, '')
+    .replace(/ ?[-–—] ?| al? /g, '-')
+    .split(/ y |[,; ]/)
+    .filter(Boolean);
+
+// Ranges are cut from the book's own numbers, so a mistyped end costs nothing.
+function rangeReader(hymns, report) {
+  const numbers = hymns
+    .map(hymn => hymn.number)
+    .filter(isHymnNumber)
+    .sort((a, b) => a - b);
+  const positions = new Map(numbers.map((number, index) => [number, index]));
+
+  return (item, name, place) => {
+    const [, first, last = first] = RANGE.exec(item) ?? [];
+    const [from, to] = [Number(first), Number(last)];
+    const causes =
+      from <= to
+        ? [...new Set([from, to])]
+            .filter(end => !positions.has(end))
+            .map(end => `there is no hymn ${end}`)
+        : [`"${item}" is not a whole number or a rising range`];
+    if (causes.length > 0) {
+      causes.forEach(cause => report.problem(place, `theme ${name}: ${cause}`));
+      return [];
+    }
+    const found = numbers.slice(positions.get(from), positions.get(to) + 1);
+    if (found.length <= to - from) {
+      report.warn(place, `theme ${name}: the book has gaps within ${item}`);
+    }
+    return found;
+  };
+}
+
+/** Reads lines such as "Navidad: 101-120, 305" as themes of a draft's hymns. */
+export function readThemesFile(file, {encoding, hymns}, report) {
+  const readRange = rangeReader(hymns, report);
+  const entries = [];
+  for (const {text: typed, place} of readLines(file, encoding)) {
+    const text = typed.replace(/(^| )#(?!\d).*/, '');
+    const [, name, list] = NAMED.exec(text) ?? [];
+    if (name) {
+      entries.push({place, name: name.trim(), lists: [{place, list}]});
+    } else if (/^\d/.test(text) && entries.length > 0) {
+      entries.at(-1).lists.push({place, list: text});
+    } else if (text) {
+      report.problem(place, 'write a theme like "Navidad: 101-120, 305"');
+    }
+  }
+
+  return entries.map(({place, name, lists}) => {
+    if (lists.every(({list}) => itemsOf(list).length === 0)) {
+      report.problem(place, `theme ${name} names no hymns`);
+    }
+    const hymnNumbers = lists.flatMap(line =>
+      itemsOf(line.list).flatMap(item => readRange(item, name, line.place)),
+    );
+    return {place, name, hymnNumbers};
+  });
+}

@@ -1,0 +1,40 @@
+import {placeFinder, readText} from '../files.js';
+import {xml} from '../libraries.cjs';
+import {refuse} from '../report.js';
+
+/**
+ * A file's `root` element, and `placeOf(element)`. The parser reads no DTD, so an
+ * entity that would name a file or an address is a mistake like any other.
+ */
+export function readXml(file, encoding) {
+  const text = readText(file, encoding);
+  // Editors let blank lines in above the declaration, where XML allows none.
+  const body = text.trimStart();
+  const above = text.slice(0, text.length - body.length).split('\n').length - 1;
+  const placeOf = ({start}) => ({
+    file,
+    line: above + placeFinder(file, body)(start).line,
+  });
+  try {
+    return {root: xml().parseXml(body, {includeOffsets: true}).root, placeOf};
+  } catch (error) {
+    const [cause] = error.message.split(/ \(line \d+/);
+    refuse(
+      {file, line: above + (error.line ?? 1)},
+      `this is not valid XML: ${cause}`,
+    );
+  }
+}
+
+/** An element's name without its namespace prefix. Text has none. */
+export const nameOf = node => node.name?.replace(/^.*:/, '');
+
+/** The elements reached from `element` by a path such as "titles", "title". */
+export const elementsAt = (element, ...names) =>
+  names.reduce(
+    (found, name) =>
+      found.flatMap(each =>
+        each.children.filter(node => nameOf(node) === name),
+      ),
+    [element],
+  );
