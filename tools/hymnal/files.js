@@ -14,11 +14,13 @@ const CAUSES = {
   EACCES: 'permission denied',
 };
 
-// What a wrong encoding leaves in the text, and the option that puts it right.
+// What a wrong encoding leaves in the text, and what puts it right.
 const GARBLED = [
-  [/\0/, 'try --encoding utf-16le'],
+  [/\0/, 'it holds NUL bytes; try --encoding utf-16le'],
   [/Ã[¡©\u00ad³º±]/, 'its accents are garbled; try --encoding utf-8'],
   [/\ufffd/, 'try --encoding windows-1252'],
+  // eslint-disable-next-line no-control-regex
+  [/[\x01-\x08\x0e-\x19\x1b]/, 'it holds a control character; remove it'],
 ];
 
 function onFile(file, verb, action) {

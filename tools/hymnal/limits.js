@@ -15,3 +15,15 @@ export function checkLimit(name, amount, place) {
     refuse(place, `this is past the limit of ${inWords}`);
   }
 }
+
+/** Runs a reader of nested data, which overflows the stack if it is too deep. */
+export function withinDepth(file, read) {
+  try {
+    return read();
+  } catch (error) {
+    if (/call stack/.test(error.message) && error.name === 'RangeError') {
+      refuse({file}, 'this is nested too deeply to be a hymn');
+    }
+    throw error;
+  }
+}

@@ -81,7 +81,14 @@ test.each([
   ['null', '1: the book has no hymns'],
   ['{\n"hymns": {}}', '2: hymns must be a list'],
   ['{\n"about": "A"}', '2: about must be an object'],
+  ['[{"chorus": "a",\n"chorus": "b"}]', '2: "chorus" is given twice'],
   ['{"hymns": [1, 2],\n"hymns": []}', '2: "hymns" is given twice'],
 ])('%j is refused', (text, problem) => {
   expect(problemsOf('libro.json', text)).toContain(problem);
+});
+
+test('a list beside the hymns is not left out silently', () => {
+  expect(read({...generateBook(1), coros: []}).warnings).toMatchObject([
+    {cause: 'the unknown field "coros" is left out'},
+  ]);
 });

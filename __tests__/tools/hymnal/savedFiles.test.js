@@ -136,6 +136,16 @@ describe('a source is refused', () => {
     expect(causeOf(save(name, text))).toContain(`limit of ${limit}`);
   });
 
+  test('if it is nested without end', () => {
+    expect(causeOf(save('libro.json', '['.repeat(1e5)))).toContain(
+      'too deeply',
+    );
+  });
+
+  test('if it holds a control character', () => {
+    expect(causeOf(save('libro.txt', '1. A\n\x1b[1ma'))).toContain('control');
+  });
+
   test("if it is a word processor's file", () => {
     expect(causeOf(save('libro.DOCX', 'PK'))).toContain('as plain text');
   });

@@ -42,3 +42,7 @@ test('every mistake is named with its line', () => {
     '4: theme D names no hymns',
   ]);
 });
+
+test('an empty themes file is refused', () => {
+  expect(() => themesOf('# Temas')).toThrow('this file names no theme');
+});

@@ -2,8 +2,10 @@ import {findNodeAtLocation, parseTree, printParseErrorCode} from 'jsonc-parser';
 
 import {isObject} from '../../../logic/shapes.js';
 import {placeFinder, readText} from '../files.js';
-import {checkLimit} from '../limits.js';
+import {checkLimit, withinDepth} from '../limits.js';
 import {refuse} from '../report.js';
+
+const BOOK_FIELDS = new Set(['about', 'hymns', 'themes']);
 
 const HYMN_FIELDS = new Set([
   'number',
@@ -22,7 +24,9 @@ const HYMN_FIELDS = new Set([
 // JSON.parse cannot say on which line a value or a mistake is.
 function parseWithOffsets(file, text) {
   const errors = [];
-  const tree = parseTree(text, errors, {disallowComments: true});
+  const tree = withinDepth(file, () =>
+    parseTree(text, errors, {disallowComments: true}),
+  );
   if (errors.length > 0) {
     // Any later errors are mostly echoes of the first.
     const [{error, offset}] = errors;
@@ -44,15 +48,14 @@ function checkKeys(tree, placeOf) {
   }
 }
 
-function knownFields({place, value}, report) {
+function knownFields({place, value}, fields, report) {
   const known = Object.entries(value).filter(([name]) => {
-    if (!HYMN_FIELDS.has(name)) {
+    if (!fields.has(name)) {
       report.warn(place, `the unknown field "${name}" is left out`);
     }
-    return HYMN_FIELDS.has(name);
+    return fields.has(name);
   });
-  // A record states its number: a missing one is a mistake, not a request.
-  return {number: null, ...Object.fromEntries(known), place};
+  return Object.fromEntries(known);
 }
 
 /** Reads `{about, hymns, themes}`, or a bare list of Hymn records, as a draft. */
@@ -66,6 +69,7 @@ export function readJson(file, {encoding}, report) {
   const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
   if (tree.type === 'object') {
     checkKeys(tree, placeOf);
+    knownFields({place: placeOf(tree), value: json}, BOOK_FIELDS, report);
   }
 
   const objectsIn = (key, node) => {
@@ -84,6 +88,7 @@ export function readJson(file, {encoding}, report) {
         report.problem(item.place, `each of the ${key} must be an object`);
         return [];
       }
+      checkKeys(child, placeOf);
       return [item];
     });
   };
@@ -96,8 +101,13 @@ export function readJson(file, {encoding}, report) {
   return {
     place,
     about: isObject(about) ? about : {},
-    hymns: objectsIn('hymns', isBareList ? tree : nodeOf('hymns')).map(item =>
-      knownFields(item, report),
+    hymns: objectsIn('hymns', isBareList ? tree : nodeOf('hymns')).map(
+      item => ({
+        // A record states its number: a missing one is a mistake, not a request.
+        number: null,
+        ...knownFields(item, HYMN_FIELDS, report),
+        place: item.place,
+      }),
     ),
     themes: objectsIn('themes', nodeOf('themes')).map(item => ({
       ...item.value,

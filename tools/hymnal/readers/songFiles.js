@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import {isHidden, listFolder, statOf} from '../files.js';
 import {groupBy} from '../groupBy.js';
-import {checkLimit} from '../limits.js';
+import {checkLimit, withinDepth} from '../limits.js';
 import {readChordPro} from './chordPro.js';
 import {readOpenLyrics} from './openLyrics.js';
 
@@ -59,7 +59,7 @@ export function readSongFiles(source, options, report) {
   let count = 0;
   const songs = songFiles.flatMap(file => {
     const read = () => readerOf(file)(file, options, report);
-    const found = report.attempt(read, []);
+    const found = report.attempt(() => withinDepth(file, read), []);
     if (!found) {
       skipped.push(file);
     }

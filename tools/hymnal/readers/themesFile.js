@@ -56,6 +56,9 @@ export function readThemesFile(file, {encoding, hymns}, report) {
     }
   }
 
+  if (entries.length === 0) {
+    report.problem({file}, 'this file names no theme');
+  }
   return entries.map(({place, name, lists}) => {
     if (lists.every(({list}) => itemsOf(list).length === 0)) {
       report.problem(place, `theme ${name} names no hymns`);
