@@ -4,19 +4,23 @@ import path from 'node:path';
 
 import {BUILD, ROOT} from '../paths.cjs';
 
+// The machines that Hermes ships a compiler for. Windows on Arm emulates x64.
 const HERMESC = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-}[process.platform];
+  'darwin arm64': 'osx-bin/hermesc',
+  'darwin x64': 'osx-bin/hermesc',
+  'linux x64': 'linux64-bin/hermesc',
+  'win32 arm64': 'win64-bin/hermesc.exe',
+  'win32 x64': 'win64-bin/hermesc.exe',
+}[`${process.platform} ${process.arch}`];
 
 const inModules = file => path.join(ROOT, 'node_modules', file);
 
 /**
  * Makes a release bundle with Metro and compiles it with Hermes, as the phone
- * builds do, and gives the bytecode's size. `bookFile` overrides the book.
+ * builds do. Gives the bytecode's size, or null on a machine that can bundle but
+ * has no Hermes compiler. `bookFile` overrides the book.
  */
-export function compileForPhone(platform, bookFile) {
+export function compileForPhone(platform, bookFile = process.env.HYMNAL_BOOK) {
   const out = path.join(BUILD, 'phone');
   const bundle = path.join(out, `${platform}.bundle`);
   const bytecode = path.join(out, `${platform}.hbc`);
@@ -29,11 +33,14 @@ export function compileForPhone(platform, bookFile) {
       inModules('react-native/cli.js'),
       'bundle',
       ...options.split(' '),
-      '--bundle-output',
-      bundle,
+      ...['--bundle-output', bundle],
+      ...['--assets-dest', path.join(out, `${platform}-assets`)],
     ],
     {cwd: ROOT, env: {...process.env, HYMNAL_BOOK: bookFile}},
   );
+  if (!HERMESC) {
+    return null;
+  }
   // With a source map, as in a release build, debug data stays out of the app.
   execFileSync(inModules(`hermes-compiler/hermesc/${HERMESC}`), [
     ...['-w', '-O', '-emit-binary', '-output-source-map'],
