@@ -1,3 +1,3 @@
-<resources>
-    <string name="app_name">HymnalReader</string>
+<resources xmlns:tools="http://schemas.android.com/tools" tools:locale="es">
+    <string name="app_name">Himnario</string>
 </resources>
