@@ -1,7 +1,7 @@
 const {bookModule} = require('./tools/book/bundled.js');
 const {sampleBook} = require('./tools/book/sample.js');
 
-const PLAIN_NODE = ['logic', 'tools'].map(
+const PLAIN_NODE = ['logic', 'tools', 'native'].map(
   folder => `<rootDir>/__tests__/${folder}/`,
 );
 
