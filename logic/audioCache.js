@@ -1,4 +1,4 @@
-export const CACHE_BYTES = 200e6;
+const CACHE_BYTES = 200e6;
 export const LARGEST_TUNE_BYTES = 50e6;
 
 export const audioUrl = (base, key) =>

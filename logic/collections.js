@@ -1,7 +1,7 @@
 import {Refusal} from './refusal.js';
 
 export const LONGEST_NAME = 60;
-export const MOST_HYMNS = 200;
+const MOST_HYMNS = 200;
 
 const comparable = name => name.normalize('NFC').toLowerCase();
 

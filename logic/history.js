@@ -1,9 +1,9 @@
 // History is a list of `{hymnNumber, openedAt, place?}`, newest first. Its order
 // is the order of opening: the dates are never compared, since clocks move.
 
-export const HISTORY_LIMIT = 50;
-export const RECENT_LIMIT = 10;
-export const RESUME_WINDOW_MS = 10 * 60 * 1000;
+const HISTORY_LIMIT = 50;
+const RECENT_LIMIT = 10;
+const RESUME_WINDOW_MS = 10 * 60 * 1000;
 
 export const entryOf = (history, number) =>
   history.find(entry => entry.hymnNumber === number);

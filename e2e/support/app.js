@@ -1,5 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 
+import {storeInBrowser} from '../../tools/book/userData.js';
 import {fingerOn, mouseOn} from './pointers.js';
 
 export {expect};
@@ -20,11 +21,7 @@ function driverFor(page, url) {
     async launch(saved) {
       if (saved) {
         await page.goto(`${url}blank`);
-        await page.evaluate(values => {
-          for (const [key, data] of Object.entries(values)) {
-            localStorage.setItem(key, JSON.stringify({version: 1, data}));
-          }
-        }, saved);
+        await storeInBrowser(page, saved);
       }
       await page.goto(url);
       await byId('home.daily').waitFor();

@@ -1,4 +1,4 @@
-export async function centreOf(locator) {
+async function centreOf(locator) {
   const {x, y, width, height} = await locator.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
 }

@@ -41,7 +41,7 @@ export async function buildPreview({
   const config = metroConfig(book);
   const {code} = await Metro.runBuild(
     {...config, reporter: {update() {}}},
-    {entry, platform: 'web', dev: false, minify: !process.env.HYMNAL_READABLE},
+    {entry, platform: 'web', dev: false, minify: true},
   );
 
   fs.mkdirSync(out, {recursive: true});
