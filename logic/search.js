@@ -32,40 +32,83 @@ function numbersStartingWith(numbers, prefix) {
   return found;
 }
 
-/**
- * Makes `search(query)`, which gives hymn numbers, best first. The three lists
- * run side by side in number order, and the two of text are already folded.
- */
-export function createSearch({numbers, titles, firstLines}) {
-  // Typing extends the last query, so only its matches can still match.
-  let previous = {text: '', positions: numbers.map((_, position) => position)};
-  const everything = previous;
+/** What is searched: a line for each hymn. No folded query can hold a tab. */
+export const searchableText = hymns =>
+  hymns.map(hymn => `${hymn.titleFolded}\t${hymn.firstLineFolded}`).join('\n');
 
-  function searchText(text) {
-    const {positions} = text.startsWith(previous.text) ? previous : everything;
-    const matched = [];
-    const leading = [];
-    const others = [];
-    for (let i = 0; i < positions.length; i++) {
-      const position = positions[i];
-      const at = titles[position].indexOf(text);
-      if (at >= 0 || firstLines[position].includes(text)) {
-        matched.push(position);
-        (at === 0 ? leading : others).push(numbers[position]);
+/**
+ * Makes `search(query)`, which gives hymn numbers, best first. `numbers` is
+ * sorted, and `text` is the `searchableText` of those hymns.
+ */
+export function createSearch(numbers, text) {
+  const lines = text.split('\n');
+  // The last query's matches: each one's line, and where in it the match starts.
+  const positions = new Int32Array(lines.length);
+  const columns = new Int32Array(lines.length);
+  let count = 0;
+  let last = null;
+
+  // One pass over all the text costs far less than a call for each line.
+  function scan(wanted) {
+    let kept = 0;
+    let position = 0;
+    let start = 0;
+    let at = text.indexOf(wanted);
+    while (at >= 0) {
+      while (start + lines[position].length < at) {
+        start += lines[position++].length + 1;
+      }
+      positions[kept] = position;
+      columns[kept++] = at - start;
+      at = text.indexOf(wanted, start + lines[position].length);
+    }
+    return kept;
+  }
+
+  // A query that extends the last can match only where that did, or further on.
+  function narrow(wanted) {
+    let kept = 0;
+    for (let i = 0; i < count; i++) {
+      const column = lines[positions[i]].indexOf(wanted, columns[i]);
+      if (column >= 0) {
+        positions[kept] = positions[i];
+        columns[kept++] = column;
       }
     }
-    previous = {text, positions: matched};
-    return leading.concat(others);
+    return kept;
+  }
+
+  /** Titles that start with the query, then the other matches. */
+  function ranked() {
+    const found = new Array(count);
+    let next = 0;
+    for (let i = 0; i < count; i++) {
+      if (columns[i] === 0) {
+        found[next++] = numbers[positions[i]];
+      }
+    }
+    for (let i = 0; i < count; i++) {
+      if (columns[i] !== 0) {
+        found[next++] = numbers[positions[i]];
+      }
+    }
+    return found;
+  }
+
+  function searchText(wanted) {
+    count = last && wanted.startsWith(last) ? narrow(wanted) : scan(wanted);
+    last = wanted;
+    return ranked();
   }
 
   return function search(query) {
-    const text = fold(query);
-    if (text === '') {
+    const wanted = fold(query);
+    if (wanted === '') {
       return numbers;
     }
-    const number = numberIn(text);
+    const number = numberIn(wanted);
     return number === null
-      ? searchText(text)
+      ? searchText(wanted)
       : numbersStartingWith(numbers, number);
   };
 }

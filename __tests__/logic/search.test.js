@@ -1,17 +1,20 @@
 import fc from 'fast-check';
 
 import {fold} from '../../logic/fold.js';
-import {createSearch, numberInQuery} from '../../logic/search.js';
+import {
+  createSearch,
+  numberInQuery,
+  searchableText,
+} from '../../logic/search.js';
 import {generateBook} from '../../tools/book/generate.js';
 
 const hymns = generateBook(1300).hymns.filter(({number}) => number % 7 !== 0);
 
 const newSearch = () =>
-  createSearch({
-    numbers: hymns.map(hymn => hymn.number),
-    titles: hymns.map(hymn => hymn.titleFolded),
-    firstLines: hymns.map(hymn => hymn.firstLineFolded),
-  });
+  createSearch(
+    hymns.map(hymn => hymn.number),
+    searchableText(hymns),
+  );
 
 /** The rule, written the slow and obvious way. */
 function expectedFor(query) {
@@ -60,6 +63,13 @@ test.each(['45', '045', '#45', '45.', ' himno 45', 'Himno #45'])(
 
 test.each(['¡¿', '   ', '0'])('%j lists the whole book', query => {
   expect(newSearch()(query)).toHaveLength(hymns.length);
+});
+
+test('a query does not match across a title and its first line', () => {
+  const {number, title, firstLine} = hymns[0];
+  expect(newSearch()(title)).toContain(number);
+  expect(newSearch()(`${title} ${firstLine}`)).toEqual([]);
+  expect(newSearch()(`${title}\t${firstLine}`)).toEqual([]);
 });
 
 test('a number too long to be one finds nothing', () => {

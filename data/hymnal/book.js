@@ -1,12 +1,11 @@
 // `bundled-book` is made at build time by tools/book/pack.js.
 import {
   about,
-  foldedFirstLines,
-  foldedTitles,
   hash,
   hymnsPerLeaf,
   leaves,
   numbers,
+  searchable,
   themes,
 } from 'bundled-book';
 
@@ -35,10 +34,6 @@ export const hymnOfTheDay = date => getHymn(dailyHymnNumber(numbers, date));
 let search;
 
 export function searchHymns(query) {
-  search ??= createSearch({
-    numbers,
-    titles: foldedTitles().split('\n'),
-    firstLines: foldedFirstLines().split('\n'),
-  });
+  search ??= createSearch(numbers, searchable());
   return search(query);
 }

@@ -1,5 +1,7 @@
 import {createHash} from 'node:crypto';
 
+import {searchableText} from '../../logic/search.js';
+
 const HYMNS_PER_LEAF = 8;
 
 const literal = value => JSON.stringify(value ?? null);
@@ -16,7 +18,6 @@ export function packBook(book) {
   const hymns = (Array.isArray(book?.hymns) ? [...book.hymns] : []).sort(
     (a, b) => a?.number - b?.number,
   );
-  const column = field => hymns.map(hymn => hymn?.[field]);
   const leaves = [];
   for (let start = 0; start < hymns.length; start += HYMNS_PER_LEAF) {
     leaves.push(lazy(hymns.slice(start, start + HYMNS_PER_LEAF).map(literal)));
@@ -26,10 +27,9 @@ export function packBook(book) {
   return `module.exports = {
   hash: ${literal(hash.slice(0, 16))},
   about: ${literal(book?.about)},
-  numbers: ${literal(column('number'))},
+  numbers: ${literal(hymns.map(hymn => hymn?.number))},
   themes: ${lazy(book?.themes)},
-  foldedTitles: ${lazy(column('titleFolded').join('\n'))},
-  foldedFirstLines: ${lazy(column('firstLineFolded').join('\n'))},
+  searchable: ${lazy(searchableText(hymns.map(Object)))},
   hymnsPerLeaf: ${HYMNS_PER_LEAF},
   leaves: [${leaves.join(',\n')}],
 };
