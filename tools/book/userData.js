@@ -1,10 +1,31 @@
 // Stored values for tests and the benchmark.
 
+const WHEN = '2027-01-03T16:00:00.000Z';
+
 export const historyOf = (...numbers) =>
-  numbers.map(hymnNumber => ({
-    hymnNumber,
-    openedAt: '2027-01-03T16:00:00.000Z',
-  }));
+  numbers.map(hymnNumber => ({hymnNumber, openedAt: WHEN}));
+
+export const favoritesOf = (...numbers) =>
+  numbers.map(hymnNumber => ({hymnNumber, addedAt: WHEN}));
+
+export const noteOn = (number, body) => ({
+  [`notes.${number}`]: {body, updatedAt: WHEN},
+});
+
+/** The `collections` and `items` values, from an object of names and hymn numbers. */
+export const collectionsOf = numbersByName => ({
+  collections: Object.keys(numbersByName).map(name => ({
+    id: name,
+    name,
+    createdAt: WHEN,
+    updatedAt: WHEN,
+  })),
+  items: Object.entries(numbersByName).map(([collectionId, hymnNumbers]) => ({
+    collectionId,
+    hymnNumbers,
+    updatedAt: WHEN,
+  })),
+});
 
 /** Stores an object of keys and values in the browser. `page` must be on the preview's origin. */
 export const storeInBrowser = (page, saved) =>
