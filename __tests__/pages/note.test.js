@@ -1,7 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
-import {launch, openHymn, tap, tapText, type, wait} from '../../jest/app';
+import {hymnNumbers} from '../../data/hymnal/book';
+import {
+  launch,
+  openHymn,
+  tap,
+  tapText,
+  type,
+  visit,
+  wait,
+} from '../../jest/app';
 import {disk} from '../../jest/disk';
 
 const listen = jest.spyOn(BackHandler, 'addEventListener');
@@ -28,4 +37,11 @@ test('Delete asks first, and coming back records no open', async () => {
   await tap('note.delete', 'confirm.no', 'note.delete', 'confirm.yes');
   expect(screen.getByTestId('hymn.note')).toHaveAccessibleName('Add a note');
   expect(disk.writes).toEqual(['notes.4']);
+});
+
+test('a note is still there after more hymns than are kept in memory', async () => {
+  await tap('note.save', 'nav.back');
+  await visit(...hymnNumbers.slice(-21));
+  await openHymn(4);
+  expect(screen.getByTestId('hymn.notePreview')).toHaveTextContent(/En Sol/);
 });

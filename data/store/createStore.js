@@ -28,6 +28,7 @@ export function createStore() {
           extraArgument: {
             enqueue: createQueue(),
             enqueueScheduling: createQueue(),
+            notesInMemory: new Set(),
           },
         },
         // In development these walk every note and collection on each action.

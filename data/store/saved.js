@@ -10,10 +10,13 @@ export const savedSlice = createSlice({
   initialState: {},
   reducers: {
     valuesStored: (state, {payload}) => Object.assign(state, payload),
+    valueDropped(state, {payload: key}) {
+      delete state[key];
+    },
   },
 });
 
-const {valuesStored} = savedSlice.actions;
+const {valueDropped, valuesStored} = savedSlice.actions;
 
 export const selectSaved = (state, record) =>
   state.saved[record.key] ?? record.empty;
@@ -87,6 +90,12 @@ export const updateSaved = (record, update, options) =>
     ({read, write}) => write(record, update(read(record))),
     options,
   );
+
+/** Frees a value's memory, in its turn. It stays in storage, to be read again. */
+export const unloadSaved =
+  record =>
+  (dispatch, _, {enqueue}) =>
+    enqueue(() => dispatch(valueDropped(record.key)));
 
 export const loadSaved = (records, options) =>
   changeSaved(records, () => {}, options);
