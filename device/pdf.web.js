@@ -10,8 +10,8 @@ export function createPdf(html) {
   const latest = Object.assign(document.createElement('iframe'), {
     srcdoc: html,
   });
-  latest.style.cssText =
-    'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  // As wide as paper: in a frame of no width, each letter is laid out as a line.
+  latest.style.cssText = `position:fixed;width:${PAPER.width}pt;height:0;border:0;visibility:hidden`;
   frame = latest;
   return new Promise(resolve => {
     latest.onload = () => resolve(latest);
