@@ -2,8 +2,11 @@ import {AppRegistry} from 'react-native';
 
 import {App} from './App';
 import {name} from './app.json';
+import {loadTexts} from './data/hymnal/texts.web';
 import {language} from './logic/localization';
 
 document.documentElement.lang = language;
 AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
+loadTexts().then(() =>
+  AppRegistry.runApplication(name, {rootTag: document.getElementById('root')}),
+);

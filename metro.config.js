@@ -1,4 +1,4 @@
-const {chosenBook} = require('./tools/book/bundled.js');
+const {bookModule, chosenBook} = require('./tools/book/bundled.js');
 const {metroConfig} = require('./tools/metro.js');
 
-module.exports = metroConfig(chosenBook());
+module.exports = metroConfig(bookModule(chosenBook()));

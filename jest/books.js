@@ -1,9 +1,9 @@
-import {packBook} from '../tools/book/pack.js';
+import {packForPhone} from '../tools/book/pack.js';
 
 /** A `bundled-book` module for `book`, to give to jest.mock. */
 export function packed(book) {
   const module = {};
   // eslint-disable-next-line no-new-func
-  new Function('module', packBook(book))(module);
+  new Function('module', packForPhone(book))(module);
   return module.exports;
 }

@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
 
-import {bookModule} from './book/bundled.js';
 import {ROOT} from './paths.cjs';
 
 const WEB_ASSET_REGISTRY = 'react-native-web/dist/modules/AssetRegistry';
@@ -23,10 +22,9 @@ function checkAudioBase() {
   }
 }
 
-/** Metro's settings for every platform, with `book` as the bundled book. */
-export function metroConfig(book) {
+/** Metro's settings for every platform, with the book's module at `bookPath`. */
+export function metroConfig(bookPath) {
   checkAudioBase();
-  const bookPath = bookModule(book);
 
   function resolveRequest(context, name, platform) {
     if (name === 'bundled-book') {

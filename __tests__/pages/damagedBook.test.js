@@ -11,8 +11,8 @@ afterEach(() => book.leaves.splice(0, Infinity, ...soundLeaves));
 /** Empties the stanzas of one hymn, or of all of them. */
 function damage(number) {
   const broken = text => {
-    const hymn = JSON.parse(text);
-    return [hymn.number, undefined].includes(number)
+    const hymn = text.includes('"stanzas"') && JSON.parse(text);
+    return hymn && [hymn.number, undefined].includes(number)
       ? JSON.stringify({...hymn, stanzas: []})
       : text;
   };

@@ -1,9 +1,8 @@
-import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
 import {BUILD, IMPORTED_BOOK} from '../paths.cjs';
-import {packBook} from './pack.js';
+import {packForPhone, shortHash} from './pack.js';
 import {sampleBook} from './sample.js';
 
 /** The book that a build carries: an override, the imported one, or the sample. */
@@ -21,11 +20,9 @@ export function chosenBook(override = process.env.HYMNAL_BOOK) {
   }
 }
 
-/** Writes a book as a module and gives its path, which is unique to its text. */
-export function bookModule(book) {
-  const source = packBook(book);
-  const name = createHash('sha256').update(source).digest('hex').slice(0, 16);
-  const file = path.join(BUILD, 'books', `${name}.js`);
+/** Writes a packed book's module and gives its path, which is unique to its text. */
+export function writeModule(source) {
+  const file = path.join(BUILD, 'books', `${shortHash(source)}.js`);
   if (!fs.existsSync(file)) {
     // Builds run side by side, and none may read a half-written module.
     const draft = `${file}.${process.pid}`;
@@ -35,3 +32,6 @@ export function bookModule(book) {
   }
   return file;
 }
+
+/** The path of a book's module for a phone. */
+export const bookModule = book => writeModule(packForPhone(book));

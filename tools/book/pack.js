@@ -1,37 +1,72 @@
+// Turns a book into the `bundled-book` module, which data/hymnal/ reads. The
+// module holds the book's outline, and its texts are kept where they cost nothing
+// until they are read, so launch time does not grow with the book. An unsound
+// book is packed as it is, for the app to refuse.
 import {createHash} from 'node:crypto';
 
 import {searchableText} from '../../logic/search.js';
 
-const HYMNS_PER_LEAF = 8;
+const TEXTS_PER_LEAF = 8;
 
 const literal = value => JSON.stringify(value ?? null);
 
-const lazy = value => `() => (${literal(value)})`;
+export const shortHash = text =>
+  createHash('sha256').update(text).digest('hex').slice(0, 16);
 
-/**
- * Turns a book into the source of the `bundled-book` module, which
- * data/hymnal/ reads. Text sits inside small functions that a JavaScript engine
- * does not compile until they are called, so launch time does not grow with the
- * book. An unsound book is packed as it is, for the app to refuse.
- */
-export function packBook(book) {
+const moduleOf = fields =>
+  `module.exports = {\n${Object.entries(fields)
+    .map(([name, source]) => `${name}: ${source},\n`)
+    .join('')}};\n`;
+
+/** The texts are what is searched, the themes, and then each hymn. */
+function takeApart(book) {
   const hymns = (Array.isArray(book?.hymns) ? [...book.hymns] : []).sort(
     (a, b) => a?.number - b?.number,
   );
-  const leaves = [];
-  for (let start = 0; start < hymns.length; start += HYMNS_PER_LEAF) {
-    leaves.push(lazy(hymns.slice(start, start + HYMNS_PER_LEAF).map(literal)));
-  }
-  const hash = createHash('sha256').update(literal(book)).digest('hex');
+  const hash = shortHash(literal(book));
+  return {
+    hash,
+    outline: {
+      hash: literal(hash),
+      about: literal(book?.about),
+      numbers: literal(hymns.map(hymn => hymn?.number)),
+    },
+    texts: [
+      searchableText(hymns.map(Object)),
+      literal(book?.themes),
+      ...hymns.map(literal),
+    ],
+  };
+}
 
-  return `module.exports = {
-  hash: ${literal(hash.slice(0, 16))},
-  about: ${literal(book?.about)},
-  numbers: ${literal(hymns.map(hymn => hymn?.number))},
-  themes: ${lazy(book?.themes)},
-  searchable: ${lazy(searchableText(hymns.map(Object)))},
-  hymnsPerLeaf: ${HYMNS_PER_LEAF},
-  leaves: [${leaves.join(',\n')}],
-};
-`;
+/** Hermes reads a function, and the text in it, only when it is called. */
+export function packForPhone(book) {
+  const {outline, texts} = takeApart(book);
+  const leaves = [];
+  for (let start = 0; start < texts.length; start += TEXTS_PER_LEAF) {
+    leaves.push(`() => ${literal(texts.slice(start, start + TEXTS_PER_LEAF))}`);
+  }
+  return moduleOf({
+    ...outline,
+    textsPerLeaf: TEXTS_PER_LEAF,
+    leaves: `[${leaves.join(',\n')}]`,
+  });
+}
+
+/** A browser scans all of a script, so the texts go in a file: `bytes`. */
+export function packForBrowser(book, fileName) {
+  const {hash, outline, texts} = takeApart(book);
+  const address = `${fileName}?${hash}`;
+  const encoded = texts.map(text => Buffer.from(text));
+  let offset = 0;
+  const offsets = [0, ...encoded.map(({length}) => (offset += length))];
+  return {
+    address,
+    bytes: Buffer.concat(encoded),
+    source: moduleOf({
+      ...outline,
+      address: literal(address),
+      offsets: literal(offsets),
+    }),
+  };
 }

@@ -3,10 +3,13 @@ import path from 'node:path';
 
 import Metro from 'metro';
 
+import {writeModule} from '../book/bundled.js';
+import {packForBrowser} from '../book/pack.js';
 import {metroConfig} from '../metro.js';
 import {ROOT, SAMPLE} from '../paths.cjs';
 import {previewPage} from './page.js';
 
+const BOOK_FILE = 'book.txt';
 const LITERATA = '@expo-google-fonts/literata';
 
 export const ICON_FONT = {
@@ -38,7 +41,8 @@ export async function buildPreview({
 }) {
   // Babel reads this to leave development code out.
   process.env.NODE_ENV = 'production';
-  const config = metroConfig(book);
+  const packed = packForBrowser(book, BOOK_FILE);
+  const config = metroConfig(writeModule(packed.source));
   const {code} = await Metro.runBuild(
     {...config, reporter: {update() {}}},
     {entry, platform: 'web', dev: false, minify: true},
@@ -46,6 +50,7 @@ export async function buildPreview({
 
   fs.mkdirSync(out, {recursive: true});
   fs.writeFileSync(path.join(out, 'app.js'), code);
+  fs.writeFileSync(path.join(out, BOOK_FILE), packed.bytes);
   if (book.about?.sample) {
     fs.cpSync(path.join(SAMPLE, 'audio'), path.join(out, 'audio'), {
       recursive: true,
@@ -59,5 +64,8 @@ export async function buildPreview({
     );
     return {...font, name};
   });
-  fs.writeFileSync(path.join(out, 'index.html'), previewPage(copied));
+  fs.writeFileSync(
+    path.join(out, 'index.html'),
+    previewPage(copied, packed.address),
+  );
 }

@@ -5,7 +5,7 @@ const ICON = encodeURIComponent(
 );
 
 /** The preview's one HTML page. `fonts` are `{family, style, name}`. */
-export const previewPage = fonts => `<!doctype html>
+export const previewPage = (fonts, bookAddress) => `<!doctype html>
 <html lang="es">
 <head>
 <meta charset="utf-8">
@@ -13,6 +13,7 @@ export const previewPage = fonts => `<!doctype html>
 <meta name="color-scheme" content="light dark">
 <title>Himnario</title>
 <link rel="icon" href="data:image/svg+xml,${ICON}">
+<link rel="preload" as="fetch" crossorigin href="${bookAddress}">
 ${fonts
   .map(
     ({name}) =>
