@@ -5,6 +5,7 @@ import {generatePDF} from 'react-native-html-to-pdf';
 import {fold} from '../logic/fold';
 import {PAPER} from '../logic/pdfPages';
 import {createQueue} from '../logic/queue';
+import {withTimeLimit} from '../logic/timeLimit';
 
 const LONGEST_JOB_MS = 45000;
 const FOLDER = `${RNFS.CachesDirectoryPath}/pdf`;
@@ -20,22 +21,12 @@ function fileNameFor(title) {
   return `${words.join('-').slice(0, 60)}.pdf`;
 }
 
-/** On iOS a page that fails to load leaves the library's promise unsettled. */
-function inTime(job) {
-  let timer;
-  const tooLate = new Promise((_, reject) => {
-    timer = setTimeout(
-      () => reject(new Error('PDF timed out')),
-      LONGEST_JOB_MS,
-    );
-  });
-  return Promise.race([job, tooLate]).finally(() => clearTimeout(timer));
-}
-
 /** Resolves to the path of an A4 PDF. Only the latest one is kept. */
 export const createPdf = (html, title) =>
   enqueue(async () => {
-    const {filePath} = await inTime(
+    // On iOS a page that fails to load leaves the library's promise unsettled.
+    const {filePath} = await withTimeLimit(
+      LONGEST_JOB_MS,
       generatePDF({
         html,
         fileName: 'draft',

@@ -1,6 +1,5 @@
 const STATUSES = {
   ended: 'idle',
-  waiting: 'loading',
   playing: 'playing',
   pause: 'paused',
   error: 'error',
@@ -23,6 +22,7 @@ export const player = {
   async play(uri) {
     if (audio.src !== uri) {
       audio.src = uri;
+      statusHandler?.({status: 'loading'});
     }
     await audio.play();
   },
