@@ -17,10 +17,15 @@ export const audioFiles = {
 
   /**
    * Gives `{finished, cancel}`. `finished` resolves to `{status, size,
-   * expectedSize}` for any answer, and on iOS may never settle.
+   * expectedSize}` for any answer. On Android a cancelled download goes on
+   * until its next read, and can create its file before then.
    */
   download(url, name, onProgress) {
     let expectedSize = 0;
+    let interrupt;
+    const interrupted = new Promise((_, reject) => {
+      interrupt = () => reject(new Error('The download was interrupted'));
+    });
     const {jobId, promise} = RNFS.downloadFile({
       fromUrl: url,
       toFile: pathOf(name),
@@ -33,13 +38,17 @@ export const audioFiles = {
         onProgress(contentLength);
       },
       progress: ({bytesWritten}) => onProgress(bytesWritten),
+      // iOS leaves its promise unsettled if it could resume, and calls this.
+      resumable: interrupt,
     });
     return {
-      finished: promise.then(({statusCode, bytesWritten}) => ({
-        status: statusCode,
-        size: bytesWritten,
-        expectedSize,
-      })),
+      finished: Promise.race([promise, interrupted]).then(
+        ({statusCode, bytesWritten}) => ({
+          status: statusCode,
+          size: bytesWritten,
+          expectedSize,
+        }),
+      ),
       cancel: () => RNFS.stopDownload(jobId),
     };
   },

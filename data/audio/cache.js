@@ -5,21 +5,21 @@ import {audioUrl, cacheName, filesToEvict} from '../../logic/audioCache';
 import {aboutBook} from '../hymnal/book';
 import {PLAYED_AUDIO} from '../storage/records';
 import {selectSaved, updateSaved} from '../store/saved';
-import {downloadTune} from './download';
+import {discard, downloadTune} from './download';
 
-const audioBase = configuredBase || (aboutBook.sample && SAMPLE_AUDIO_BASE);
+const audioBase = () =>
+  configuredBase || (aboutBook.sample && SAMPLE_AUDIO_BASE);
 
-export const canListenTo = hymn => Boolean(audioBase && hymn.audioKey);
+export const canListenTo = hymn => Boolean(audioBase() && hymn.audioKey);
 
-export const forgetTune = key =>
-  audioFiles.remove(cacheName(key)).catch(() => {});
+export const forgetTune = key => discard(cacheName(key));
 
 /** Resolves to a local address for a tune, which it downloads if need be. */
 export const cachedTune = (key, signal) => async (dispatch, getState) => {
   const name = cacheName(key);
   let files = await audioFiles.list();
   if (!files.some(file => file.name === name) && !signal.aborted) {
-    await downloadTune(audioUrl(audioBase, key), name, signal);
+    await downloadTune(audioUrl(audioBase(), key), name, signal);
     files = await audioFiles.list();
   }
   // A newer request may have a download under way, which eviction would delete.
@@ -35,8 +35,8 @@ export const cachedTune = (key, signal) => async (dispatch, getState) => {
   // If the order cannot be saved the tune still plays, and is not evicted.
   await dispatch(updateSaved(PLAYED_AUDIO, withThisFirst, {quiet: true}));
   const played = withThisFirst(selectSaved(getState(), PLAYED_AUDIO));
-  await Promise.allSettled(
-    filesToEvict(files, played).map(file => audioFiles.remove(file.name)),
+  await Promise.all(
+    filesToEvict(files, played).map(file => discard(file.name)),
   );
   return audioFiles.uriOf(name);
 };

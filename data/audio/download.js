@@ -5,6 +5,9 @@ const STALL_MS = 20000;
 
 let downloads = 0;
 
+/** Deletes a file of the cache, if there is one by that name. */
+export const discard = name => audioFiles.remove(name).catch(() => {});
+
 /** Runs a download until it ends, stalls, grows too large or is aborted. */
 function transfer(url, name, signal) {
   let stallTimer;
@@ -14,6 +17,8 @@ function transfer(url, name, signal) {
     function giveUp(reason) {
       if (!isOver) {
         cancel();
+        // The file can still appear, for as long as the download takes to stop.
+        Promise.allSettled([finished]).then(() => discard(name));
         reject(new Error(`The download ${reason}`));
       }
     }
@@ -46,8 +51,7 @@ export async function downloadTune(url, name, signal) {
     }
     await audioFiles.rename(draft, name);
   } catch (error) {
-    // There may be no draft. One that appears later goes at the next eviction.
-    await audioFiles.remove(draft).catch(() => {});
+    await discard(draft);
     throw error;
   }
 }
