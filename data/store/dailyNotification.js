@@ -19,13 +19,17 @@ const {permissionRead} = permissionSlice.actions;
 
 export const selectIsPermissionDenied = state => state.isPermissionDenied;
 
+const showFailure = dispatch => () => {
+  dispatch(errorShown('notification.failed'));
+};
+
 /** Changes take turns, so that overlapping ones leave exactly one schedule. */
 const inTurn =
   change =>
   (dispatch, getState, {enqueueScheduling}) =>
-    enqueueScheduling(() => change(dispatch, getState)).catch(() => {
-      dispatch(errorShown('notification.failed'));
-    });
+    enqueueScheduling(() => change(dispatch, getState)).catch(
+      showFailure(dispatch),
+    );
 
 async function scheduleAhead(state) {
   for (const date of notificationDates(
@@ -49,20 +53,24 @@ async function saveAndReschedule(changes, dispatch, getState) {
   }
 }
 
-export const setNotifyEnabled = notifyEnabled =>
-  inTurn(async (dispatch, getState) => {
-    if (notifyEnabled) {
-      dispatch(permissionRead(await notifier.requestPermission()));
-    }
-    if (!notifyEnabled || !selectIsPermissionDenied(getState())) {
-      await saveAndReschedule({notifyEnabled}, dispatch, getState);
-    }
-  });
-
-export const setNotifyTime = notifyTime =>
+const changeSchedule = changes =>
   inTurn((dispatch, getState) =>
-    saveAndReschedule({notifyTime}, dispatch, getState),
+    saveAndReschedule(changes, dispatch, getState),
   );
+
+// The prompt takes no turn, since it may never be answered.
+const turnOn = () => dispatch =>
+  notifier.requestPermission().then(permission => {
+    dispatch(permissionRead(permission));
+    if (permission === 'granted') {
+      return dispatch(changeSchedule({notifyEnabled: true}));
+    }
+  }, showFailure(dispatch));
+
+export const setNotifyEnabled = notifyEnabled =>
+  notifyEnabled ? turnOn() : changeSchedule({notifyEnabled});
+
+export const setNotifyTime = notifyTime => changeSchedule({notifyTime});
 
 /** Tops the schedule up to 30 days, at launch and on each return to the app. */
 export const refillNotifications = () =>
