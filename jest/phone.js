@@ -5,6 +5,7 @@ const appStateListeners = new Set();
 
 export const phone = {
   language: 'en',
+  uses24HourClock: false,
   isScreenHeldAwake: false,
 
   reset() {

@@ -12,6 +12,7 @@ jest.mock(
 );
 jest.mock('react-native-localize', () => ({
   getLocales: () => [{languageCode: require('./phone').phone.language}],
+  uses24HourClock: () => require('./phone').phone.uses24HourClock,
 }));
 jest.mock(
   'react-native-safe-area-context',
