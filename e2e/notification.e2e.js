@@ -1,0 +1,121 @@
+import {expect, test} from './support/app.js';
+
+const GUIDANCE = 'Permita las notificaciones en los ajustes del sistema';
+
+/** Sets the browser's own permission, which a headless prompt cannot. */
+async function setPermission(page, setting) {
+  const browser = await page.context().browser().newBrowserCDPSession();
+  const tab = await page.context().newCDPSession(page);
+  const {targetInfo} = await tab.send('Target.getTargetInfo');
+  await browser.send('Browser.setPermission', {
+    browserContextId: targetInfo.browserContextId,
+    permission: {name: 'notifications'},
+    setting,
+  });
+}
+
+/** Keeps each notification that the page makes. */
+function watchNotifications() {
+  window.notifications = [];
+  window.Notification = class extends Notification {
+    constructor(...args) {
+      super(...args);
+      window.notifications.push(this);
+    }
+  };
+}
+
+const notificationsIn = page =>
+  page.evaluate(() =>
+    window.notifications.map(({title, body}) => ({title, body})),
+  );
+
+async function setTime(app, time) {
+  await app.byId('settings.notifyTime').fill(time);
+  await expect
+    .poll(() => app.stored('settings'))
+    .toMatchObject({notifyTime: time});
+}
+
+test.beforeEach(async ({app, page}) => {
+  await page.addInitScript(watchNotifications);
+  await page.clock.install({time: new Date('2027-01-10T07:00-06:00')});
+  await app.launch();
+});
+
+test('check 11: with permission denied, the toggle reverts and guides', async ({
+  app,
+  page,
+}) => {
+  await setPermission(page, 'denied');
+  await app.tap('tab.settings', 'settings.notify');
+  await expect(app.text(GUIDANCE)).toBeVisible();
+  await expect(app.byId('settings.notify')).not.toBeChecked();
+});
+
+test.describe('with permission granted', () => {
+  test.beforeEach(async ({app, page}) => {
+    await setPermission(page, 'granted');
+    await app.tap('tab.settings', 'settings.notify');
+    await expect(app.byId('settings.notify')).toBeChecked();
+  });
+
+  test('check 11: it arrives at its time, and a click opens that day’s hymn', async ({
+    app,
+    page,
+  }) => {
+    await setTime(app, '07:30');
+    await page.clock.fastForward('25:00');
+    expect(await notificationsIn(page)).toEqual([]);
+    await page.clock.fastForward('01:00:00');
+    const [{title, body}, ...others] = await notificationsIn(page);
+    expect([title, others]).toEqual(['Himno del día', []]);
+
+    // The system's tray is out of a test's reach.
+    await page.evaluate(() =>
+      window.notifications[0].dispatchEvent(new Event('click')),
+    );
+    const [number, hymnTitle] = body.split(' · ');
+    await app.expectHymn(number);
+    await app.tap('nav.back', 'tab.home');
+    await expect(app.byId('home.daily')).toContainText(number);
+    await expect(app.byId('home.daily')).toContainText(hymnTitle);
+  });
+
+  test('the time lasts through a restart, and all 30 days arrive once', async ({
+    app,
+    page,
+  }) => {
+    await setTime(app, '21:15');
+    await app.launch();
+    await app.tap('tab.settings');
+    await expect(app.byId('settings.notifyTime')).toHaveValue('21:15');
+    // The schedule is refilled just after the first paint.
+    await page.clock.runFor(1000);
+    for (let day = 1; day <= 31; day++) {
+      await page.clock.fastForward('24:00:00');
+      expect(await notificationsIn(page)).toHaveLength(Math.min(day, 30));
+    }
+  });
+
+  test('turned off, nothing arrives', async ({app, page}) => {
+    await app.tap('settings.notify');
+    await expect(app.byId('settings.notify')).not.toBeChecked();
+    await page.clock.fastForward('48:00:00');
+    expect(await notificationsIn(page)).toEqual([]);
+  });
+
+  test('a permission that is withdrawn shows on return', async ({
+    app,
+    page,
+  }) => {
+    await app.setHidden(true);
+    await setPermission(page, 'denied');
+    await expect
+      .poll(() => page.evaluate(() => Notification.permission))
+      .toBe('denied');
+    await app.setHidden(false);
+    await expect(app.text(GUIDANCE)).toBeVisible();
+    await expect(app.byId('settings.notify')).not.toBeChecked();
+  });
+});
