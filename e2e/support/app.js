@@ -40,6 +40,10 @@ function driverFor(page, url) {
     },
     async openHymn(number) {
       await app.search(String(number));
+      // The row may be in the list already, and moves when the results come.
+      await expect
+        .poll(async () => (await app.numbersShown('search.row'))[0])
+        .toBe(number);
       await app.tap(`search.row.${number}`);
       await app.expectHymn(number);
     },
