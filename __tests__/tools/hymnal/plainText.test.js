@@ -131,7 +131,7 @@ test('every problem is reported at once, in line order', () => {
     'a',
     '## 2. Vacío',
     '## 3.',
-    'a',
+    '1. a',
     '@PUENTE',
     '@CORO',
     '---',

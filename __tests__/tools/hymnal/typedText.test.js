@@ -31,6 +31,8 @@ test.each([
   '## 45. ALBA CLARA',
   '# 45 Alba clara',
   '45. Alba clara/-----',
+  '45/Alba clara',
+  '45|ALBA CLARA',
 ])('%s is a heading', heading => {
   expect(
     outline(`${heading}|1. a/b|2. c/d|${heading.replace('45', '46')}|e/f`),
@@ -66,20 +68,55 @@ describe('a bare number', () => {
     expect(outline(text)).toEqual(expected);
   });
 
+  const numbersIn = text => read(text).book.hymns.map(hymn => hymn.number);
+  const START = '1. Uno|1. a/b|2. Dos|1. a/b|2. c/d';
   test.each([
-    ['1. Uno/a/b|2. Dos/1. c/d|2. e/f|3. Tres/g/h', 12],
-    ['1. Uno|a/b|2. Dos/c/d', 6],
-  ])('that could be either is refused: %s', (text, line) => {
-    expect(problemsOf('libro.txt', typed(text))).toEqual([
-      expect.stringMatching(`^${line}: .* may start a hymn or a stanza; write`),
+    ['its capitals', '1. UNO/1. a/b|2. DOS/c/d|3. TRES/1. e/f'],
+    ['its punctuation', '1. Uno/1) a/b|2. Dos/c/d|3. Tres/1) e/f'],
+    [
+      'the unnumbered stanzas under it',
+      '1. Uno/1. a/b|2. Dos/c/d|e/f|3. Tres/1. g/h',
+    ],
+    ['its own second stanza', '1. Uno|1. a/b|2. Dos|c/d|2. e/f|3. Tres|1. g/h'],
+    ['the chorus under it', '1. Uno|1. a/b|2. Dos|Coro/X|3. Tres|1. e/f'],
+    ['its place in the order', '1. Uno|a/b|2 Dos|c/d|3) Tres|e/f'],
+    ['the headings after it', '## 1. Uno|a/b|2 - Dos|c/d|3 - Tres|e/f'],
+    ['the run that it is in', '1. Uno/a/b/2. Dos/c/d/3. Tres/e/f'],
+  ])('is known for a heading by %s', (_, text) => {
+    expect(numbersIn(text)).toEqual([1, 2, 3]);
+    expect(read(text).warnings).toEqual([]);
+  });
+
+  test('is known for a stanza if the hymn of that number follows', () => {
+    const text = `${START}|3. e/f/g|3. Tres|h/i`;
+    expect(numbersIn(text)).toEqual([1, 2, 3]);
+    expect(read(text).book.hymns[1].stanzas).toHaveLength(3);
+    expect(read(text).warnings).toEqual([]);
+  });
+
+  test.each([
+    '3. Tres/e/f|4. Cuatro|1. g/h',
+    '3. Tres/e/f|4. Cuatro/g/h|5. Cinco|1. i/j',
+  ])('that could as well be either is refused: %s', end => {
+    const text = typed(`${START}|${end}`);
+    expect(problemsOf('libro.txt', text)).toEqual([
+      expect.stringMatching(/^14: "3. Tres" may start a hymn or a stanza/),
     ]);
   });
 
-  test('that would fill a gap in the numbering is worth checking', () => {
-    expect(read('1. Uno|1. a/b|2. c/d|3. Tres|1. e/f').warnings).toMatchObject([
-      {line: 6, cause: expect.stringContaining('has no hymn 2')},
-    ]);
-  });
+  test.each([
+    [`${START}|3. Tres/e/f`, [1, 2], 14, 'a stanza'],
+    [`${START}|3. e/f|4. Cuatro|1. g/h`, [1, 2, 4], 14, 'a stanza'],
+    ['1. Uno|a/b|2. Dos/c/d', [1, 2], 6, 'a hymn'],
+  ])(
+    'that is only likelier one is worth checking: %s',
+    (text, numbers, line, readAs) => {
+      expect(numbersIn(text)).toEqual(numbers);
+      expect(read(text).warnings).toMatchObject([
+        {line, cause: expect.stringContaining(`is read as ${readAs}, but`)},
+      ]);
+    },
+  );
 
   test('can be made clear as the refusal advises', () => {
     expect(outline('1. Uno|a/b|HIMNO 2 - Dos/c/d')).toHaveLength(2);
@@ -143,6 +180,16 @@ test('the title page and copyright notices go in About', () => {
     credits: '1998\n© Editorial de prueba (n.º 1)',
   });
   expect(warnings).toHaveLength(1);
+});
+
+test('a title page may start with a number', () => {
+  const {about, hymns} = read('100 cantos|1. Uno|a/b|2. Dos|c/d').book;
+  expect(about.title).toBe('100 cantos');
+  expect(hymns).toMatchObject([{title: 'Uno'}, {title: 'Dos'}]);
+});
+
+test('a title in capitals may stand between its number and its lyrics', () => {
+  expect(outline('HIMNO 4/ALBA/Ven ya/b')).toEqual(['4 Alba: Ven ya+b']);
 });
 
 test('lyrics above the first heading, or a heading with no number, are refused', () => {

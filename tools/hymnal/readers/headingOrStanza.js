@@ -1,93 +1,112 @@
 // A bare "3. Words" may head hymn 3, or be the third stanza of the hymn before.
+// Each reading has a cost: the sum of what would be odd about it. The `first`
+// heading shows how the book types them, `hymn` is the open hymn's heading, and
+// `stanza` is that hymn's latest numbered stanza.
 
-// Stanzas and lyrics use these too, so they head hymns only if they head the first.
-const WEAK_MARKS = ['', ')'];
+const SLIGHT = 1;
+const UNUSUAL = 2;
+const ODD = 3;
+const VERY_ODD = 5;
+const ABSURD = 12;
+
 const MOST_STANZAS_SKIPPED = 2;
 
-function isTypedLikeHeading({title, mark, opensBlock, standsAlone}, first) {
-  if (!WEAK_MARKS.includes(mark)) {
-    return Boolean(title);
+const when = (isSo, cost) => (isSo ? cost : 0);
+
+// Two are odder than one, but many are no odder than two.
+const perItem = count => Math.min(count || 0, 2) * UNUSUAL;
+
+// A hymn's stanzas share a tune, and so a length.
+const hasMetreOf = (line, {hymn, stanza}) =>
+  line.size === (stanza ? stanza.size : hymn.stanzaSizes[0]);
+
+const isLone = line =>
+  Boolean(line?.standsAlone && line.title && !line.hasTitleBelow);
+
+function orderCost(line, hymn) {
+  const missed = line.number - hymn.number - 1;
+  return missed < 0 ? VERY_ODD + UNUSUAL : perItem(missed);
+}
+
+function styleCost(line, model) {
+  const runsOn = !line.standsAlone;
+  const differences =
+    when(line.mark !== model.mark, ODD) +
+    when(line.hasTitleBelow && !model.hasTitleBelow, ODD) +
+    when(model.isUpperCase && !line.isUpperCase, ODD) +
+    when(runsOn && model.isSpaced, ODD) +
+    when(runsOn && !model.isSpaced && model.stanzaSizes.length === 0, UNUSUAL);
+  return Math.min(differences, 2 * ODD) + when(model.isMarked, ODD);
+}
+
+function sequenceCost({number}, {hymn, stanza}) {
+  const next = stanza ? stanza.number + 1 : 1;
+  const unnumbered = stanza ? 0 : hymn.stanzaSizes.length;
+  if (number === next + unnumbered || number === next) {
+    return when(unnumbered > 0, ODD);
   }
-  const sitsLikeFirst = opensBlock && (standsAlone || !first.isSpaced);
+  const isNear = number <= next + unnumbered + MOST_STANZAS_SKIPPED;
+  return isNear ? VERY_ODD + SLIGHT : ABSURD;
+}
+
+// A title stands alone above lyrics. A stanza does only if it is double-spaced.
+function shapeCost(line, {stanza}) {
+  if (!isLone(line)) {
+    return perItem(line.plainBlocks);
+  }
+  const isDoubleSpaced = isLone(stanza) && line.stanzaSizes[0] === 1;
   return (
-    Boolean(title) && !first.isMarked && mark === first.mark && sitsLikeFirst
+    when(stanza ? !isLone(stanza) : line.number !== 1, ODD) +
+    when(line.isAboveLyrics && !isDoubleSpaced, 2 * UNUSUAL)
   );
 }
 
-const isStanzaOne = line =>
-  line?.number === 1 && !line.isMarked && Boolean(line.mark || !line.title);
+/** The cost of ending the open hymn here. */
+export const endingCost = ({hymn, stanza}) =>
+  when(!stanza && !hymn.hasText, VERY_ODD);
 
-// In "2, 3, 4, 3", the second 3 is the next hymn, so the run was of stanzas.
-function fallsBack(upcoming, hymn) {
-  const start = upcoming[0].number;
-  const end = upcoming.findIndex(({number}, step) => number !== start + step);
-  const number = upcoming[end]?.number;
-  return number > hymn.number && number < start + end;
+/** The cost of reading a line as the next hymn's heading. */
+export function headingCost(line, reading, first) {
+  const cost = endingCost(reading) + orderCost(line, reading.hymn);
+  if (line.isMarked) {
+    return cost;
+  }
+  return (
+    cost +
+    when(!line.title, Infinity) +
+    // The first heading may itself be the odd one.
+    Math.min(styleCost(line, first), styleCost(line, reading.hymn) + UNUSUAL) +
+    when(/[,;]$/.test(line.title), ODD) +
+    when(!line.standsAlone && hasMetreOf(line, reading), SLIGHT) +
+    when(!line.opensBlock && reading.hymn.opensBlock, SLIGHT)
+  );
 }
 
-// Its number is the one that the hymn's next stanza would have.
-function judgeInSequence(line, {first, hymn, stanza, runsOn}) {
-  if (!(line.number > hymn.number)) {
-    return 'stanza';
-  }
-  if (!line.standsAlone) {
-    return runsOn && !first.isMarked ? 'unclear' : 'stanza';
-  }
-  if (line.isAboveLyrics) {
-    return stanza.standsAlone ? 'unclear' : 'heading';
-  }
-  return stanza.standsAlone || first.isMarked ? 'stanza' : 'unclear';
-}
+/** Whether a line is lyrics such as "40 días", if it is no heading. */
+export const isLyrics = (line, reading) =>
+  line.mark === '' &&
+  Boolean(line.title) &&
+  !line.hasTitleBelow &&
+  sequenceCost(line, reading) > 0;
 
-// Its number would suit a stanza only after unnumbered or skipped ones.
-function judgeOutOfSequence(line, {first, hymn, stanza, runsOn}) {
-  const rises = line.number > hymn.number;
-  if (!line.opensBlock) {
-    return 'stanza';
+/** The cost of reading a line as part of the open hymn. */
+export function stanzaCost(line, reading, first) {
+  const {hymn, stanza} = reading;
+  const cost =
+    when(line.isMarked, Infinity) +
+    when(line.followsRule && line.number !== 1, ABSURD) +
+    shapeCost(line, reading);
+  if (isLyrics(line, reading)) {
+    const suitsHeading =
+      line.number === hymn.number + 1 || (first.mark === '' && !first.isMarked);
+    return cost + ODD + when(line.opensBlock && suitsHeading, VERY_ODD);
   }
-  if (first.isMarked) {
-    return line.standsAlone && rises ? 'heading' : 'stanza';
-  }
-  if (line.standsAlone) {
-    return rises || line.isAboveLyrics ? 'heading' : 'unclear';
-  }
-  if (first.isSpaced || (stanza && !runsOn)) {
-    return line.number === hymn.number + 1 ? 'unclear' : 'stanza';
-  }
-  return line.number < hymn.number ? 'unclear' : 'heading';
-}
-
-/**
- * Calls the first of the `upcoming` numbered lines a 'heading', a 'stanza' or
- * 'unclear'. The context has the book's `first` heading, which shows how it
- * types them; `runsOn`, if lyrics have ever come right under one; the open
- * `hymn`'s heading; and its latest numbered `stanza`.
- */
-export function headingOrStanza(upcoming, context) {
-  const [line, next] = upcoming;
-  const {first, hymn, stanza} = context;
-  const expected = (stanza?.number ?? 0) + 1;
-  const rises = line.number > hymn.number;
-
-  if (!isTypedLikeHeading(line, first)) {
-    return 'stanza';
-  }
-  if (!Number.isInteger(line.number)) {
-    return line.opensBlock ? 'heading' : 'stanza';
-  }
-  const startsAfresh =
-    line.followsRule || (!first.isMarked && isStanzaOne(next));
-  if (line.isAboveFirstStanza || (rises && startsAfresh)) {
-    return 'heading';
-  }
-  if (line.number > expected + MOST_STANZAS_SKIPPED) {
-    return line.standsAlone || rises ? 'heading' : 'stanza';
-  }
-  const isFirstStanza = line.number === 1 && !stanza && !hymn.isAboveLyrics;
-  if (isFirstStanza || fallsBack(upcoming, hymn)) {
-    return 'stanza';
-  }
-  return stanza && line.number === expected
-    ? judgeInSequence(line, context)
-    : judgeOutOfSequence(line, context);
+  return (
+    cost +
+    sequenceCost(line, reading) +
+    when(!Number.isInteger(line.number) && line.opensBlock, ABSURD) +
+    when(stanza && line.mark !== stanza.mark, VERY_ODD) +
+    when(stanza && line.isUpperCase && !stanza.isUpperCase, ODD) +
+    when((stanza || line.number > 1) && !hasMetreOf(line, reading), SLIGHT)
+  );
 }

@@ -1,17 +1,16 @@
-import {STANZA_NUMBER} from '../cleanText.js';
 import {readLines} from '../files.js';
 import {checkLimit} from '../limits.js';
 import {joinCredits} from './credits.js';
-import {DIVIDER, findHeadings, RULE} from './headings.js';
+import {findHeadings} from './headings.js';
 import {readHymnBody} from './hymnBody.js';
-import {labelOf} from './labels.js';
+import {DIVIDER, isSpacing, RULE} from './numberedLines.js';
 
 const NO_HYMN = 'this text belongs to no hymn; a hymn starts like "45. Título"';
 
 // More than this above the first heading is likelier a hymn than a title page.
 const MOST_OPENING_LINES = 4;
 
-const hasWords = ({text}) => text && !RULE.test(text) && !DIVIDER.test(text);
+const hasWords = line => !isSpacing(line);
 
 function readOpening(lines, report) {
   const [title, ...others] = lines.filter(hasWords);
@@ -50,30 +49,16 @@ function withBlockEnds(lines, hasDividers) {
     : lines;
 }
 
-// "HIMNO 45" may have its title below, on a line that no lyrics run on from.
-function opensWithTitle([first, second]) {
-  return (
-    second &&
-    (!hasWords(second) || STANZA_NUMBER.test(second.text)) &&
-    !STANZA_NUMBER.test(first.text) &&
-    !labelOf(first.text)
-  );
-}
-
-function readHymn(heading, [{place}, ...below], report) {
+function readHymn({number, title}, place, below, report) {
   const written = below.slice(0, below.findLastIndex(hasWords) + 1);
   const lines = untilRule(written, report);
-  const title =
-    !heading.title && opensWithTitle(lines)
-      ? lines.shift().text
-      : heading.title;
   const hasDividers = written.some(line => DIVIDER.test(line.text));
   const {creditPairs, ...body} = readHymnBody(
     withBlockEnds(lines, hasDividers),
     report,
   );
   const credits = joinCredits(creditPairs);
-  return {place, number: heading.number, title, ...body, credits};
+  return {place, number, title, ...body, credits};
 }
 
 /** Reads a book typed as text into a draft. docs/hymnbooks.md has the format. */
@@ -84,15 +69,21 @@ export function readPlainText(file, {encoding}, report) {
   const isNumbered = headings.some(heading => heading.number !== undefined);
 
   const hymns = headings.flatMap((heading, position) => {
-    const own = lines.slice(heading.index, headings[position + 1]?.index);
+    const {text, place} = lines[heading.index];
     if (isNumbered && heading.number === undefined) {
       report.problem(
-        own[0].place,
-        `"${own[0].text}" needs a number, as the other hymns have`,
+        place,
+        `"${text}" needs a number, as the other hymns have`,
       );
       return [];
     }
-    return readHymn(heading, own, report);
+    const end = headings[position + 1]?.index;
+    return readHymn(
+      heading,
+      place,
+      lines.slice(heading.titleIndex + 1, end),
+      report,
+    );
   });
   return {
     place: {file, line: 1},
