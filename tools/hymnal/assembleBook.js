@@ -12,6 +12,8 @@ function checkRecord(record, place, report) {
   for (const {field, cause} of hymnFaults(record)) {
     if (field === 'stanzas' && record.stanzas?.length === 0) {
       report.problem(place, `hymn ${record.number} has no lyrics`);
+    } else if (field === 'title' && record.title === '') {
+      report.problem(place, `hymn ${record.number} has no title`);
     } else if (!DERIVED_FIELDS.includes(field)) {
       report.problem(place, cause);
     }

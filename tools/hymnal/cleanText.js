@@ -2,7 +2,7 @@
 import {isString} from '../../logic/shapes.js';
 
 /** A stanza's typed number: "1)", "1.", "1.-", "1 - " or a "1" on its own. */
-export const STANZA_NUMBER = /^(\d{1,2})(?:\)|\.-?(?!\d)| ?[-–—] |$)\s*/;
+export const STANZA_NUMBER = /^(\d{1,2})(?:\)|\.-?(?!\d)| ?[-–—] |(?=\n|$))\s*/;
 
 // An echo part is typed _(like this)__, at times over several lines or unclosed.
 const ECHO_MARKUP = /(?<!_)_+(?=\()|(?<=\))_+/g;

@@ -25,6 +25,7 @@ test.each([
   ['v1a=a v1b=b c=X', 'v1 c v1a v1b', 'a+b <X> a+b'],
   ['v1=a c1=X v2=b c2=Y b=c', 'v1 c1 v2 c1 b c2', 'a <X> b <X> c <Y>'],
   ['v1=a c=Coro<br/>X', '', 'a <X>'],
+  ['v1=1<br/>a v2=Coro:X v3=Estrofa<br/>b', '', 'a <X> b <X>'],
   ['v1=a c=X v2=b', 'v1 c v9', 'a <X> b', 2],
 ])('%s in the order "%s" is sung %s', (...row) => {
   const [verses, order, expected, warned = 0] = row;

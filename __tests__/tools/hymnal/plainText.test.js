@@ -143,7 +143,7 @@ test('every problem is reported at once, in line order', () => {
     '4: hymn 1 appears twice',
     '6: hymn 12a: number must be a whole number from 1',
     '8: hymn 2 has no lyrics',
-    '9: hymn 3: title must be text',
+    '9: hymn 3 has no title',
     expect.stringMatching(/^11: "@PUENTE" is not a marker/),
     '12: this chorus is empty',
     expect.stringMatching(/^14: this text belongs to no hymn/),

@@ -32,6 +32,14 @@ test.each([
   '# 45 Alba clara',
   '45. Alba clara/-----',
   '45/Alba clara',
+  '45, Alba clara',
+  'Himno No. 45|Alba clara',
+  'Himno Nro. 45 Alba clara',
+  'HIMNO: 45 Alba clara',
+  'N.º 45 - Alba clara',
+  'No. 45 Alba clara',
+  'Canto 45: Alba clara',
+  '**45. Alba clara**',
   '45|ALBA CLARA',
 ])('%s is a heading', heading => {
   expect(
@@ -146,6 +154,36 @@ test.each([
   ['a|b|Coro final/Y', 'a b <Y>'],
   ['a|Coro 1/X|b|Coro 2/Y|c|Coro 1', 'a <X> b <Y> c <X>'],
   ['1/a|Estrofa 2/b|3 - c|Puente/d', 'a b c d'],
+  ['a|CORO Ven ya/Y|b', 'a <Ven ya+Y> b <Ven ya+Y>'],
+  ...[
+    'Coro.- X',
+    'Coro - X',
+    'Coro. X',
+    '(Coro) X',
+    '**Coro:** X',
+    '### Coro/X',
+    'C O R O/X',
+  ].map(chorus => [`a|${chorus}|b`, 'a <X> b <X>']),
+  ['a|Coro/X|b (Coro)|c|Se repite el coro', 'a <X> b <X> c <X>'],
+  ['a|Coro I/X|b|Coro II/Y', 'a <X> b <Y>'],
+  [
+    '1ª estrofa/a|2da. Estrofa/b|Tercera estrofa/c|Estrofa IV/d|Estrofa 5 - e',
+    'a b c d e',
+  ],
+  ...[
+    '1 Ven|2 Ya',
+    '1: Ven|2: Ya',
+    '(1) Ven/(2) Ya',
+    '1-Ven|2-Ya',
+    '1º Ven|2º Ya',
+    '-1-/Ven|-2-/Ya',
+    'I/Ven|II. Ya',
+  ].map(stanzas => [stanzas, 'Ven Ya']),
+  ['1 día más/b|2 panes/(3)', '1 día más+b 2 panes+(3)'],
+  [
+    'Letra de amor/Canto 100 veces/No 1 ni 2/A',
+    'Letra de amor+Canto 100 veces+No 1 ni 2+A',
+  ],
   ['Canta el/coro.|Coro de aves/Coro,', 'Canta el+coro. Coro de aves+Coro,'],
 ])('%s is sung %s', (text, expected) => {
   expect(outline(`7. Canto|${text}`)).toEqual([`7 Canto: ${expected}`]);
@@ -160,6 +198,10 @@ test.each([
   [
     'Letra: A, tr. B; Musica: C',
     {lyricist: 'A', translator: 'B', composer: 'C'},
+  ],
+  [
+    'Letra de A/Melodía: B/Arreglo: C/Traducido por D',
+    {lyricist: 'A', composer: 'B; C', translator: 'D'},
   ],
   ['(Trad. A)/Traducción: B', {translator: 'A; B'}],
 ])('%s is a credit, above or below the lyrics', (lines, credits) => {
@@ -201,6 +243,12 @@ test('lyrics above the first heading, or a heading with no number, are refused',
   ]);
 });
 
+test('an index is refused', () => {
+  expect(problemsOf('libro.txt', typed('1. Uno|a/b|ÍNDICE/Uno ... 1'))).toEqual(
+    [expect.stringMatching(/^6: remove this index/)],
+  );
+});
+
 test('a book with no numbers at all is numbered by title', () => {
   expect(outline('# Libro|## Río|1. a/b|2. c|## ¡Alba!|d')).toEqual([
     '1 ¡Alba!: d',
@@ -210,6 +258,14 @@ test('a book with no numbers at all is numbered by title', () => {
 
 test.each([
   ['a|Coro (2 veces)/X', 'the direction "(2 veces)" is left out'],
+  ['(Salmo 23:1-3)|a', '"(Salmo 23:1-3)" is left out as a Scripture reference'],
+  ['G  D7  Em/a', '"G D7 Em" is left out as chords'],
+  ['Tono: Re|a', '"Tono: Re" is left out as a note for players'],
+  [
+    'a|Música de Sion',
+    '"Música de Sion" is kept as lyrics; write a credit like "Música: Nombre"',
+  ],
+  ['1. a/b|NAVIDAD', '"NAVIDAD" has no number, and will be shown as stanza 2'],
   ['a|b|c|d|e|f', 'each stanza is one line; is the text double-spaced?'],
 ])('%s is worth checking', (text, cause) => {
   expect(causesOf(read(`7. Canto|${text}`).warnings)).toEqual([cause]);

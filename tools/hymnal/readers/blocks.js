@@ -1,13 +1,29 @@
 import {fold} from '../../../logic/fold.js';
 import {STANZA_NUMBER} from '../cleanText.js';
-import {labelOf} from './labels.js';
+import {labelOf, romanNumber} from './labels.js';
 
 const MARKER = /^@(\p{L}*):? ?(.*)$/u;
+
+// After a line's words, this only says that the chorus comes next.
+const CHORUS_CUE = / [([](coro|estribillo)[)\]]$/i;
 
 const MARKER_KINDS = new Map([
   ['coro', 'chorus'],
   ['tags', 'tags'],
 ]);
+
+// "(2)", "[2]", "-2-", "2:", "2º", "2-", "II." or a "2" before words, unlike "1 día".
+const LOOSE_NUMBER =
+  /^(?!1 \p{Ll})(?:[([-] ?(\d{1,2}) ?[)\]-]|(\d{1,2})(?:\.?[ºª°]\.?|[:-](?!\d)| (?=\D))|([IVX]+)(?:\.-?|[):]| [-–—]|$)) ?/u;
+
+// Lyrics can start so too. These count only in a run from the first stanza.
+function looseOpening(text, expected) {
+  const [typed, enclosed, digits, roman] = LOOSE_NUMBER.exec(text) ?? [];
+  const number = romanNumber(roman) ?? Number(enclosed ?? digits);
+  return number === expected
+    ? {kind: 'stanza', number, rest: text.slice(typed.length)}
+    : undefined;
+}
 
 // What a line opens, if anything, and the text that is left on it.
 function openingOf({text, place}, report) {
@@ -38,6 +54,7 @@ export function blocksOf(lines, report) {
   const blocks = [];
   const written = new Set();
   let open = null;
+  let looseNumbers = 0;
   // A label may stand apart from its text, unless it recalls an earlier chorus.
   const awaitsText = () =>
     open?.lines.length === 0 &&
@@ -48,7 +65,13 @@ export function blocksOf(lines, report) {
       open = !line.closes && awaitsText() ? open : null;
       continue;
     }
-    const {rest, times, ...opening} = line.opens ?? openingOf(line, report);
+    const strict = line.opens ?? openingOf(line, report);
+    const loose =
+      !strict.kind &&
+      (!open || looseNumbers > 0) &&
+      looseOpening(line.text, looseNumbers + 1);
+    looseNumbers += loose ? 1 : 0;
+    const {rest, times, ...opening} = loose || strict;
     if (times) {
       report.warn(line.place, `the direction "${times.trim()}" is left out`);
     }
@@ -62,7 +85,7 @@ export function blocksOf(lines, report) {
       blocks.push(open);
     }
     if (rest) {
-      open.lines.push(rest);
+      open.lines.push(written.size > 0 ? rest.replace(CHORUS_CUE, '') : rest);
       if (open.kind === 'chorus') {
         written.add(chorusName(open));
       }

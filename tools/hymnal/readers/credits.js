@@ -3,22 +3,37 @@ import {fold} from '../../../logic/fold.js';
 const ROLES = [
   [/^(letra y musica|musica y letra)$/, ['lyricist', 'composer']],
   [/^(letra|texto|autora?|words|lyrics)$/, ['lyricist']],
-  [/^(musica|compositora?|music)$/, ['composer']],
-  [/^(tr|trad|traduccion|traductora?|translation)$/, ['translator']],
+  [/^(musica|melodia|compositora?|arreglo|arr|music)$/, ['composer']],
+  [
+    /^(tr|trad|traduccion|traducid[oa]|traductora?|translation)$/,
+    ['translator'],
+  ],
   [/^(tonada|tune)$/, ['tune']],
 ];
 
 // A possible label: "Letra:", "Letra y música:", or "Tr." with no colon.
 const LABEL =
-  /(?<=^|[ ,;·(])(\p{L}+ y (?:m[uú]sica|letra) ?:|\p{L}+ ?:|tr(?:ad)?\.:?)/giu;
+  /(?<=^|[ ,;·(])(?:(?:\p{L}+ y (?:m[uú]sica|letra)|\p{L}+) ?:|tr(?:ad)?\.:?)/giu;
+
+// "Letra de" or "Traducido por". "Música de Sion" could be lyrics.
+const SPELLED_OUT =
+  /^(letra(?: y m[uú]sica)?|traduc\p{L}+|m[uú]sica(?! de))(?: de:?| por:?| [-–—]) /iu;
 
 const rolesOf = label => ROLES.find(([name]) => name.test(fold(label)))?.[1];
+
+// A name starts with a capital, and the lyrics "Letra de amor" do not.
+function withColon(text) {
+  const [typed, label] = SPELLED_OUT.exec(text) ?? [];
+  const name = typed && text.slice(typed.length);
+  return name && /^\p{Lu}/u.test(name) ? `${label}: ${name}` : text;
+}
 
 /**
  * The `[role, name]` pairs in a line such as "Letra: A, tr. B". Text before the
  * first label takes `firstRole`; with none, such a line is not a credit.
  */
-export function creditsIn(text, firstRole) {
+export function creditsIn(typed, firstRole) {
+  const text = withColon(typed);
   if (!firstRole && !/:|^\(?tr(ad)?\./i.test(text)) {
     return [];
   }

@@ -2,9 +2,8 @@ import {fold} from '../../../logic/fold.js';
 import {checkLimit} from '../limits.js';
 import {arrangeParts} from './arrangeParts.js';
 import {blocksOf, chorusName} from './blocks.js';
-import {creditsIn} from './credits.js';
+import {sortOutLyrics} from './notLyrics.js';
 
-const COPYRIGHT = /^(©|copyright |\(c\) \d{4})/i;
 const TRAILS_OFF = /(\.\.\.|…|\betc\.?)$/;
 
 const wordsOf = ({lines}) => fold(lines.join(' '));
@@ -64,6 +63,14 @@ function checkStanzas(stanzas, report) {
     const {place, number} = stanzas[position];
     report.warn(place, `stanza ${number} will be shown as ${position + 1}`);
   }
+  // A section's name or a page's footer ends up here.
+  const last = stanzas.at(-1);
+  if (stanzas[0]?.number && !last.kind && last.lines.length === 1) {
+    report.warn(
+      last.place,
+      `"${last.lines[0]}" has no number, and will be shown as stanza ${stanzas.length}`,
+    );
+  }
 }
 
 /**
@@ -71,18 +78,7 @@ function checkStanzas(stanzas, report) {
  * blocksOf takes them. `isExact` is as for arrangeParts.
  */
 export function readHymnBody(lines, report, isExact = false) {
-  const creditPairs = [];
-  const notices = [];
-  const sung = lines.filter(({text = ''}) => {
-    const pairs = creditsIn(text);
-    creditPairs.push(...pairs);
-    if (COPYRIGHT.test(text)) {
-      notices.push(text);
-      return false;
-    }
-    return pairs.length === 0;
-  });
-
+  const {sung, creditPairs, copyright} = sortOutLyrics(lines, report);
   const blocks = blocksOf(sung, report);
   checkLimit('parts', blocks.length, blocks[0]?.place);
   const parts = withChorusesRecalled(
@@ -104,7 +100,7 @@ export function readHymnBody(lines, report, isExact = false) {
       isExact,
     ),
     creditPairs,
-    copyright: notices.join(' '),
+    copyright,
     tags: blocks
       .filter(block => block.kind === 'tags')
       .flatMap(block => block.lines.flatMap(line => line.split(','))),

@@ -44,12 +44,12 @@ function readVerse(verse, context) {
     .map(cleanLine)
     .filter(Boolean);
   const name = verse.attributes.name?.trim().toLowerCase() ?? 'v';
-  // Songs made for projection often spell out "Coro" above the words.
-  const label = lines.length > 1 && labelOf(lines[0]);
-  return {
-    name,
-    lines: label && !label.rest && name[0] === 'c' ? lines.slice(1) : lines,
-  };
+  // Songs made for projection often spell out "Coro" or "Estrofa 2" in the verse.
+  const label = labelOf(lines[0] ?? '');
+  const words = label && [label.rest, ...lines.slice(1)].filter(Boolean);
+  return words?.length > 0
+    ? {name, lines: words, isChorus: label.kind === 'chorus'}
+    : {name, lines};
 }
 
 // Spanish if the song has it, or else its first language.

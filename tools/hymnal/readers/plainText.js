@@ -1,14 +1,30 @@
 import {readLines} from '../files.js';
 import {checkLimit} from '../limits.js';
+import {refuse} from '../report.js';
 import {joinCredits} from './credits.js';
 import {findHeadings} from './headings.js';
 import {readHymnBody} from './hymnBody.js';
+import {labelOf} from './labels.js';
 import {DIVIDER, isSpacing, RULE} from './numberedLines.js';
 
 const NO_HYMN = 'this text belongs to no hymn; a hymn starts like "45. Título"';
 
 // More than this above the first heading is likelier a hymn than a title page.
 const MOST_OPENING_LINES = 4;
+
+const INDEX =
+  /^(#+ ?)?[ií]ndice( (general|alfab[eé]tico|tem[aá]tico|de \p{L}+))?:?$/iu;
+
+const BOLD = /^(#+ )?\*\*([^*]+)\*\*/;
+const SUBHEADING = /^#{3,} ?(.*)/;
+
+// Markdown's "**45. Título**" and "### Coro" mean what they do without the marks.
+const withoutMarkdown = ({text, place}) => ({
+  place,
+  text: text
+    .replace(BOLD, '$1$2')
+    .replace(SUBHEADING, (whole, words) => (labelOf(words) ? words : whole)),
+});
 
 const hasWords = line => !isSpacing(line);
 
@@ -63,7 +79,14 @@ function readHymn({number, title}, place, below, report) {
 
 /** Reads a book typed as text into a draft. docs/hymnbooks.md has the format. */
 export function readPlainText(file, {encoding}, report) {
-  const lines = readLines(file, encoding);
+  const lines = readLines(file, encoding).map(withoutMarkdown);
+  const index = lines.find(({text}) => INDEX.test(text));
+  if (index) {
+    refuse(
+      index.place,
+      'remove this index, which would be read as hymns or lyrics',
+    );
+  }
   const headings = findHeadings(lines, report);
   checkLimit('hymns', headings.length, {file});
   const isNumbered = headings.some(heading => heading.number !== undefined);

@@ -38,13 +38,13 @@ export function inVerseOrder(verses, names, warn) {
 /** Verses as the parts that arrangeParts takes, with split verses joined. */
 export function partsOf(verses) {
   const parts = [];
-  verses.forEach(({name, lines}, index) => {
+  verses.forEach(({name, lines, isChorus}, index) => {
     const before = verses[index - 1]?.name ?? '';
     if (isPiece(name) && wholeOf(before) === wholeOf(name) && before < name) {
       parts.at(-1).lines = parts.at(-1).lines.concat(lines);
     } else {
       parts.push({
-        kind: CHORUS.test(wholeOf(name)) ? 'chorus' : 'stanza',
+        kind: isChorus || CHORUS.test(wholeOf(name)) ? 'chorus' : 'stanza',
         lines,
       });
     }
