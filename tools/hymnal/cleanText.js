@@ -11,6 +11,9 @@ const ECHO_MARKUP = /(?<!_)_+(?=\()|(?<=\))_+/g;
 // eslint-disable-next-line no-control-regex
 const INVISIBLE = /[\x1a\u00ad\u200b\u2060\ufeff]/g;
 
+// A single plain space does not match, so most lines are not copied.
+const ODD_SPACE = /\s{2,}|[^\S ]/g;
+
 const ifText =
   change =>
   (value, ...rest) =>
@@ -18,7 +21,7 @@ const ifText =
 
 /** One line with composed accents and single spaces. */
 export const cleanLine = ifText(text =>
-  text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim(),
+  text.replace(INVISIBLE, '').normalize('NFC').replace(ODD_SPACE, ' ').trim(),
 );
 
 /** A stanza or chorus without its markup or empty lines. */

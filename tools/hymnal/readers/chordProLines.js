@@ -5,8 +5,21 @@ import {labelOf} from './labels.js';
 // Bar lines, rests and the like, which stand between brackets as chords do.
 const CHORD_SIGN = /^(N\.?C\.?|[^\p{L}]*)$/iu;
 
+// Parsing a chord is slow, and a book has few different ones.
+const knownChords = new Set();
+
+function isChord(name) {
+  if (
+    !knownChords.has(name) &&
+    (CHORD_SIGN.test(name) || chordSheet().Chord.parse(name))
+  ) {
+    knownChords.add(name);
+  }
+  return knownChords.has(name);
+}
+
 function lyricsOf(item, place, report) {
-  const {Chord, ChordLyricsPair, Comment} = chordSheet();
+  const {ChordLyricsPair, Comment} = chordSheet();
   if (item instanceof Comment) {
     // Only a "#" that starts a line starts a comment.
     return `#${item.content}`;
@@ -15,8 +28,7 @@ function lyricsOf(item, place, report) {
     report.warn(place, 'a %{…} expression is left out');
     return '';
   }
-  const chord = item.chords.replace(/[()]/g, '');
-  if (!CHORD_SIGN.test(chord) && !Chord.parse(chord)) {
+  if (!isChord(item.chords.replace(/[()]/g, ''))) {
     report.warn(place, `"[${item.chords}]" is left out as if it were a chord`);
   }
   return item.lyrics ?? '';
@@ -39,7 +51,9 @@ export function parseChordProLine(line, report) {
   const {ChordProParser, Tag} = chordSheet();
   let items;
   try {
-    items = new ChordProParser().parse(text).lines.flatMap(each => each.items);
+    items = new ChordProParser()
+      .parse(text, {chopFirstWord: false})
+      .lines.flatMap(each => each.items);
   } catch (error) {
     const column = error.location?.start.column ?? 1;
     report.problem(

@@ -1,7 +1,6 @@
-import {findNodeAtLocation, parseTree, printParseErrorCode} from 'jsonc-parser';
-
 import {isObject} from '../../../logic/shapes.js';
 import {placeFinder, readText} from '../files.js';
+import {jsonParser} from '../libraries.cjs';
 import {checkLimit, withinDepth} from '../limits.js';
 import {refuse} from '../report.js';
 
@@ -23,6 +22,7 @@ const HYMN_FIELDS = new Set([
 
 // JSON.parse cannot say on which line a value or a mistake is.
 function parseWithOffsets(file, text) {
+  const {parseTree, printParseErrorCode} = jsonParser();
   const errors = [];
   const tree = withinDepth(file, () =>
     parseTree(text, errors, {disallowComments: true}),
@@ -65,7 +65,7 @@ export function readJson(file, {encoding}, report) {
   const isBareList = tree.type === 'array';
   const json = JSON.parse(text);
   const book = isBareList ? {hymns: json} : json;
-  const nodeOf = key => findNodeAtLocation(tree, [key]);
+  const nodeOf = key => jsonParser().findNodeAtLocation(tree, [key]);
   const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
   if (tree.type === 'object') {
     checkKeys(tree, placeOf);

@@ -19,12 +19,12 @@ const BOLD = /^(#+ )?\*\*([^*]+)\*\*/;
 const SUBHEADING = /^#{3,} ?(.*)/;
 
 // Markdown's "**45. Título**" and "### Coro" mean what they do without the marks.
-const withoutMarkdown = ({text, place}) => ({
-  place,
-  text: text
+function withoutMarkdown(line) {
+  const text = line.text
     .replace(BOLD, '$1$2')
-    .replace(SUBHEADING, (whole, words) => (labelOf(words) ? words : whole)),
-});
+    .replace(SUBHEADING, (whole, words) => (labelOf(words) ? words : whole));
+  return text === line.text ? line : {...line, text};
+}
 
 const hasWords = line => !isSpacing(line);
 
