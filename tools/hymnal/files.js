@@ -16,8 +16,11 @@ const CAUSES = {
 
 // What a wrong encoding leaves in the text, and what puts it right.
 const GARBLED = [
-  [/\0/, 'it holds NUL bytes; try --encoding utf-16le'],
-  [/Ã[¡©\u00ad³º±]/, 'its accents are garbled; try --encoding utf-8'],
+  [/\0/, 'it holds NUL bytes; try --encoding utf-16le or utf-16be'],
+  [
+    /Ã[¡©\u00ad³º±]/,
+    'its accents are garbled; try --encoding utf-8, with every file saved so',
+  ],
   [/\ufffd/, 'try --encoding windows-1252'],
   // eslint-disable-next-line no-control-regex
   [/[\x01-\x08\x0e-\x19\x1b]/, 'it holds a control character; remove it'],

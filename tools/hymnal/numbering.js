@@ -9,7 +9,8 @@ import {readText} from './files.js';
 import {groupBy} from './groupBy.js';
 import {refuse} from './report.js';
 
-const TRAITS = ['title', 'firstLine', 'file'];
+const TRAIT_NAMES = {title: 'title', firstLine: 'first line', file: 'file'};
+const TRAITS = Object.keys(TRAIT_NAMES);
 
 // How a song is known again after a correction or a move, the surest way first.
 const LIKENESSES = [
@@ -18,6 +19,7 @@ const LIKENESSES = [
   ['title', 'file'],
   ['firstLine', 'file'],
   ['title'],
+  ['firstLine'],
   ['file'],
 ];
 
@@ -69,7 +71,7 @@ function recognise(songs, entries, report) {
         if (isLoose) {
           report.warn(
             song.hymn.place,
-            `taken for hymn ${entry.number}, "${entry.title}", by its ${traits[0]} alone`,
+            `taken for hymn ${entry.number}, "${entry.title}", by its ${TRAIT_NAMES[traits[0]]} alone`,
           );
         }
       });

@@ -44,6 +44,7 @@ test.each([
   ['a song removed', ['a, Río, r', 'n, Alba, n'], ['1 r', '3 n']],
   ['swapped files', ['b, Río, r', 'a, Sol, s'], ['1 r', '2 s']],
   ['a corrected title', ['a, Un río, r', 'b, Sol, s'], ['1 r', '2 s']],
+  ['a new title and file', ['u, Un río, r', 'b, Sol, s'], ['1 r', '2 s']],
   ['a corrected title and line', ['a, Un río, u', 'b, Sol, s'], ['1 u', '2 s']],
   [
     'a namesake',

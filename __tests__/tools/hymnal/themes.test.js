@@ -13,6 +13,12 @@ test.each([
   'Día de paz: 8, 2-4',
   '\ufeff# Temas\r\n\r\nDía de paz : 008; 2 – 4. # nota\r\n',
   'Día de paz:\n8\n2 al 4',
+  'Día de paz\n8\n2-4',
+  '[Día de paz]\n8, 2-4',
+  'Día de paz = 8, 2-4',
+  '- Día de paz - 8, 2-4',
+  'Día de paz,8,2,3,4',
+  '1. Día de paz: himno #8 y del 2 al 4',
   'Día de paz: 8 y 2\nDIA DE PAZ: 2 3 4,',
 ])('%j is one theme, in the order given', text => {
   expect(themesOf(text)).toEqual([
@@ -32,7 +38,10 @@ test("a theme joins the book's own of that name, and only once", () => {
 });
 
 test('every mistake is named with its line', () => {
-  const themes = save('temas.txt', 'A: 10, 1-9999999999\nB: 4-2, 3a\nC 1\nD:');
+  const themes = save(
+    'temas.txt',
+    'A: 10, 1-9999999999\nB: 4-2, 3a\nC 1, 2\nD:',
+  );
   expect(problemsOf('libro.json', bookWith([]), {themes})).toEqual([
     '1: theme A: there is no hymn 10',
     '1: theme A: there is no hymn 9999999999',

@@ -131,6 +131,12 @@ describe('a bare number', () => {
     expect(outline('1. Uno|a/b|Estrofa 2: c/d')).toEqual([TWO[0]]);
   });
 
+  test('that repeats the first hymn is refused for that alone', () => {
+    expect(problemsOf('libro.txt', typed('1. Uno|a/b|1. Otro|c/d'))).toEqual([
+      '6: hymn 1 appears twice',
+    ]);
+  });
+
   test('that is repeated, lettered or over nothing is refused', () => {
     const text = '11. A|a/b|11. B|a/b|12a. C|a/b|13. D|14. E|a/b';
     expect(problemsOf('libro.txt', typed(text))).toEqual([

@@ -50,13 +50,14 @@ function sequenceCost({number}, {hymn, stanza}) {
 }
 
 // A title stands alone above lyrics. A stanza does only if it is double-spaced.
-function shapeCost(line, {stanza}) {
+function shapeCost(line, {hymn, stanza}) {
   if (!isLone(line)) {
     return perItem(line.plainBlocks);
   }
+  const opensHymn = line.number === 1 && hymn.stanzaSizes.length === 0;
   const isDoubleSpaced = isLone(stanza) && line.stanzaSizes[0] === 1;
   return (
-    when(stanza ? !isLone(stanza) : line.number !== 1, ODD) +
+    when(stanza ? !isLone(stanza) : !opensHymn, ODD) +
     when(line.isAboveLyrics && !isDoubleSpaced, 2 * UNUSUAL)
   );
 }

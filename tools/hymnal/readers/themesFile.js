@@ -1,12 +1,19 @@
 import {isHymnNumber} from '../../../logic/shapes.js';
 import {readLines} from '../files.js';
 
-const NAMED = /^(.*\p{L}.*):(.*)$/u;
+// "Navidad: 1". A name with no digit may also end in "=", "," or " - ", or stand
+// on a line of its own.
+const NAMED = [
+  /^(.*\p{L}.*):(.*)$/u,
+  /^(\p{L}\D*?)(?:[=,;]| [-–—] ) ?(\d.*)$/u,
+  /^\[?(\p{L}\D*?)\]?()$/u,
+];
+const BULLET = /^([-*•]|\d+[.)]) (?=\p{L})/u;
 const RANGE = /^(\d+)(?:-(\d+))?$/;
 
 const itemsOf = list =>
   list
-    .replace(/\.$/, '')
+    .replace(/\.$|#|\b(himnos?|del) /gi, '')
     .replace(/ ?[-–—] ?| al? /g, '-')
     .split(/ y |[,; ]/)
     .filter(Boolean);
@@ -45,12 +52,13 @@ export function readThemesFile(file, {encoding, hymns}, report) {
   const readRange = rangeReader(hymns, report);
   const entries = [];
   for (const {text: typed, place} of readLines(file, encoding)) {
-    const text = typed.replace(/(^| )#(?!\d).*/, '');
-    const [, name, list] = NAMED.exec(text) ?? [];
-    if (name) {
-      entries.push({place, name: name.trim(), lists: [{place, list}]});
-    } else if (/^\d/.test(text) && entries.length > 0) {
+    const text = typed.replace(/(^| )#(?!\d).*/, '').replace(BULLET, '');
+    const [, name, list] =
+      NAMED.map(form => form.exec(text)).find(Boolean) ?? [];
+    if (/^#?\d[^:]*$/.test(text) && entries.length > 0) {
       entries.at(-1).lists.push({place, list: text});
+    } else if (name) {
+      entries.push({place, name: name.trim(), lists: [{place, list}]});
     } else if (text) {
       report.problem(place, 'write a theme like "Navidad: 101-120, 305"');
     }
