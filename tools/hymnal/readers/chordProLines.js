@@ -51,9 +51,7 @@ export function parseChordProLine(line, report) {
   const {ChordProParser, Tag} = chordSheet();
   let items;
   try {
-    items = new ChordProParser()
-      .parse(text, {chopFirstWord: false})
-      .lines.flatMap(each => each.items);
+    items = new ChordProParser().parse(text).lines.flatMap(each => each.items);
   } catch (error) {
     const column = error.location?.start.column ?? 1;
     report.problem(
