@@ -47,11 +47,23 @@ test('a bare list is cleaned, completed and folded afresh', () => {
   ]);
 });
 
+test('comments, trailing commas and quoted numbers change nothing', () => {
+  const typed = `// Borrador
+    {"hymns": [{"number": "045", "title": "A", "stanzas": ["a",],},],
+     "themes": [{"name": "Paz", "hymnNumbers": ["45"]}]}`;
+  expect(importBook(save('libro.json', typed))).toEqual(
+    read({
+      hymns: [{number: 45, title: 'A', stanzas: ['a']}],
+      themes: [{name: 'Paz', hymnNumbers: [45]}],
+    }),
+  );
+});
+
 test('each bad record is named with its line', () => {
   const text = `{"hymns": [
     {"number": 1, "title": "A", "stanzas": ["a"]},
     {"number": 1, "title": "B", "stanzas": ["b"]},
-    {"number": "2", "title": "C", "stanzas": ["c"]},
+    {"number": "2a", "title": "C", "stanzas": ["c"]},
     {"number": 3, "title": 3, "stanzas": "d", "credits": "e"},
     {"number": 4, "title": "E", "stanzas": []},
     null
@@ -61,7 +73,7 @@ test('each bad record is named with its line', () => {
   ]}`;
   expect(problemsOf('libro.json', text)).toEqual([
     '3: hymn 1 appears twice',
-    '4: hymn 2: number must be a whole number from 1',
+    '4: hymn 2a: number must be a whole number from 1',
     '5: hymn 3: title must be text',
     '5: hymn 3: stanzas must be a list of one or more texts',
     '5: hymn 3: credits must be an object of texts',

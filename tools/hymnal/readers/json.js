@@ -1,4 +1,4 @@
-import {isObject} from '../../../logic/shapes.js';
+import {isObject, isString} from '../../../logic/shapes.js';
 import {placeFinder, readText} from '../files.js';
 import {jsonParser} from '../libraries.cjs';
 import {checkLimit, withinDepth} from '../limits.js';
@@ -20,12 +20,17 @@ const HYMN_FIELDS = new Set([
   'audioKey',
 ]);
 
-// JSON.parse cannot say on which line a value or a mistake is.
+// Spreadsheets export a number as "45".
+const unquoted = value =>
+  isString(value) && /^\d+$/.test(value) ? Number(value) : value;
+
+// JSON.parse cannot say on which line a value or a mistake is, and takes no
+// comment or trailing comma.
 function parseWithOffsets(file, text) {
   const {parseTree, printParseErrorCode} = jsonParser();
   const errors = [];
   const tree = withinDepth(file, () =>
-    parseTree(text, errors, {disallowComments: true}),
+    parseTree(text, errors, {allowTrailingComma: true}),
   );
   if (errors.length > 0) {
     // Any later errors are mostly echoes of the first.
@@ -37,7 +42,7 @@ function parseWithOffsets(file, text) {
   return tree;
 }
 
-// JSON.parse keeps only the last of two equal keys, which would lose hymns.
+// Only the last of two equal keys is kept, which would lose hymns.
 function checkKeys(tree, placeOf) {
   const seen = new Set();
   for (const [key] of tree.children.map(property => property.children)) {
@@ -63,7 +68,7 @@ export function readJson(file, {encoding}, report) {
   const text = readText(file, encoding);
   const tree = parseWithOffsets(file, text);
   const isBareList = tree.type === 'array';
-  const json = JSON.parse(text);
+  const json = jsonParser().getNodeValue(tree);
   const book = isBareList ? {hymns: json} : json;
   const nodeOf = key => jsonParser().findNodeAtLocation(tree, [key]);
   const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
@@ -103,14 +108,15 @@ export function readJson(file, {encoding}, report) {
     about: isObject(about) ? about : {},
     hymns: objectsIn('hymns', isBareList ? tree : nodeOf('hymns')).map(
       item => ({
-        // A record states its number: a missing one is a mistake, not a request.
-        number: null,
         ...knownFields(item, HYMN_FIELDS, report),
+        // A record states its number: a missing one is a mistake, not a request.
+        number: unquoted(item.value.number) ?? null,
         place: item.place,
       }),
     ),
     themes: objectsIn('themes', nodeOf('themes')).map(item => ({
       ...item.value,
+      hymnNumbers: item.value.hymnNumbers?.map?.(unquoted),
       place: item.place,
     })),
   };
