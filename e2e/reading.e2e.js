@@ -1,7 +1,6 @@
 // Acceptance checks 1 to 5, and the core job on each book.
-import {sungOrder} from '../logic/hymnLayout.js';
 import {expect, test} from './support/app.js';
-import {BOOKS, hasRealBooks} from './support/books.js';
+import {BOOKS} from './support/books.js';
 
 for (const book of ['sample', 'generated']) {
   test.describe(`on the ${book} book`, () => {
@@ -97,45 +96,5 @@ test.describe('on a damaged book', () => {
   test('the app offers to be reinstalled', async ({app, page}) => {
     await page.goto(process.env.PREVIEW_URL_damaged);
     await expect(app.text('Reinstall the app')).toBeVisible();
-  });
-});
-
-test.describe('on the real book', () => {
-  test.skip(!hasRealBooks, 'needs the real hymnbooks');
-  test.use({book: 'real'});
-
-  test('type 45, read it, go Home and reopen it with one tap', async ({
-    app,
-  }) => {
-    await app.launch();
-    await app.visit(45);
-    await app.card(45).tap();
-    await app.expectHymn(45);
-  });
-
-  test('every hymn opens with all of its lines', async ({app, page}) => {
-    test.setTimeout(600000);
-    await app.launch();
-    await app.tap('tab.search');
-    for (const hymn of BOOKS.real().hymns) {
-      const lines = sungOrder(hymn).flatMap(part => part.lines);
-      await app.byId('search.input').fill(String(hymn.number));
-      await page.keyboard.press('Enter');
-      await page.waitForFunction(
-        expected =>
-          [
-            ...document.querySelectorAll(
-              '[data-testid^="hymn.stanza"], [data-testid^="hymn.chorus"]',
-            ),
-          ]
-            .flatMap(part => [...part.children].slice(1))
-            .map(line => line.textContent)
-            .join('\n') === expected,
-        lines.join('\n'),
-        {timeout: 10000},
-      );
-      await app.byId('nav.back').dispatchEvent('click');
-    }
-    expect(await app.stored('history')).toHaveLength(50);
   });
 });

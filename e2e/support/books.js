@@ -21,5 +21,9 @@ export const BOOKS = {
   sample: sampleBook,
   generated: () => generateBook(650),
   damaged: damagedBook,
-  ...(hasRealBooks && {real: realBook('text/himnario-majestuoso.txt')}),
+  ...(hasRealBooks && {
+    real: realBook('text/himnario-majestuoso.txt'),
+    chordPro: realBook('chordpro'),
+    openLyrics: realBook('openlyrics'),
+  }),
 };
