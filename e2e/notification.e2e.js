@@ -1,18 +1,7 @@
 import {expect, test} from './support/app.js';
+import {setPermission} from './support/permission.js';
 
 const GUIDANCE = 'Permita las notificaciones en los ajustes del sistema';
-
-/** Sets the browser's own permission, which a headless prompt cannot. */
-async function setPermission(page, setting) {
-  const browser = await page.context().browser().newBrowserCDPSession();
-  const tab = await page.context().newCDPSession(page);
-  const {targetInfo} = await tab.send('Target.getTargetInfo');
-  await browser.send('Browser.setPermission', {
-    browserContextId: targetInfo.browserContextId,
-    permission: {name: 'notifications'},
-    setting,
-  });
-}
 
 /** Keeps each notification that the page makes. */
 function watchNotifications() {

@@ -15,6 +15,12 @@ const Tabs = createBottomTabNavigator();
 const drawTabBar = props => <TabBar {...props} />;
 const DOCUMENT_TITLE = {formatter: () => say('appName')};
 
+function tabOptions({navigation, route}) {
+  const {index, routes} = navigation.getState();
+  const isCovered = routes[index].key !== route.key;
+  return {headerShown: false, sceneStyle: isCovered && styles.covered};
+}
+
 const screensOf = (Screen, pages) =>
   Object.entries(pages).map(([name, getPage]) => (
     <Screen getComponent={getPage} key={name} name={name} />
@@ -37,7 +43,7 @@ export function TabsUnderStack({tabs, stacked, children}) {
   );
   const tabsElement = useMemo(
     () => (
-      <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={drawTabBar}>
+      <Tabs.Navigator screenOptions={tabOptions} tabBar={drawTabBar}>
         {screensOf(Tabs.Screen, tabs)}
       </Tabs.Navigator>
     ),
@@ -63,4 +69,6 @@ export function TabsUnderStack({tabs, stacked, children}) {
 const styles = StyleSheet.create({
   // Without this, a browser scrolls the whole page, bars and all.
   card: {flex: 1},
+  // A browser only stacks the tabs, so its Tab key would reach those beneath.
+  covered: {visibility: 'hidden'},
 });
