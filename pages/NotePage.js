@@ -112,7 +112,7 @@ export function NotePage({navigation, route}) {
 
 const styles = StyleSheet.create({
   editor: {...COLUMN, flex: 1, gap: SPACE.s, padding: SPACE.m},
-  field: {flex: 1, textAlignVertical: 'top'},
+  field: {flex: 1, lineHeight: 26, textAlignVertical: 'top'},
   buttons: {
     alignItems: 'center',
     flexDirection: 'row',

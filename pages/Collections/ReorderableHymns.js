@@ -21,6 +21,14 @@ const keyOf = number => `hymn${number}`;
 // Leaves a sideways swipe to the row.
 const DRAG_DISTANCE = 12;
 
+// A drop is saved once the row has settled, which the list's own spring draws out.
+const QUICK_SETTLING = {
+  damping: 40,
+  energyThreshold: 1e-3,
+  mass: 0.4,
+  stiffness: 1000,
+};
+
 const Row = memo(function Item({id, number, drag, onMove}) {
   const dispatch = useDispatch();
   return (
@@ -74,6 +82,7 @@ export function ReorderableHymns({collection: {id, hymnNumbers}}) {
     <DraggableFlatList
       {...LIST_WINDOW}
       activationDistance={DRAG_DISTANCE}
+      animationConfig={QUICK_SETTLING}
       containerStyle={styles.list}
       data={numbers}
       keyExtractor={keyOf}

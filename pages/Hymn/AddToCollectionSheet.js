@@ -11,6 +11,8 @@ import {
 } from '../../data/store/collections';
 import {noticeShown} from '../../data/store/notice';
 import {say} from '../../logic/localization';
+import {LIST_WINDOW} from '../HymnList';
+import {useDrawnCount} from '../useDrawnCount';
 
 // The sheet covers the page's messages, so it shows refusals itself.
 const QUIET = {quiet: true};
@@ -18,6 +20,7 @@ const QUIET = {quiet: true};
 export function AddToCollectionSheet({number, onClose}) {
   const dispatch = useDispatch();
   const collections = useSelector(selectCollections);
+  const drawn = useDrawnCount(LIST_WINDOW.initialNumToRender);
   const [isNaming, setIsNaming] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
@@ -68,7 +71,7 @@ export function AddToCollectionSheet({number, onClose}) {
             onPress={() => setIsNaming(true)}
             testID="addTo.new"
           />
-          {collections.map(rowFor)}
+          {collections.slice(0, drawn).map(rowFor)}
         </>
       )}
     </Sheet>

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {Dimensions, ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -8,7 +8,7 @@ import {sungOrder} from '../../logic/hymnLayout';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {afterPaint} from '../afterPaint';
+import {useDrawnCount} from '../useDrawnCount';
 import {Credits} from './Credits';
 import {partsToFill, SungPart} from './SungPart';
 import {useReadingPlace} from './useReadingPlace';
@@ -20,13 +20,11 @@ export function Lyrics({hymn, resumedStanza, children}) {
   const parts = useMemo(() => sungOrder(hymn), [hymn]);
   const place = useReadingPlace({hymn, resumedStanza, size});
 
-  // The first frame holds only what fills the screen. The rest follows it.
-  const [drawn, setDrawn] = useState(() =>
+  const drawn = useDrawnCount(() =>
     resumedStanza
       ? Infinity
       : partsToFill(parts, size, Dimensions.get('window')),
   );
-  useEffect(() => afterPaint(() => setDrawn(Infinity)), []);
 
   return (
     <>
