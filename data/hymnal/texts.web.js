@@ -1,12 +1,11 @@
-import {address, offsets} from 'bundled-book';
+import {offsets} from 'bundled-book';
 
 const decoder = new TextDecoder();
 let bytes;
 
-/** The preview loads the whole book once, before it starts. */
+/** Waits for the whole book, which the preview's page has begun to fetch. */
 export async function loadTexts() {
-  const response = await fetch(address);
-  bytes = new Uint8Array(await response.arrayBuffer());
+  bytes = new Uint8Array(await window.bookBytes);
 }
 
 export const textAt = index =>

@@ -23,11 +23,9 @@ function takeApart(book) {
   const hymns = (Array.isArray(book?.hymns) ? [...book.hymns] : []).sort(
     (a, b) => a?.number - b?.number,
   );
-  const hash = shortHash(literal(book));
   return {
-    hash,
     outline: {
-      hash: literal(hash),
+      hash: literal(shortHash(literal(book))),
       about: literal(book?.about),
       numbers: literal(hymns.map(hymn => hymn?.number)),
     },
@@ -54,19 +52,13 @@ export function packForPhone(book) {
 }
 
 /** A browser scans all of a script, so the texts go in a file: `bytes`. */
-export function packForBrowser(book, fileName) {
-  const {hash, outline, texts} = takeApart(book);
-  const address = `${fileName}?${hash}`;
+export function packForBrowser(book) {
+  const {outline, texts} = takeApart(book);
   const encoded = texts.map(text => Buffer.from(text));
   let offset = 0;
   const offsets = [0, ...encoded.map(({length}) => (offset += length))];
   return {
-    address,
     bytes: Buffer.concat(encoded),
-    source: moduleOf({
-      ...outline,
-      address: literal(address),
-      offsets: literal(offsets),
-    }),
+    source: moduleOf({...outline, offsets: literal(offsets)}),
   };
 }

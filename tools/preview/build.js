@@ -4,12 +4,13 @@ import path from 'node:path';
 import Metro from 'metro';
 
 import {writeModule} from '../book/bundled.js';
-import {packForBrowser} from '../book/pack.js';
+import {packForBrowser, shortHash} from '../book/pack.js';
 import {metroConfig} from '../metro.js';
 import {ROOT, SAMPLE} from '../paths.cjs';
 import {previewPage} from './page.js';
 
 const BOOK_FILE = 'book.txt';
+const SCRIPT_FILE = 'app.js';
 const LITERATA = '@expo-google-fonts/literata';
 
 export const ICON_FONT = {
@@ -41,16 +42,22 @@ export async function buildPreview({
 }) {
   // Babel reads this to leave development code out.
   process.env.NODE_ENV = 'production';
-  const packed = packForBrowser(book, BOOK_FILE);
+  const packed = packForBrowser(book);
   const config = metroConfig(writeModule(packed.source));
   const {code} = await Metro.runBuild(
     {...config, reporter: {update() {}}},
     {entry, platform: 'web', dev: false, minify: true},
   );
 
+  const copyFromPackage = (source, name) =>
+    fs.copyFileSync(
+      path.join(ROOT, 'node_modules', source),
+      path.join(out, name),
+    );
   fs.mkdirSync(out, {recursive: true});
-  fs.writeFileSync(path.join(out, 'app.js'), code);
+  fs.writeFileSync(path.join(out, SCRIPT_FILE), code);
   fs.writeFileSync(path.join(out, BOOK_FILE), packed.bytes);
+  copyFromPackage(`${LITERATA}/LICENSE_FONT`, 'Literata-OFL.txt');
   if (book.about?.sample) {
     fs.cpSync(path.join(SAMPLE, 'audio'), path.join(out, 'audio'), {
       recursive: true,
@@ -58,14 +65,17 @@ export async function buildPreview({
   }
   const copied = fonts.map(({source, ...font}) => {
     const name = path.basename(source);
-    fs.copyFileSync(
-      path.join(ROOT, 'node_modules', source),
-      path.join(out, name),
-    );
+    copyFromPackage(source, name);
     return {...font, name};
   });
+  // The script holds offsets into the book, so a cache must never mix two builds.
+  const version = shortHash(code);
   fs.writeFileSync(
     path.join(out, 'index.html'),
-    previewPage(copied, packed.address),
+    previewPage({
+      book: `${BOOK_FILE}?${version}`,
+      fonts: copied,
+      script: `${SCRIPT_FILE}?${version}`,
+    }),
   );
 }
