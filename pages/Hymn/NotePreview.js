@@ -1,19 +1,20 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Tappable} from '../../components/buttons/Tappable';
 import {Glyph} from '../../components/text/Glyph';
 import {Prose} from '../../components/text/Prose';
 import {say} from '../../logic/localization';
-import {CORNER, SPACE, TOUCH_TARGET} from '../../styles/metrics';
+import {COLUMN, CORNER, SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
 import {useNote} from '../useNote';
 
-// More than two lines' worth. Laying out a whole long note would slow the hymn.
-const PREVIEW_LENGTH = 240;
+// A little more than two lines' worth. Laying out more would slow the hymn.
+const previewLength = width => Math.min(width, COLUMN.maxWidth) / 3;
 
 export function NotePreview({number, onPress}) {
   const styles = useStyles();
   const palette = usePalette();
+  const {width} = useWindowDimensions();
   const note = useNote(number);
   return (
     note !== '' && (
@@ -24,7 +25,7 @@ export function NotePreview({number, onPress}) {
         testID="hymn.notePreview">
         <Glyph color={palette.deepAccent} name="sticky-note-2" size={20} />
         <Prose kind="aside" numberOfLines={2} style={styles.text}>
-          {note.trim().slice(0, PREVIEW_LENGTH)}
+          {note.trim().slice(0, previewLength(width))}
         </Prose>
       </Tappable>
     )
