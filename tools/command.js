@@ -11,6 +11,9 @@ export async function runCommand(options, main) {
     await main(parseArgs({options}).values);
   } catch (error) {
     console.error(error.message);
+    if (error.code?.startsWith?.('ERR_PARSE_ARGS')) {
+      console.error(`The options are: --${Object.keys(options).join(', --')}`);
+    }
     process.exitCode = 1;
   }
 }
