@@ -17,7 +17,7 @@ const markupOf = hymns =>
     labelOf: String,
   });
 
-test('checks 8 and 9: a note shows as text, is not shared, and goes when emptied', async ({
+test('check 8, check 9: a note shows as text, is not shared, and goes when emptied', async ({
   app,
   page,
 }) => {
