@@ -16,8 +16,8 @@ const hunksOf = patch =>
     });
 
 test('an install applies the patches, and fails if one does not fit', () => {
-  expect(readJson('package.json').scripts.prepare).toBe(
-    'patch-package --error-on-fail',
+  expect(readJson('package.json').scripts.prepare).toMatch(
+    /^patch-package --error-on-fail &&/,
   );
 });
 
