@@ -37,7 +37,7 @@ test('the tarball serves the sample from an empty folder, whatever book is bundl
     cwd: ROOT,
     env: {...process.env, HYMNAL_BOOK: ownBook},
   });
-  const tarball = path.join(folder, printed.trim().split('\n').at(-1));
+  const tarball = path.join(folder, printed.trim());
 
   const home = path.join(folder, 'empty');
   fs.mkdirSync(home);

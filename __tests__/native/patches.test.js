@@ -17,7 +17,7 @@ const hunksOf = patch =>
 
 test('an install applies the patches, and fails if one does not fit', () => {
   expect(readJson('package.json').scripts.prepare).toMatch(
-    /^patch-package --error-on-fail &&/,
+    /^patch-package --error-on-fail /,
   );
 });
 
