@@ -90,6 +90,7 @@ test.each([
     '3: this is not valid JSON: comma expected',
   ],
   ['', '1: this is not valid JSON: value expected'],
+  ['[{"number": {}}]', '1: hymn [object Object]: title must be text'],
   ['null', '1: the book has no hymns'],
   ['{\n"hymns": {}}', '2: hymns must be a list'],
   ['{\n"about": "A"}', '2: about must be an object'],

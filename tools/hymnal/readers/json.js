@@ -68,7 +68,8 @@ export function readJson(file, {encoding}, report) {
   const text = readText(file, encoding);
   const tree = parseWithOffsets(file, text);
   const isBareList = tree.type === 'array';
-  const json = jsonParser().getNodeValue(tree);
+  // The tree's own values have no prototype, so a message could not name one.
+  const json = jsonParser().parse(text);
   const book = isBareList ? {hymns: json} : json;
   const nodeOf = key => jsonParser().findNodeAtLocation(tree, [key]);
   const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
