@@ -1,7 +1,7 @@
 // Turns a book into the `bundled-book` module, which data/hymnal/ reads. The
-// module holds the book's outline, and its texts are kept where they cost nothing
-// until they are read, so launch time does not grow with the book. An unsound
-// book is packed as it is, for the app to refuse.
+// module holds the book's outline, and its texts are kept where they are not
+// parsed until they are read, so launch time grows little with the book. An
+// unsound book is packed as it is, for the app to refuse.
 import {createHash} from 'node:crypto';
 
 import {searchableText} from '../../logic/search.js';

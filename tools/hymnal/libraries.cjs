@@ -1,9 +1,4 @@
 // Each is loaded on first use, since a book needs at most one of them.
-function lazy(load) {
-  let library;
-  return () => (library ??= load());
-}
-
-exports.chordSheet = lazy(() => require('chordsheetjs'));
-exports.jsonParser = lazy(() => require('jsonc-parser'));
-exports.xml = lazy(() => require('@rgrove/parse-xml'));
+exports.chordSheet = () => require('chordsheetjs');
+exports.jsonParser = () => require('jsonc-parser');
+exports.xml = () => require('@rgrove/parse-xml');
