@@ -1,6 +1,6 @@
 // Each folder, with the only other folders that it may import.
 const LAYERS = {
-  navigation: ['pages', 'components', 'data', 'styles', 'logic'],
+  navigation: ['pages', 'components', 'data', 'device', 'styles', 'logic'],
   pages: ['components', 'data', 'device', 'styles', 'logic'],
   components: ['styles', 'logic'],
   data: ['device', 'logic'],

@@ -5,9 +5,9 @@ import {createStore} from './data/store/createStore';
 import {finishLaunch, loadEssentials, selectLaunch} from './data/store/launch';
 import {Frame} from './navigation/Frame';
 import {Routes} from './navigation/Routes';
-import {afterPaint} from './pages/afterPaint';
 import {BookGuard} from './pages/DamagedBook/BookGuard';
 import {DamagedBookPage} from './pages/DamagedBook/DamagedBookPage';
+import {afterPaint} from './pages/shared/afterPaint';
 
 function startStore() {
   const store = createStore();

@@ -2,13 +2,13 @@ import {AboutPage} from '../pages/AboutPage';
 import {CollectionPage} from '../pages/Collections/CollectionPage';
 import {CollectionsPage} from '../pages/Collections/CollectionsPage';
 import {ThemePage} from '../pages/Collections/ThemePage';
-import {DailyNotification} from '../pages/DailyNotification';
 import {FavoritesPage} from '../pages/FavoritesPage';
 import {HomePage} from '../pages/Home/HomePage';
 import {HymnPage} from '../pages/Hymn/HymnPage';
 import {NotePage} from '../pages/NotePage';
 import {SearchPage} from '../pages/Search/SearchPage';
 import {SettingsPage} from '../pages/Settings/SettingsPage';
+import {DailyNotification} from './DailyNotification';
 import {TabsUnderStack} from './TabsUnderStack';
 
 // Metro defers a named import until its first use, which is inside these functions.

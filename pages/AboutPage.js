@@ -5,7 +5,7 @@ import {aboutBook, hymnNumbers} from '../data/hymnal/book';
 import {say} from '../logic/localization';
 import {COLUMN, raisedCard, SPACE} from '../styles/metrics';
 import {themed} from '../styles/theme';
-import {Page} from './Page';
+import {Page} from './shared/Page';
 
 function Section({title, paragraphs}) {
   return (

@@ -7,9 +7,9 @@ import {
   setFavorite,
 } from '../data/store/favorites';
 import {say} from '../logic/localization';
-import {HymnList} from './HymnList';
-import {Page} from './Page';
-import {RemovableRow} from './RemovableRow';
+import {HymnList} from './shared/HymnList';
+import {Page} from './shared/Page';
+import {RemovableRow} from './shared/RemovableRow';
 
 export function FavoritesPage() {
   const dispatch = useDispatch();

@@ -11,8 +11,8 @@ import {LONGEST_NOTE, saveNote, selectIsNoteLoaded} from '../data/store/notes';
 import {say} from '../logic/localization';
 import {COLUMN, SPACE} from '../styles/metrics';
 import {BAR_TEXT_GROWTH} from '../styles/type';
-import {Page} from './Page';
-import {useNote} from './useNote';
+import {Page} from './shared/Page';
+import {useNote} from './shared/useNote';
 
 function Editor({number, saved, navigation}) {
   const dispatch = useDispatch();

@@ -19,8 +19,8 @@ jest.mock('../../pages/Home/HomePage', () =>
 jest.mock('../../pages/Home/DailyCard', () =>
   mockCounted('../../pages/Home/DailyCard', 'DailyCard'),
 );
-jest.mock('../../pages/Home/RecentStrip', () =>
-  mockCounted('../../pages/Home/RecentStrip', 'RecentStrip'),
+jest.mock('../../pages/Recent/RecentStrip', () =>
+  mockCounted('../../pages/Recent/RecentStrip', 'RecentStrip'),
 );
 jest.mock('../../components/bars/TitleBar', () =>
   mockCounted('../../components/bars/TitleBar', 'TitleBar'),

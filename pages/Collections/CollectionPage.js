@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {EmptyState} from '../../components/lists/EmptyState';
 import {selectCollection} from '../../data/store/collections';
 import {say} from '../../logic/localization';
-import {Page} from '../Page';
+import {Page} from '../shared/Page';
 import {CollectionToolbar} from './CollectionToolbar';
 import {ReorderableHymns} from './ReorderableHymns';
 

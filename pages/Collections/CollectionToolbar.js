@@ -9,7 +9,7 @@ import {Sheet} from '../../components/popups/Sheet';
 import {getHymn} from '../../data/hymnal/book';
 import {deleteCollection, renameCollection} from '../../data/store/collections';
 import {say} from '../../logic/localization';
-import {PdfProgress} from '../PdfProgress';
+import {PdfProgress} from '../shared/PdfProgress';
 
 export function CollectionToolbar({collection: {id, name, hymnNumbers}}) {
   const dispatch = useDispatch();

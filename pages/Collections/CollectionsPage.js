@@ -15,7 +15,7 @@ import {
 } from '../../data/store/collections';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
-import {Page} from '../Page';
+import {Page} from '../shared/Page';
 
 export function CollectionsPage({navigation}) {
   const dispatch = useDispatch();

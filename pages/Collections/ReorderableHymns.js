@@ -12,8 +12,8 @@ import {
 import {withMove} from '../../logic/collections';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
-import {LIST_WINDOW} from '../HymnList';
-import {RemovableRow} from '../RemovableRow';
+import {LIST_WINDOW} from '../shared/HymnList';
+import {RemovableRow} from '../shared/RemovableRow';
 
 // The list joins keys with nothing between them, so 1, 11 would equal 11, 1.
 const keyOf = number => `hymn${number}`;

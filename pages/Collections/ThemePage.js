@@ -10,8 +10,8 @@ import {createCollection} from '../../data/store/collections';
 import {noticeShown} from '../../data/store/notice';
 import {say} from '../../logic/localization';
 import {SPACE} from '../../styles/metrics';
-import {HymnList} from '../HymnList';
-import {Page} from '../Page';
+import {HymnList} from '../shared/HymnList';
+import {Page} from '../shared/Page';
 
 export function ThemePage({navigation, route}) {
   const dispatch = useDispatch();

@@ -10,7 +10,7 @@ import {say} from '../../logic/localization';
 import {raisedCard, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {LYRIC_LINE, SERIF} from '../../styles/type';
-import {useOpenHymn} from '../useOpenHymn';
+import {useOpenHymn} from '../shared/useOpenHymn';
 import {useHymnOfTheDay} from './useHymnOfTheDay';
 
 export function DailyCard() {

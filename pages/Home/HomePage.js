@@ -4,9 +4,9 @@ import {Prose} from '../../components/text/Prose';
 import {aboutBook} from '../../data/hymnal/book';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
-import {Page} from '../Page';
+import {RecentStrip} from '../Recent/RecentStrip';
+import {Page} from '../shared/Page';
 import {DailyCard} from './DailyCard';
-import {RecentStrip} from './RecentStrip';
 
 export function HomePage() {
   return (

@@ -11,8 +11,8 @@ import {
 } from '../../data/store/collections';
 import {noticeShown} from '../../data/store/notice';
 import {say} from '../../logic/localization';
-import {LIST_WINDOW} from '../HymnList';
-import {useDrawnCount} from '../useDrawnCount';
+import {LIST_WINDOW} from '../shared/HymnList';
+import {useDrawnCount} from '../shared/useDrawnCount';
 
 // The sheet covers the page's messages, so it shows refusals itself.
 const QUIET = {quiet: true};

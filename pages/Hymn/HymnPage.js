@@ -8,7 +8,7 @@ import {getHymn} from '../../data/hymnal/book';
 import {hymnSlid} from '../../data/store/history';
 import {holdScreenAwake} from '../../device/screenAwake';
 import {themed} from '../../styles/theme';
-import {Page} from '../Page';
+import {Page} from '../shared/Page';
 import {HymnToolbar} from './HymnToolbar';
 import {ListenBar} from './ListenBar';
 import {Lyrics} from './Lyrics';

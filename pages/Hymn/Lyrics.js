@@ -8,7 +8,7 @@ import {sungOrder} from '../../logic/hymnLayout';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {useDrawnCount} from '../useDrawnCount';
+import {useDrawnCount} from '../shared/useDrawnCount';
 import {Credits} from './Credits';
 import {partsToFill, SungPart} from './SungPart';
 import {useReadingPlace} from './useReadingPlace';

@@ -7,7 +7,7 @@ import {Sheet} from '../../components/popups/Sheet';
 import {shareAsText} from '../../data/store/sharing';
 import {hymnHeading} from '../../logic/hymnLayout';
 import {say} from '../../logic/localization';
-import {PdfProgress} from '../PdfProgress';
+import {PdfProgress} from '../shared/PdfProgress';
 
 export function ShareSheet({hymn, note, onClose}) {
   const dispatch = useDispatch();

@@ -9,9 +9,9 @@ import {searchHymns} from '../../data/hymnal/book';
 import {say} from '../../logic/localization';
 import {numberInQuery} from '../../logic/search';
 import {COLUMN, SPACE, TOUCH_TARGET} from '../../styles/metrics';
-import {HymnList} from '../HymnList';
-import {Page} from '../Page';
-import {useOpenHymn} from '../useOpenHymn';
+import {HymnList} from '../shared/HymnList';
+import {Page} from '../shared/Page';
+import {useOpenHymn} from '../shared/useOpenHymn';
 import {useFieldOnArrival} from './useFieldOnArrival';
 import {useSettledValue} from './useSettledValue';
 

@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
 
-import {afterPaint} from '../afterPaint';
+import {afterPaint} from '../shared/afterPaint';
 
 /**
  * Arriving readies the field, with any old query selected so that the next

@@ -11,7 +11,7 @@ import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {LYRIC_LINE} from '../../styles/type';
-import {Page} from '../Page';
+import {Page} from '../shared/Page';
 import {NotificationSetting} from './NotificationSetting';
 
 function TextSizeSetting() {

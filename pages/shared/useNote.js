@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {loadNote, selectNote} from '../data/store/notes';
+import {loadNote, selectNote} from '../../data/store/notes';
 
 /** A hymn's note, or '' if it has none or it has yet to be read. */
 export function useNote(number) {

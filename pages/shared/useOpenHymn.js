@@ -5,8 +5,8 @@ import {
 import {useCallback, useContext} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {hasHymn} from '../data/hymnal/book';
-import {recordOpen} from '../data/store/history';
+import {hasHymn} from '../../data/hymnal/book';
+import {recordOpen} from '../../data/store/history';
 
 /**
  * The only way into a hymn, and the only place where an open is recorded.

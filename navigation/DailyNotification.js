@@ -4,8 +4,8 @@ import {useDispatch} from 'react-redux';
 import {refillNotifications} from '../data/store/dailyNotification';
 import {onAppReturn} from '../device/appState';
 import {notifier} from '../device/notifier';
-import {afterPaint} from './afterPaint';
-import {useOpenHymn} from './useOpenHymn';
+import {afterPaint} from '../pages/shared/afterPaint';
+import {useOpenHymn} from '../pages/shared/useOpenHymn';
 
 /** Keeps the schedule full and opens a tapped hymn, once navigation is ready. */
 export function DailyNotification() {

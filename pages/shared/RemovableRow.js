@@ -1,5 +1,5 @@
-import {SwipeToRemove} from '../components/lists/SwipeToRemove';
-import {say} from '../logic/localization';
+import {SwipeToRemove} from '../../components/lists/SwipeToRemove';
+import {say} from '../../logic/localization';
 import {OpeningRow} from './HymnList';
 
 /**

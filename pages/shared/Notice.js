@@ -2,10 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {NoticeBar} from '../components/bars/NoticeBar';
-import {undoRemoval} from '../data/store/history';
-import {noticeClosed, selectNotice} from '../data/store/notice';
-import {say} from '../logic/localization';
+import {NoticeBar} from '../../components/bars/NoticeBar';
+import {undoRemoval} from '../../data/store/history';
+import {noticeClosed, selectNotice} from '../../data/store/notice';
+import {say} from '../../logic/localization';
 
 // Long enough to read slowly and then reach Undo.
 const SHOWN_FOR_MS = 12000;

@@ -9,7 +9,7 @@ import {selectTextSize} from '../../data/store/settings';
 import {say} from '../../logic/localization';
 import {peekingCardWidth} from '../../logic/stripLayout';
 import {COLUMN, SPACE} from '../../styles/metrics';
-import {useOpenHymn} from '../useOpenHymn';
+import {useOpenHymn} from '../shared/useOpenHymn';
 import {RecentCard, wantedCardWidth} from './RecentCard';
 import {RecentOptions} from './RecentOptions';
 import {stripInput} from './stripInput';

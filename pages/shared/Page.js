@@ -1,7 +1,7 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {TitleBar} from '../components/bars/TitleBar';
+import {TitleBar} from '../../components/bars/TitleBar';
 import {Notice} from './Notice';
 
 /** A screen: its title bar, its content, any message, and its `footer`. */

@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {Busy} from '../components/text/Busy';
-import {preparePdf, sharePdf} from '../data/store/sharing';
-import {say} from '../logic/localization';
+import {Busy} from '../../components/text/Busy';
+import {preparePdf, sharePdf} from '../../data/store/sharing';
+import {say} from '../../logic/localization';
 import {afterPaint} from './afterPaint';
 
 /**

@@ -1,9 +1,9 @@
 import {memo, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 
-import {HymnRow} from '../components/lists/HymnRow';
-import {getHymn} from '../data/hymnal/book';
-import {COLUMN} from '../styles/metrics';
+import {HymnRow} from '../../components/lists/HymnRow';
+import {getHymn} from '../../data/hymnal/book';
+import {COLUMN} from '../../styles/metrics';
 import {useOpenHymn} from './useOpenHymn';
 
 /** A screenful of rows at first, and then two more screenfuls either way. */
