@@ -44,6 +44,7 @@ test('autolinking finds every native library, for both platforms', () => {
     '@notifee/react-native',
     '@react-native-async-storage/async-storage',
     '@react-native-community/datetimepicker',
+    '@react-native-documents/picker',
     '@react-native-vector-icons/material-icons',
     '@sayem314/react-native-keep-awake',
     'react-native-fs',

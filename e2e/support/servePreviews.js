@@ -6,13 +6,16 @@ import {buildPreview} from '../../tools/preview/build.js';
 import {serveFolder} from '../../tools/preview/server.js';
 import {BOOKS} from './books.js';
 
-/** Builds and serves a preview of each book, and tells the tests where. */
+/**
+ * Builds and serves a preview of each book, or of those named in E2E_BOOKS, and
+ * tells the tests where.
+ */
 export default async function servePreviews() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'hymnal-e2e-'));
   const servers = [];
-  for (const [name, makeBook] of Object.entries(BOOKS)) {
+  for (const name of process.env.E2E_BOOKS?.split(',') ?? Object.keys(BOOKS)) {
     const out = path.join(folder, name);
-    await buildPreview({out, book: makeBook()});
+    await buildPreview({out, book: BOOKS[name]()});
     const server = await serveFolder(out);
     servers.push(server);
     process.env[`PREVIEW_URL_${name}`] = server.url;

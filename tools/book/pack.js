@@ -51,14 +51,21 @@ export function packForPhone(book) {
   });
 }
 
-/** A browser scans all of a script, so the texts go in a file: `bytes`. */
+/**
+ * A browser scans all of a script, so the texts go in `files`, which maps names
+ * to bytes. The page fetches `launchFile` while the script loads.
+ */
 export function packForBrowser(book) {
   const {outline, texts} = takeApart(book);
   const encoded = texts.map(text => Buffer.from(text));
   let offset = 0;
   const offsets = [0, ...encoded.map(({length}) => (offset += length))];
+  const bytes = Buffer.concat(encoded);
+  // The script holds offsets into the file, so a cache must never mix two builds.
+  const launchFile = `book.${shortHash(bytes)}.txt`;
   return {
-    bytes: Buffer.concat(encoded),
+    files: {[launchFile]: bytes},
+    launchFile,
     source: moduleOf({...outline, offsets: literal(offsets)}),
   };
 }

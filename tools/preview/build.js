@@ -9,7 +9,6 @@ import {metroConfig} from '../metro.js';
 import {ROOT, SAMPLE} from '../paths.cjs';
 import {previewPage} from './page.js';
 
-const BOOK_FILE = 'book.txt';
 const SCRIPT_FILE = 'app.js';
 const LITERATA = '@expo-google-fonts/literata';
 
@@ -56,7 +55,9 @@ export async function buildPreview({
     );
   fs.mkdirSync(out, {recursive: true});
   fs.writeFileSync(path.join(out, SCRIPT_FILE), code);
-  fs.writeFileSync(path.join(out, BOOK_FILE), packed.bytes);
+  for (const [name, bytes] of Object.entries(packed.files)) {
+    fs.writeFileSync(path.join(out, name), bytes);
+  }
   copyFromPackage(`${LITERATA}/LICENSE_FONT`, 'Literata-OFL.txt');
   if (book.about?.sample) {
     fs.cpSync(path.join(SAMPLE, 'audio'), path.join(out, 'audio'), {
@@ -68,12 +69,11 @@ export async function buildPreview({
     copyFromPackage(source, name);
     return {...font, name};
   });
-  // The script holds offsets into the book, so a cache must never mix two builds.
   const version = shortHash(code);
   fs.writeFileSync(
     path.join(out, 'index.html'),
     previewPage({
-      book: `${BOOK_FILE}?${version}`,
+      book: packed.launchFile,
       fonts: copied,
       script: `${SCRIPT_FILE}?${version}`,
     }),
