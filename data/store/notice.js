@@ -1,6 +1,11 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 
-// The one message on screen: `{phrase, values?, isError?, staysOpen?}` or null.
+// The one message on screen, or null. All but `phrase` are optional:
+//   phrase, values  what it says
+//   isError         whether it follows the user from page to page
+//   staysOpen       whether it waits to be closed
+//   undo            the change (see changeSaved) that its Undo button makes
+//   subject         a name by which that offer can be withdrawn
 export const noticeSlice = createSlice({
   name: 'notice',
   initialState: null,
@@ -9,11 +14,27 @@ export const noticeSlice = createSlice({
     // Closes that message, and not one that has since taken its place.
     noticeClosed: (state, {payload}) =>
       state && original(state) === payload ? null : state,
+    undoWithdrawn: (state, {payload: subject}) =>
+      state?.subject === subject ? null : state,
   },
 });
 
-export const {noticeShown, noticeClosed} = noticeSlice.actions;
+export const {noticeShown, noticeClosed, undoWithdrawn} = noticeSlice.actions;
 
 export const errorShown = phrase => noticeShown({phrase, isError: true});
 
 export const selectNotice = state => state.notice;
+
+/** Takes the offer on screen. If that fails, the error makes the offer again. */
+export const takeUndo = () => async (dispatch, getState) => {
+  const notice = selectNotice(getState());
+  if (!notice?.undo) {
+    return;
+  }
+  const {undo, subject} = notice;
+  dispatch(noticeClosed(notice));
+  const {ok, phrase} = await dispatch(undo);
+  if (!ok) {
+    dispatch(noticeShown({phrase, isError: true, undo, subject}));
+  }
+};

@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {NoticeBar} from '../../components/bars/NoticeBar';
 import {undoRemoval} from '../../data/store/history';
-import {noticeClosed, selectNotice} from '../../data/store/notice';
+import {noticeClosed, selectNotice, takeUndo} from '../../data/store/notice';
 import {say} from '../../logic/localization';
 
 // Long enough to read slowly and then reach Undo.
@@ -36,7 +36,11 @@ function NoticeIfFocused({notice}) {
         isError={notice.isError}
         message={say(notice.phrase, notice.values)}
         onClose={close}
-        onUndo={notice.offersUndo && (() => dispatch(undoRemoval()))}
+        onUndo={
+          notice.undo
+            ? () => dispatch(takeUndo())
+            : notice.offersUndo && (() => dispatch(undoRemoval()))
+        }
       />
     )
   );
