@@ -16,7 +16,7 @@ const itemsApartFrom = (items, id) =>
 export const selectAreCollectionsLoaded = state =>
   selectIsLoaded(state, COLLECTIONS);
 
-/** The user's collections, oldest first, as `{id, name, hymnNumbers}`. */
+/** The user's collections, newest first, as `{id, name, hymnNumbers}`. */
 export const selectCollections = createSelector(
   state => selectSaved(state, COLLECTIONS),
   state => selectSaved(state, ITEMS),
@@ -24,11 +24,13 @@ export const selectCollections = createSelector(
     const numbersOf = new Map(
       items.map(item => [item.collectionId, item.hymnNumbers]),
     );
-    return collections.map(({id, name}) => ({
-      id,
-      name,
-      hymnNumbers: (numbersOf.get(id) ?? []).filter(hasHymn),
-    }));
+    return collections
+      .map(({id, name}) => ({
+        id,
+        name,
+        hymnNumbers: (numbersOf.get(id) ?? []).filter(hasHymn),
+      }))
+      .reverse();
   },
 );
 
