@@ -1,19 +1,49 @@
-import {StyleSheet, TextInput} from 'react-native';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 
 import {CORNER, SPACE} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
 
-/** A text input whose `label` is both its hint and its spoken name. */
-export function TextField({label, style, ...props}) {
+/**
+ * A text input whose `label` is both its hint and its spoken name. Its ref has
+ * `focus()`, `blur()` and `selectAll()`.
+ */
+export function TextField({label, ref, selectTextOnFocus, style, ...props}) {
   const styles = useStyles();
   const palette = usePalette();
+  const input = useRef();
+  const [selection, setSelection] = useState();
+  // A selection that stayed set would keep the user from moving the cursor.
+  useEffect(() => setSelection(undefined), [selection]);
+
+  function selectAll() {
+    if (props.value) {
+      input.current.focus();
+      setSelection({start: 0, end: props.value.length});
+    }
+  }
+  useImperativeHandle(ref, () => ({
+    blur: () => input.current.blur(),
+    focus: () => input.current.focus(),
+    selectAll,
+  }));
+
+  // Phones cannot be given `selectTextOnFocus`. Android selects at the next
+  // layout, which may follow the first key, and iOS skips it with `autoFocus`.
+  const selecting = Platform.select({
+    native: {onFocus: selectAll},
+    web: {selectTextOnFocus},
+  });
   return (
     <TextInput
       aria-label={label}
       cursorColor={palette.accent}
       placeholder={label}
       placeholderTextColor={palette.softInk}
+      ref={input}
+      selection={selection}
       style={[styles.field, style]}
+      {...(selectTextOnFocus && selecting)}
       {...props}
     />
   );

@@ -1,13 +1,15 @@
 import {StyleSheet, Text, View} from 'react-native';
 
+import {say} from '../../logic/localization';
 import {SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {SERIF} from '../../styles/type';
 import {Tappable} from '../buttons/Tappable';
+import {Glyph} from '../text/Glyph';
 import {Prose} from '../text/Prose';
 
 /** A hymn in a list. `handle` sits at its end, outside the part that opens it. */
-export function HymnRow({hymn, handle, ...props}) {
+export function HymnRow({hymn, handle, isChecked, ...props}) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -17,6 +19,14 @@ export function HymnRow({hymn, handle, ...props}) {
           <Text style={styles.title}>{hymn.title}</Text>
           <Prose kind="aside">{hymn.firstLine}</Prose>
         </View>
+        {isChecked && (
+          <View
+            aria-label={say('collections.already')}
+            role="img"
+            testID={`${props.testID}.check`}>
+            <Glyph name="check-circle" style={styles.check} />
+          </View>
+        )}
       </Tappable>
       {handle}
     </View>
@@ -46,6 +56,7 @@ const useStyles = themed(palette =>
       minWidth: 48,
       textAlign: 'right',
     },
+    check: {color: palette.accent},
     words: {flex: 1},
     title: {
       color: palette.ink,

@@ -1,4 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
 
 import {afterPaint} from '../shared/afterPaint';
@@ -7,7 +7,8 @@ import {afterPaint} from '../shared/afterPaint';
  * Arriving readies the field, with any old query selected so that the next
  * number replaces it. Someone who was only browsing is left to go on.
  */
-export function useFieldOnArrival(navigation, query) {
+export function useFieldOnArrival(query) {
+  const navigation = useNavigation();
   const field = useRef();
   const wantsKeyboard = useRef(true);
   useEffect(() => {
