@@ -40,6 +40,7 @@ const Row = memo(function Item({id, number, drag, onMove}) {
       handle={
         <DragHandle onDrag={drag} testID={`collection.handle.${number}`} />
       }
+      list={`collection:${id}`}
       listID="collection"
       number={number}
       onRemove={() => dispatch(removeFromCollection(id, number))}
