@@ -17,6 +17,8 @@ export default defineConfig({
     hasTouch: true,
     launchOptions: chromiumOptions(),
     locale: 'es-MX',
+    // The tests of the offline copy allow them.
+    serviceWorkers: 'block',
     timezoneId: 'America/Chicago',
     viewport: {width: 390, height: 844},
   },

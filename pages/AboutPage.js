@@ -1,10 +1,13 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {displayName} from '../app.json';
 import {Prose} from '../components/text/Prose';
 import {aboutBook, hymnNumbers} from '../data/hymnal/book';
 import {say} from '../logic/localization';
+import {version} from '../package.json';
 import {COLUMN, raisedCard, SPACE} from '../styles/metrics';
 import {themed} from '../styles/theme';
+import {LicenceList} from './Settings/LicenceList';
 import {Page} from './shared/Page';
 
 function Section({title, paragraphs}) {
@@ -34,13 +37,22 @@ export function AboutPage({navigation}) {
           title={aboutBook.title}
         />
         <Section
+          paragraphs={[say('about.version', {version})]}
+          title={displayName}
+        />
+        <Section
           paragraphs={[say('about.privacy'), say('about.network')]}
           title={say('about.privacyTitle')}
         />
         <Section
-          paragraphs={[say('about.font'), say('about.icons')]}
+          paragraphs={[
+            say('about.font'),
+            say('about.icons'),
+            say('about.libraries'),
+          ]}
           title={say('about.licencesTitle')}
         />
+        <LicenceList />
       </ScrollView>
     </Page>
   );

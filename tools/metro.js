@@ -1,8 +1,9 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
+import baseJSBundle from 'metro/private/DeltaBundler/Serializers/baseJSBundle';
+import bundleToString from 'metro/private/lib/bundleToString';
 
+import {appSettings, checkAudioBase} from './appSettings.js';
+import {licenceNotices} from './licences.js';
 import {ROOT} from './paths.cjs';
 
 const WEB_ASSET_REGISTRY = 'react-native-web/dist/modules/AssetRegistry';
@@ -12,22 +13,26 @@ const WEB_ALIASES = {
   '@react-native/assets-registry/registry': WEB_ASSET_REGISTRY,
 };
 
-// Phones refuse plain HTTP, which would look like a lost connection for ever.
-function checkAudioBase() {
-  const {audioBase} = JSON.parse(fs.readFileSync(path.join(ROOT, 'app.json')));
-  if (audioBase && !/^https:\/\/\S+$/.test(audioBase)) {
-    throw new Error(
-      `app.json: audioBase must be an https:// address or null, not "${audioBase}".`,
-    );
-  }
+/** Puts `text` where a bundle's code has the argument `__LICENCES__`. */
+export const withLicences = (code, text) =>
+  code.replace('(__LICENCES__)', () => `(${JSON.stringify(text)})`);
+
+// Only a finished bundle tells which libraries the app ships.
+function serializeWithLicences(entry, prelude, graph, options) {
+  const {code} = bundleToString.default(
+    baseJSBundle.default(entry, prelude, graph, options),
+  );
+  const modules = [...prelude, ...graph.dependencies.values()];
+  const notices = licenceNotices(modules.map(module => module.path));
+  return withLicences(code, JSON.stringify(notices));
 }
 
 /** Metro's settings for every platform, with the book's module at `bookPath`. */
 export function metroConfig(bookPath) {
-  checkAudioBase();
-
   function resolveRequest(context, name, platform) {
     if (name === 'bundled-book') {
+      // Every bundle asks for the book, and only here is its platform known.
+      checkAudioBase(appSettings().audioBase, platform);
       return {type: 'sourceFile', filePath: bookPath};
     }
     if (platform !== 'web') {
@@ -48,5 +53,6 @@ export function metroConfig(bookPath) {
 
   return mergeConfig(getDefaultConfig(ROOT), {
     resolver: {platforms: ['android', 'ios', 'web'], resolveRequest},
+    serializer: {customSerializer: serializeWithLicences},
   });
 }

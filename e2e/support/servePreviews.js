@@ -8,20 +8,19 @@ import {BOOKS} from './books.js';
 
 /**
  * Builds and serves a preview of each book, or of those named in E2E_BOOKS, and
- * tells the tests where.
+ * tells the tests where. Each is in a sub-folder, as it may be on a real host.
  */
 export default async function servePreviews() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'hymnal-e2e-'));
-  const servers = [];
+  const server = await serveFolder(folder);
   for (const name of process.env.E2E_BOOKS?.split(',') ?? Object.keys(BOOKS)) {
     const out = path.join(folder, name);
     await buildPreview({out, book: BOOKS[name]()});
-    const server = await serveFolder(out);
-    servers.push(server);
-    process.env[`PREVIEW_URL_${name}`] = server.url;
+    process.env[`PREVIEW_URL_${name}`] = `${server.url}${name}/`;
+    process.env[`PREVIEW_FOLDER_${name}`] = out;
   }
   return () => {
-    servers.forEach(server => server.close());
+    server.close();
     fs.rmSync(folder, {recursive: true});
   };
 }

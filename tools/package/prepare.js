@@ -9,5 +9,9 @@ import {buildPreview} from '../preview/build.js';
 // makes no package.
 if (process.env.npm_command !== 'ci') {
   fs.rmSync(PACKAGED_PREVIEW, {force: true, recursive: true});
-  await buildPreview({out: PACKAGED_PREVIEW, book: sampleBook()});
+  await buildPreview({
+    out: PACKAGED_PREVIEW,
+    book: sampleBook(),
+    isLocal: true,
+  });
 }

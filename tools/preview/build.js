@@ -1,81 +1,99 @@
+import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import Metro from 'metro';
-
 import {writeModule} from '../book/bundled.js';
 import {packForBrowser, shortHash} from '../book/pack.js';
-import {metroConfig} from '../metro.js';
+import {licenceNotices} from '../licences.js';
+import {withLicences} from '../metro.js';
 import {ROOT, SAMPLE} from '../paths.cjs';
+import {bundleForBrowser} from './bundle.js';
+import {writeBuild} from './folder.js';
+import {cutFont, FONTS} from './fonts.js';
+import {ICON_PIXELS, MANIFEST_FILE, webManifest} from './manifest.js';
 import {previewPage} from './page.js';
 
-const SCRIPT_FILE = 'app.js';
-const LITERATA = '@expo-google-fonts/literata';
+export {ICON_FONT} from './fonts.js';
 
-export const ICON_FONT = {
-  family: 'MaterialIcons-Regular',
-  style: 'normal',
-  source: '@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf',
-};
+const PAGE_FILE = 'index.html';
 
-const FONTS = [
-  ICON_FONT,
-  {
-    family: 'Literata',
-    style: 'normal',
-    source: `${LITERATA}/400Regular/Literata_400Regular.ttf`,
-  },
-  {
-    family: 'Literata',
-    style: 'italic',
-    source: `${LITERATA}/400Regular_Italic/Literata_400Regular_Italic.ttf`,
-  },
-];
+const codeOutsideLibraries = ({modules}) =>
+  [...modules]
+    .filter(([file]) => !path.relative(ROOT, file).includes('node_modules'))
+    .map(([, code]) => code)
+    .join('\n');
 
-/** Writes a production build for browsers into `out`, as static files. */
+function precacheEntry([name, contents]) {
+  const hash = shortHash(contents);
+  const revision = name.includes(hash) ? null : hash;
+  const digest = createHash('sha256').update(contents).digest('base64');
+  return name === PAGE_FILE
+    ? {url: './', revision}
+    : {url: name, revision, integrity: `sha256-${digest}`};
+}
+
+function sampleTunes() {
+  const folder = path.join(SAMPLE, 'audio');
+  return Object.fromEntries(
+    fs
+      .readdirSync(folder)
+      .map(name => [`audio/${name}`, fs.readFileSync(path.join(folder, name))]),
+  );
+}
+
+/**
+ * Writes a production build for browsers into `out`, as static files. `isLocal`
+ * is for a server on the same machine, whose page is preferred to the saved one.
+ */
 export async function buildPreview({
   out,
   book,
   entry = 'index.web.js',
   fonts = FONTS,
+  isLocal = false,
 }) {
-  // Babel reads this to leave development code out.
-  process.env.NODE_ENV = 'production';
   const packed = packForBrowser(book);
-  const config = metroConfig(writeModule(packed.source));
-  const {code} = await Metro.runBuild(
-    {...config, reporter: {update() {}}},
-    {entry, platform: 'web', dev: false, minify: true},
-  );
+  const app = await bundleForBrowser(entry, writeModule(packed.source));
+  const worker = await bundleForBrowser('tools/preview/worker.js');
 
-  const copyFromPackage = (source, name) =>
-    fs.copyFileSync(
-      path.join(ROOT, 'node_modules', source),
-      path.join(out, name),
-    );
-  fs.mkdirSync(out, {recursive: true});
-  fs.writeFileSync(path.join(out, SCRIPT_FILE), code);
-  for (const [name, bytes] of Object.entries(packed.files)) {
-    fs.writeFileSync(path.join(out, name), bytes);
+  const files = {...packed.files};
+  // With its hash in its name, no cache can give one build another's file.
+  function add(stem, extension, contents) {
+    const name = `${stem}.${shortHash(contents)}.${extension}`;
+    files[name] = contents;
+    return name;
   }
-  copyFromPackage(`${LITERATA}/LICENSE_FONT`, 'Literata-OFL.txt');
-  if (book.about?.sample) {
-    fs.cpSync(path.join(SAMPLE, 'audio'), path.join(out, 'audio'), {
-      recursive: true,
-    });
+
+  const notices = licenceNotices([
+    ...app.modules.keys(),
+    ...worker.modules.keys(),
+  ]);
+  const licences = add('licences', 'json', JSON.stringify(notices));
+  const script = add('app', 'js', withLicences(app.code, licences));
+  const content = {book, ownCode: codeOutsideLibraries(app)};
+  const faces = [];
+  for (const font of fonts) {
+    const name = add(font.family, 'woff2', await cutFont(font, content));
+    faces.push({...font, name});
   }
-  const copied = fonts.map(({source, ...font}) => {
-    const name = path.basename(source);
-    copyFromPackage(source, name);
-    return {...font, name};
+  const icons = ICON_PIXELS.map(pixels => {
+    const png = fs.readFileSync(path.join(ROOT, `assets/icon-${pixels}.png`));
+    return {pixels, name: add('icon', 'png', png)};
   });
-  const version = shortHash(code);
-  fs.writeFileSync(
-    path.join(out, 'index.html'),
-    previewPage({
-      book: packed.launchFile,
-      fonts: copied,
-      script: `${SCRIPT_FILE}?${version}`,
-    }),
-  );
+  files[MANIFEST_FILE] = webManifest(icons);
+
+  const buildID = shortHash(Object.keys(files).join());
+  files[PAGE_FILE] = previewPage({
+    book: {name: packed.launchFile, size: files[packed.launchFile].length},
+    buildID,
+    fonts: faces,
+    icon: icons[0].name,
+    script,
+  });
+  const entries = Object.entries(files).map(precacheEntry);
+  writeBuild(out, {
+    ...(book.about?.sample && sampleTunes()),
+    ...files,
+    'sw.js': `self.build = ${JSON.stringify({buildID, entries, isLocal})};\n${worker.code}`,
+  });
 }

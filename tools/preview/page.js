@@ -1,42 +1,69 @@
-import {PALETTES} from '../../styles/palettes.js';
+import escapeHtml from 'escape-html';
 
-const ICON = encodeURIComponent(
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 16 16"><rect width="16" height="16" rx="3" fill="${PALETTES.light.accent}"/></svg>`,
-);
+import {PALETTES} from '../../styles/palettes.js';
+import {appSettings} from '../appSettings.js';
+import {MANIFEST_FILE} from './manifest.js';
+
+const {light, dark} = PALETTES;
+
+const fontPreload = ({name}) =>
+  `<link rel="preload" as="font" type="font/woff2" crossorigin href="${name}">`;
+
+const fontFace = ({family, style, name}) =>
+  `@font-face{font-family:"${family}";font-style:${style};src:url("${name}")}`;
+
+// A browser gathers a blob off the thread that loads the app. One of another size
+// is a host's error page or half an upload, and must not pass for a damaged book.
+const bookLoader = ({name, size}) => `
+function showCutOff() { document.documentElement.className = "cut-off" }
+window.bookBytes = fetch("${name}").then(response => response.blob()).then(blob =>
+  blob.size === ${size} ? blob.arrayBuffer() : Promise.reject(new Error("The book did not arrive whole.")));
+window.bookBytes.catch(showCutOff);
+`;
 
 /**
- * The preview's one HTML page. `fonts` are `{family, style, name}`. The book is
- * fetched as a blob, which a browser gathers off the thread that loads the app.
+ * The preview's one HTML page. Its message for a cut download is in both
+ * languages, since the app's phrases may be what failed to arrive.
  */
-export const previewPage = ({script, book, fonts}) => `<!doctype html>
+export function previewPage({book, buildID, fonts, icon, script}) {
+  const title = escapeHtml(appSettings().displayName);
+  return `<!doctype html>
 <html lang="es">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
 <meta name="color-scheme" content="light dark">
-<title>Himnario</title>
-<link rel="icon" href="data:image/svg+xml,${ICON}">
-<script>window.bookBytes = fetch("${book}").then(response => response.blob()).then(blob => blob.arrayBuffer())</script>
-${fonts
-  .map(
-    ({name}) =>
-      `<link rel="preload" as="font" type="font/ttf" crossorigin href="${name}">`,
-  )
-  .join('\n')}
+<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${dark.bar}">
+<meta name="theme-color" content="${light.bar}">
+<meta name="mobile-web-app-capable" content="yes">
+<meta name="apple-mobile-web-app-capable" content="yes">
+<meta name="apple-mobile-web-app-title" content="${title}">
+<title>${title}</title>
+<link rel="icon" href="${icon}">
+<link rel="apple-touch-icon" href="${icon}">
+<link rel="manifest" href="${MANIFEST_FILE}" crossorigin="use-credentials">
+<script>${bookLoader(book)}</script>
+${fonts.map(fontPreload).join('\n')}
 <style>
-${fonts
-  .map(
-    ({family, style, name}) =>
-      `@font-face{font-family:"${family}";font-style:${style};src:url("${name}")}`,
-  )
-  .join('\n')}
+${fonts.map(fontFace).join('\n')}
 html,body,#root{height:100%;margin:0}
-body{overflow:hidden;background:${PALETTES.light.page}}
-@media (prefers-color-scheme:dark){body{background:${PALETTES.dark.page}}}
+body{overflow:hidden;background:${light.page}}
+@media (prefers-color-scheme:dark){body{background:${dark.page}}}
 #root{display:flex}
+#cut-off{display:none;padding:24px;font:20px/1.4 system-ui,sans-serif}
+#cut-off button{min-height:56px;padding:8px 24px;font:inherit}
+.cut-off #cut-off{display:block}
 </style>
-<script defer src="${script}"></script>
+<script defer src="${script}" onerror="showCutOff()"></script>
 </head>
-<body><div id="root"></div></body>
+<body>
+<div id="cut-off">
+<p>No se pudo descargar el himnario. Revise su conexión.</p>
+<p lang="en">The hymnal could not be downloaded. Check your connection.</p>
+<button onclick="location.reload()">Reintentar · <span lang="en">Retry</span></button>
+</div>
+<div id="root" data-build="${buildID}"></div>
+</body>
 </html>
 `;
+}

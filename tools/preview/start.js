@@ -10,6 +10,6 @@ runCommand(PORT_OPTION, async ({port}) => {
   const out = path.join(BUILD, 'preview');
   const book = chosenBook();
   console.log(`Building the preview of "${book.about?.title}"…`);
-  await buildPreview({out, book});
+  await buildPreview({out, book, isLocal: true});
   await announcePreview(out, port);
 });

@@ -1,0 +1,63 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import subsetFont from 'subset-font';
+
+import {ROOT} from '../paths.cjs';
+
+const ICONS = '@react-native-vector-icons/material-icons';
+const LITERATA = '@expo-google-fonts/literata';
+
+// What a Spanish or English keyboard can put in a collection's name.
+const TYPED = `${String.fromCharCode(...Array(256).keys())}‐–—‘’“”•…€`;
+
+// Those that a browser applies unasked. Small capitals and the like are dropped.
+const FEATURES = ['calt', 'ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk'];
+
+const readPackaged = file =>
+  fs.readFileSync(path.join(ROOT, 'node_modules', file));
+
+function iconsNamed({ownCode}) {
+  const words = new Set(ownCode.match(/(?<=["'`])[\w-]+(?=["'`])/g));
+  const icons = JSON.parse(
+    readPackaged(`${ICONS}/glyphmaps/MaterialIcons.json`),
+  );
+  const names = Object.keys(icons).filter(name => words.has(name));
+  return String.fromCodePoint(...names.map(name => icons[name]));
+}
+
+function lettersUsed({book}) {
+  const text = JSON.stringify(book);
+  // A browser draws a letter and its combining accent as the composed letter.
+  return [...new Set(TYPED + text + text.normalize())].join('');
+}
+
+export const ICON_FONT = {
+  family: 'MaterialIcons-Regular',
+  style: 'normal',
+  source: `${ICONS}/fonts/MaterialIcons.ttf`,
+  characters: iconsNamed,
+};
+
+export const FONTS = [
+  ICON_FONT,
+  {
+    family: 'Literata',
+    style: 'normal',
+    source: `${LITERATA}/400Regular/Literata_400Regular.ttf`,
+    characters: lettersUsed,
+  },
+  {
+    family: 'Literata',
+    style: 'italic',
+    source: `${LITERATA}/400Regular_Italic/Literata_400Regular_Italic.ttf`,
+    characters: lettersUsed,
+  },
+];
+
+/** A font as WOFF2, cut down to what `content`, `{book, ownCode}`, can show. */
+export const cutFont = ({source, characters}, content) =>
+  subsetFont(readPackaged(source), characters(content), {
+    keepFeatures: FEATURES,
+    targetFormat: 'woff2',
+  });

@@ -1,0 +1,76 @@
+// The service worker, which keeps a whole build on the device. A new build's
+// worker installs only if every file arrives intact, and then waits until no
+// window is using the old one.
+/* eslint-env serviceworker */
+import {addPlugins, matchPrecache, precacheAndRoute} from 'workbox-precaching';
+
+// build.js writes this above the worker's code.
+const {buildID, entries, isLocal} = self.build;
+const PAGE = registration.scope;
+
+const isPage = address =>
+  [PAGE, `${PAGE}index.html`].includes(address.split(/[?#]/)[0]);
+
+// The browser checks every other file against its hash. Some hosts add to the
+// HTML that they serve, so the page is known by the id at its end.
+const isOfThisBuild = async (request, response) =>
+  response.ok &&
+  (!isPage(request.url) || (await response.clone().text()).includes(buildID));
+
+const isInHttpCache = request =>
+  fetch(request, {cache: 'only-if-cached', mode: 'same-origin'})
+    .then(response => isOfThisBuild(request, response))
+    .catch(() => false);
+
+addPlugins([
+  {
+    // What the page has just downloaded is reused, and a stale copy is replaced.
+    requestWillFetch: async ({request}) =>
+      new Request(request, {
+        cache: (await isInHttpCache(request)) ? 'force-cache' : 'reload',
+      }),
+    cacheWillUpdate: async ({request, response}) =>
+      (await isOfThisBuild(request, response)) ? response : null,
+  },
+]);
+
+self.addEventListener('fetch', event => {
+  if (isLocal && isPage(event.request.url)) {
+    event.respondWith(
+      fetch(PAGE, {cache: 'reload'}).catch(() => matchPrecache(PAGE)),
+    );
+  }
+});
+
+precacheAndRoute(entries, {
+  urlManipulation: ({url}) => (isPage(url.href) ? [new URL(PAGE)] : []),
+});
+
+// The first visit may lose its signal before it has asked for every file.
+self.addEventListener('activate', event => event.waitUntil(clients.claim()));
+
+async function openWindows() {
+  const windows = await clients.matchAll({includeUncontrolled: true});
+  return windows.filter(({url}) => isPage(url));
+}
+
+// The only message is from a window that is starting and finds this worker waiting.
+self.addEventListener('message', async ({ports: [reply]}) => {
+  const isAlone = (await openWindows()).length === 1;
+  reply.postMessage(isAlone);
+  if (isAlone) {
+    self.skipWaiting();
+  }
+});
+
+async function showTappedHymn(data) {
+  const [open] = await openWindows();
+  open?.postMessage({tappedNotification: data});
+  await (open?.focus() ?? clients.openWindow(`./#/himno/${data.hymnNumber}`));
+}
+
+// A phone's browser shows notifications only through the worker, so taps come here.
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(showTappedHymn(event.notification.data));
+});
