@@ -1,31 +1,33 @@
 import {Refusal} from './refusal.js';
+import {looksEmpty, startOf} from './typedText.js';
 
 export const LONGEST_NAME = 60;
-const MOST_HYMNS = 200;
+export const MOST_HYMNS = 200;
 
 const comparable = name => name.normalize('NFC').toLowerCase();
 
-/** The start of `name`, never ending in half an emoji or a space. */
-const shortened = (name, length) =>
-  name
-    .slice(0, length)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
+/** Gives a function that adds " (2)", " (3)"… to a name that is taken, and takes it. */
+export function createNamer(takenNames) {
+  const taken = new Set(takenNames.map(comparable));
+  return wanted => {
+    for (let copy = 1; ; copy++) {
+      const suffix = copy === 1 ? '' : ` (${copy})`;
+      const name =
+        startOf(wanted, LONGEST_NAME - suffix.length).trimEnd() + suffix;
+      if (!taken.has(comparable(name))) {
+        taken.add(comparable(name));
+        return name;
+      }
+    }
+  };
+}
 
-/** `typed`, trimmed, with " (2)", " (3)"… if it is among `takenNames`. */
+/** `typed`, trimmed, with a suffix if it is among `takenNames`. */
 export function uniqueName(typed, takenNames) {
-  const wanted = typed.trim();
-  if (wanted === '') {
+  if (looksEmpty(typed)) {
     throw new Refusal('collections.needsName');
   }
-  const taken = new Set(takenNames.map(comparable));
-  for (let copy = 1; ; copy++) {
-    const suffix = copy === 1 ? '' : ` (${copy})`;
-    const name = shortened(wanted, LONGEST_NAME - suffix.length) + suffix;
-    if (!taken.has(comparable(name))) {
-      return name;
-    }
-  }
+  return createNamer(takenNames)(typed.trim());
 }
 
 export function withHymnsAdded(numbers, added) {

@@ -15,7 +15,7 @@ import {loadSaved} from '../../data/store/saved';
 import {disk} from '../../jest/disk';
 import version1 from './formatVersion1.json';
 
-const {noteRecord, ...fixed} = records;
+const {noteRecord, draftRecord, salvageNotes, ...fixed} = records;
 
 async function start(notes = [1]) {
   const store = createStore();
@@ -47,7 +47,7 @@ test('everything stored in format version 1 opens whole', async () => {
   expect(notice).toBeNull();
   expect(saved).toEqual(
     Object.fromEntries(
-      Object.entries(version1).map(([key, {data}]) => [key, data]),
+      Object.entries(version1).map(([key, {data}]) => [key, {value: data}]),
     ),
   );
 });
@@ -103,12 +103,14 @@ test("650 full notes and 100 full collections fit Android's row limit", async ()
   expect(numbers.filter(number => selectNote(state, number) !== body)).toEqual(
     [],
   );
-  expect(state.saved.items.map(item => item.hymnNumbers.length)).toEqual(
+  expect(state.saved.items.value.map(item => item.hymnNumbers.length)).toEqual(
     Array(100).fill(200),
   );
-  expect(state.saved.collections[99].name).toBe(`${'x'.repeat(54)} (100)`);
+  expect(state.saved.collections.value[99].name).toBe(
+    `${'x'.repeat(54)} (100)`,
+  );
   const {phrase} = await store.dispatch(
-    addToCollection(state.saved.collections[0].id, 1),
+    addToCollection(state.saved.collections.value[0].id, 1),
   );
   expect(phrase).toBe('collections.full');
 });

@@ -3,14 +3,28 @@ import {aboutBook, getThemes, hymnAt, hymnNumbers} from './book';
 
 const HYMNS_PER_STEP = 100;
 
+/** Text that does not parse fails like any other problem. */
+function passes(findProblems) {
+  try {
+    return findProblems().length === 0;
+  } catch {
+    return false;
+  }
+}
+
 /** Validates the bundled book a step at a time, yielding whether each passed. */
 export function* checkBookInSteps() {
-  const outline = {about: aboutBook, numbers: hymnNumbers, themes: getThemes()};
-  yield outlineProblems(outline).length === 0;
+  yield passes(() =>
+    outlineProblems({
+      about: aboutBook,
+      numbers: hymnNumbers,
+      themes: getThemes(),
+    }),
+  );
   for (let start = 0; start < hymnNumbers.length; start += HYMNS_PER_STEP) {
     yield hymnNumbers
       .slice(start, start + HYMNS_PER_STEP)
-      .every((_, offset) => hymnProblems(hymnAt(start + offset)).length === 0);
+      .every((_, offset) => passes(() => hymnProblems(hymnAt(start + offset))));
   }
 }
 

@@ -1,74 +1,71 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {Refusal} from '../../logic/refusal';
+import {unwrap, wrap} from './envelope';
 
-// Android cannot read back a row over 2 MB, and a character takes up to 3 bytes.
-const LONGEST_VALUE = 650000;
+const refusing = phrase => cause => {
+  throw new Refusal(phrase, cause);
+};
+const failRead = refusing('storage.readFailed');
+const failWrite = refusing('storage.writeFailed');
 
-async function attempt(phrase, operation) {
-  try {
-    return await operation();
-  } catch (cause) {
-    throw new Refusal(phrase, cause);
-  }
+const readText = key => AsyncStorage.getItem(key).catch(failRead);
+
+async function keysUnder(prefix) {
+  const keys = await AsyncStorage.getAllKeys().catch(failRead);
+  return keys.filter(key => key.startsWith(prefix));
 }
 
-const versionOf = record => 1 + (record.upgrades?.length ?? 0);
+/** The numbers of the hymns that have a note, in order. */
+export async function readNotedNumbers() {
+  const keys = await keysUnder('notes.');
+  return keys.map(key => Number(key.split('.')[1])).sort((a, b) => a - b);
+}
 
-/** The stored data in today's format, or undefined if it makes no sense. */
-function unwrap(record, text) {
-  let version, data;
-  try {
-    ({version, data} = JSON.parse(text));
-  } catch {
-    return undefined;
+/** The damaged texts that have been set aside, by their keys. */
+export async function readSetAside(prefix = 'damaged.') {
+  const texts = {};
+  for (const key of await keysUnder(prefix)) {
+    texts[key] = await readText(key);
   }
-  if (!Number.isInteger(version) || version < 1) {
-    return undefined;
+  return texts;
+}
+
+async function setAside(record, text) {
+  const prefix = `damaged.${record.key}.`;
+  if (!Object.values(await readSetAside(prefix)).includes(text)) {
+    await AsyncStorage.setItem(prefix + Date.now(), text);
   }
-  if (version > versionOf(record)) {
-    throw new Refusal('storage.newer');
-  }
-  return (record.upgrades ?? [])
-    .slice(version - 1)
-    .reduce((older, upgrade) => upgrade(older), data);
 }
 
 /** Stores a record's value. Null removes it. */
 export async function writeRecord(record, data) {
-  if (data === null) {
-    return attempt('storage.writeFailed', () =>
-      AsyncStorage.removeItem(record.key),
-    );
-  }
-  const text = JSON.stringify({version: versionOf(record), data});
-  if (text.length > LONGEST_VALUE) {
-    throw new Refusal('storage.tooLarge');
-  }
-  return attempt('storage.writeFailed', () =>
-    AsyncStorage.setItem(record.key, text),
-  );
+  const writing =
+    data === null
+      ? AsyncStorage.removeItem(record.key)
+      : AsyncStorage.setItem(record.key, wrap(record, data));
+  await writing.catch(failWrite);
 }
 
 /**
- * Gives `{value, wasDamaged}`. Damaged text is copied to another key, and only
- * then replaced by what could be salvaged, so it is reported once.
+ * Gives `{value, wasDamaged, isOnlyCopy}`. The user's damaged text is set aside,
+ * and only then replaced by what could be salvaged. On a full disk it stays
+ * where it is, and `isOnlyCopy` warns against writing over it.
  */
 export async function readRecord(record) {
-  const text = await attempt('storage.readFailed', () =>
-    AsyncStorage.getItem(record.key),
-  );
+  const text = await readText(record.key);
   if (text === null) {
-    return {value: record.empty, wasDamaged: false};
+    return {value: record.empty};
   }
-  const data = unwrap(record, text);
-  const value = record.salvage(data);
-  const wasDamaged = !record.isIntact(data);
-  if (wasDamaged) {
-    await attempt('storage.readFailed', async () => {
-      await AsyncStorage.setItem(`damaged.${record.key}.${Date.now()}`, text);
-      await writeRecord(record, value);
-    });
+  const {value, wasDamaged} = unwrap(record, text);
+  if (!wasDamaged || !record.title) {
+    return {value};
   }
-  return {value, wasDamaged};
+  try {
+    await setAside(record, text);
+    await writeRecord(record, value);
+    return {value, wasDamaged};
+  } catch {
+    return {value, wasDamaged, isOnlyCopy: true};
+  }
 }

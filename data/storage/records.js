@@ -2,105 +2,151 @@
 // the formats. A record is:
 //   key       its AsyncStorage key
 //   empty     its value when nothing is stored
-//   isIntact  whether stored data is wholly well formed
-//   salvage   the usable part of stored data, intact or not
+//   salvage   the usable part of any data. What it drops or alters was damaged.
+//   title     what the user calls it, if it is the user's own data
 //   upgrades  one function for each step from format version 1, if any
-import {isHymnNumber, isListOf, isObject, isString} from '../../logic/shapes';
+import {say} from '../../logic/localization';
+import {isHymnNumber, isObject, isString} from '../../logic/shapes';
 import {TEXT_SIZES} from '../../logic/textSize';
 
-/** A list of objects. Of two with one `idField`, the first is kept. */
-function listRecord(key, idField, isEntry) {
-  const isSound = entry => isObject(entry) && isEntry(entry);
+const UNKNOWN_DATE = '1970-01-01T00:00:00.000Z';
+
+const asList = data => (Array.isArray(data) ? data : []);
+const asDate = date => (isString(date) ? date : UNKNOWN_DATE);
+
+/**
+ * A list of objects, each passed through `mend`, which may give null to drop
+ * it. Of two with one `idField`, the first is kept.
+ */
+function listOf(idField, isId, mend) {
   return {
-    key,
     empty: [],
-    isIntact: data => isListOf(data, isSound),
     salvage(data) {
-      const seen = new Set();
-      return (Array.isArray(data) ? data : []).filter(
-        entry =>
-          isSound(entry) &&
-          !seen.has(entry[idField]) &&
-          seen.add(entry[idField]),
-      );
+      const kept = new Map();
+      for (const entry of asList(data)) {
+        const id = entry?.[idField];
+        if (isId(id) && !kept.get(id)) {
+          kept.set(id, mend(entry));
+        }
+      }
+      return [...kept.values()].filter(Boolean);
     },
   };
 }
 
-/** One value that is either sound or lost. */
-function singleRecord(key, isIntact) {
-  return {
-    key,
-    empty: null,
-    isIntact,
-    salvage: data => (isIntact(data) ? data : null),
-  };
-}
+const isPlace = place =>
+  isString(place?.leftAt) &&
+  (!place.stanza || isHymnNumber(place.stanza)) &&
+  (!place.list || isString(place.list));
 
-export const HISTORY = listRecord(
-  'history',
-  'hymnNumber',
-  ({hymnNumber, openedAt, place}) =>
-    isHymnNumber(hymnNumber) &&
-    isString(openedAt) &&
-    (!place || (isHymnNumber(place.stanza) && isString(place.leftAt))),
-);
+export const HISTORY = {
+  key: 'history',
+  title: () => say('recent.title'),
+  ...listOf('hymnNumber', isHymnNumber, ({place, ...entry}) => ({
+    ...entry,
+    openedAt: asDate(entry.openedAt),
+    ...(isPlace(place) && {place}),
+  })),
+};
 
-const SETTING_TESTS = Object.entries({
+const SETTING_TESTS = {
   fontSize: value => TEXT_SIZES.includes(value),
   notifyEnabled: value => typeof value === 'boolean',
   notifyTime: value =>
     isString(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-});
-
-export const SETTINGS = {
-  key: 'settings',
-  empty: {fontSize: 'M', notifyEnabled: false, notifyTime: '08:00'},
-  isIntact: data => SETTING_TESTS.every(([name, test]) => test(data?.[name])),
-  salvage: data =>
-    Object.fromEntries(
-      SETTING_TESTS.map(([name, test]) => [
-        name,
-        test(data?.[name]) ? data[name] : SETTINGS.empty[name],
-      ]),
-    ),
 };
 
-export const FAVORITES = listRecord(
-  'favorites',
+/** A setting that is missing takes its default, and an unknown one is kept. */
+export const SETTINGS = {
+  key: 'settings',
+  title: () => say('tabs.settings'),
+  empty: {fontSize: 'M', notifyEnabled: false, notifyTime: '08:00'},
+  salvage(data) {
+    const settings = isObject(data) ? {...data} : {};
+    for (const [name, test] of Object.entries(SETTING_TESTS)) {
+      if (!test(settings[name])) {
+        settings[name] = SETTINGS.empty[name];
+      }
+    }
+    return settings;
+  },
+};
+
+export const FAVORITES = {
+  key: 'favorites',
+  title: () => say('tabs.favorites'),
+  ...listOf('hymnNumber', isHymnNumber, favorite => ({
+    ...favorite,
+    addedAt: asDate(favorite.addedAt),
+  })),
+};
+
+export const COLLECTIONS = {
+  key: 'collections',
+  title: () => say('tabs.collections'),
+  ...listOf('id', isString, collection => ({
+    ...collection,
+    name: isString(collection.name)
+      ? collection.name
+      : say('collections.unnamed'),
+    createdAt: asDate(collection.createdAt),
+    updatedAt: asDate(collection.updatedAt),
+  })),
+};
+
+export const ITEMS = {
+  key: 'items',
+  title: COLLECTIONS.title,
+  ...listOf('collectionId', isString, item =>
+    Array.isArray(item.hymnNumbers)
+      ? {
+          ...item,
+          hymnNumbers: [...new Set(item.hymnNumbers.filter(isHymnNumber))],
+          updatedAt: asDate(item.updatedAt),
+        }
+      : null,
+  ),
+};
+
+const salvageNote = note =>
+  isString(note?.body) ? {...note, updatedAt: asDate(note.updatedAt)} : null;
+
+const textRecord = kind => number => ({
+  key: `${kind}.${number}`,
+  title: () => say('note.title', {number}),
+  empty: null,
+  salvage: salvageNote,
+});
+
+export const noteRecord = textRecord('notes');
+
+/** What was typed in a note's editor, and neither saved nor discarded. */
+export const draftRecord = textRecord('drafts');
+
+/** For notes in one list, each with its `hymnNumber`, as a copy holds them. */
+export const salvageNotes = listOf(
   'hymnNumber',
-  ({hymnNumber, addedAt}) => isHymnNumber(hymnNumber) && isString(addedAt),
-);
-
-export const COLLECTIONS = listRecord(
-  'collections',
-  'id',
-  ({id, name, createdAt, updatedAt}) =>
-    [id, name, createdAt, updatedAt].every(isString),
-);
-
-export const ITEMS = listRecord(
-  'items',
-  'collectionId',
-  ({collectionId, hymnNumbers, updatedAt}) =>
-    [collectionId, updatedAt].every(isString) &&
-    isListOf(hymnNumbers, isHymnNumber) &&
-    new Set(hymnNumbers).size === hymnNumbers.length,
-);
-
-export const noteRecord = number =>
-  singleRecord(
-    `notes.${number}`,
-    note => isString(note?.body) && isString(note.updatedAt),
-  );
+  isHymnNumber,
+  salvageNote,
+).salvage;
 
 /** The names of the cached tunes, the one played last coming first. */
 export const PLAYED_AUDIO = {
   key: 'playedAudio',
   empty: [],
-  isIntact: data => isListOf(data, isString),
-  salvage: data => (Array.isArray(data) ? data.filter(isString) : []),
+  salvage: data => asList(data).filter(isString),
 };
 
 /** The hash of the book that has passed validation. */
-export const VALIDATED_BOOK = singleRecord('validatedBook', isString);
+export const VALIDATED_BOOK = {
+  key: 'validatedBook',
+  empty: null,
+  salvage: hash => (isString(hash) ? hash : null),
+};
+
+/** True from asking for the daily notification until turning it off. */
+export const NOTIFY_WANTED = {
+  key: 'notifyWanted',
+  empty: null,
+  salvage: isWanted => isWanted === true || null,
+};

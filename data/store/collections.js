@@ -3,9 +3,16 @@
 import {createSelector} from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
 
-import {uniqueName, withHymnsAdded, withOrder} from '../../logic/collections';
+import {
+  uniqueName,
+  withHymnsAdded,
+  withMove,
+  withOrder,
+} from '../../logic/collections';
+import {Refusal} from '../../logic/refusal';
 import {hasHymn} from '../hymnal/book';
 import {COLLECTIONS, ITEMS} from '../storage/records';
+import {removalShown} from './removal';
 import {changeSaved, selectIsLoaded, selectSaved, updateSaved} from './saved';
 
 const now = () => new Date().toISOString();
@@ -13,12 +20,18 @@ const namesOf = collections => collections.map(({name}) => name);
 const itemsApartFrom = (items, id) =>
   items.filter(({collectionId}) => collectionId !== id);
 
+export const COLLECTION_RECORDS = [COLLECTIONS, ITEMS];
+
 export const selectAreCollectionsLoaded = state =>
-  selectIsLoaded(state, COLLECTIONS);
+  COLLECTION_RECORDS.every(record => selectIsLoaded(state, record));
 
 /** The user's collections, newest first, as `{id, name, hymnNumbers}`. */
 export const selectCollections = createSelector(
-  state => selectSaved(state, COLLECTIONS),
+  // Without their items, they would all seem to be empty.
+  state =>
+    selectIsLoaded(state, ITEMS)
+      ? selectSaved(state, COLLECTIONS)
+      : COLLECTIONS.empty,
   state => selectSaved(state, ITEMS),
   (collections, items) => {
     const numbersOf = new Map(
@@ -49,7 +62,7 @@ function withHymns(items, id, change) {
 /** Its result is the new collection's id. */
 export const createCollection = (typedName, hymnNumbers, options) =>
   changeSaved(
-    [COLLECTIONS, ITEMS],
+    COLLECTION_RECORDS,
     async ({read, write}) => {
       const id = uuid.v4();
       const name = uniqueName(typedName, namesOf(read(COLLECTIONS)));
@@ -80,7 +93,7 @@ export const renameCollection = (id, typedName, options) =>
   );
 
 export const deleteCollection = id =>
-  changeSaved([COLLECTIONS, ITEMS], async ({read, write}) => {
+  changeSaved(COLLECTION_RECORDS, async ({read, write}) => {
     await write(
       COLLECTIONS,
       read(COLLECTIONS).filter(collection => collection.id !== id),
@@ -90,13 +103,41 @@ export const deleteCollection = id =>
   });
 
 const changeHymns = (id, change, options) =>
-  updateSaved(ITEMS, items => withHymns(items, id, change), options);
+  changeSaved(
+    COLLECTION_RECORDS,
+    ({read, write}) => {
+      if (!read(COLLECTIONS).some(collection => collection.id === id)) {
+        throw new Refusal('collections.gone');
+      }
+      return write(ITEMS, withHymns(read(ITEMS), id, change));
+    },
+    options,
+  );
 
 export const addToCollection = (id, number, options) =>
   changeHymns(id, numbers => withHymnsAdded(numbers, [number]), options);
 
-export const removeFromCollection = (id, number) =>
-  changeHymns(id, numbers => numbers.filter(other => other !== number));
+const putBack = (id, number, place) =>
+  changeHymns(id, numbers =>
+    numbers.includes(number)
+      ? numbers
+      : withMove(withHymnsAdded(numbers, [number]), numbers.length, place),
+  );
+
+/** Takes a hymn out, with an offer to put it back in its place. */
+export const removeFromCollection = (id, number) => async dispatch => {
+  let place;
+  const outcome = await dispatch(
+    changeHymns(id, numbers => {
+      place = numbers.indexOf(number);
+      return numbers.filter(other => other !== number);
+    }),
+  );
+  if (outcome.ok && place >= 0) {
+    dispatch(removalShown(number, putBack(id, number, place)));
+  }
+  return outcome;
+};
 
 export const reorderCollection = (id, order) =>
   changeHymns(id, numbers => withOrder(numbers, order));

@@ -28,7 +28,10 @@ export function createStore() {
           extraArgument: {
             enqueue: createQueue(),
             enqueueScheduling: createQueue(),
-            notesInMemory: new Set(),
+            // The records that the store mirrors, by key.
+            mirrored: new Map(),
+            // The faults that the user has been told of since launch.
+            reported: new Set(),
           },
         },
         // In development these walk every note and collection on each action.

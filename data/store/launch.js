@@ -1,5 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {onAppReturn} from '../../device/appState';
+import {onStoredElsewhere} from '../../device/windows';
 import {bookHash} from '../hymnal/book';
 import {checkBookInSteps} from '../hymnal/soundness';
 import {
@@ -10,7 +12,7 @@ import {
   SETTINGS,
   VALIDATED_BOOK,
 } from '../storage/records';
-import {loadSaved, selectSaved, updateSaved} from './saved';
+import {loadSaved, refreshSaved, selectSaved, updateSaved} from './saved';
 
 // Storage that never answers must not keep anyone from the hymns.
 const LONGEST_WAIT_MS = 3000;
@@ -58,4 +60,7 @@ const validateBook = () => async (dispatch, getState) => {
 export const finishLaunch = () => dispatch => {
   dispatch(loadSaved([FAVORITES, COLLECTIONS, ITEMS]));
   dispatch(validateBook());
+  onStoredElsewhere(key => dispatch(refreshSaved(key)));
+  // A read that failed may work now, and a sleeping window hears of no changes.
+  onAppReturn(() => dispatch(refreshSaved()));
 };

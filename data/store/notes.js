@@ -1,40 +1,31 @@
 // A note is read when its hymn is opened, so launch never pays for notes.
-import {noteRecord} from '../storage/records';
-import {
-  loadSaved,
-  selectIsLoaded,
-  selectSaved,
-  unloadSaved,
-  updateSaved,
-} from './saved';
+import {draftRecord, noteRecord} from '../storage/records';
+import {changeSaved, loadSaved, selectSaved, updateSaved} from './saved';
 
-export const LONGEST_NOTE = 5000;
-// Enough for every hymn in the Recent strip to reopen with its note at once.
-const MOST_IN_MEMORY = 20;
+const dated = body => ({body, updatedAt: new Date().toISOString()});
 
 /** The note's text, or '' if there is none. */
 export const selectNote = (state, number) =>
   selectSaved(state, noteRecord(number))?.body ?? '';
 
-export const selectIsNoteLoaded = (state, number) =>
-  selectIsLoaded(state, noteRecord(number));
+/** The draft's text, which may be '', or null if there is none. */
+export const selectDraft = (state, number) =>
+  selectSaved(state, draftRecord(number))?.body ?? null;
 
-/** Reads a note, and lets go of the one that was wanted longest ago. */
-export const loadNote =
-  number =>
-  (dispatch, _, {notesInMemory}) => {
-    notesInMemory.delete(number);
-    notesInMemory.add(number);
-    dispatch(loadSaved([noteRecord(number)]));
-    if (notesInMemory.size > MOST_IN_MEMORY) {
-      const [oldest] = notesInMemory;
-      notesInMemory.delete(oldest);
-      dispatch(unloadSaved(noteRecord(oldest)));
-    }
-  };
+export const loadNote = number => loadSaved([noteRecord(number)]);
+
+/** Null discards the draft. A failure is left for Save to report. */
+export const keepDraft = (number, body) =>
+  updateSaved(draftRecord(number), () => (body === null ? null : dated(body)), {
+    quiet: true,
+  });
 
 /** Saving a blank note deletes it. */
-export const saveNote = (number, body) =>
-  updateSaved(noteRecord(number), () =>
-    body.trim() === '' ? null : {body, updatedAt: new Date().toISOString()},
-  );
+export function saveNote(number, body) {
+  const [note, draft] = [noteRecord(number), draftRecord(number)];
+  return changeSaved([note, draft], async ({write}) => {
+    await write(note, body.trim() === '' ? null : dated(body));
+    // The note is saved by now, whether or not this tidying succeeds.
+    await write(draft, null).catch(() => {});
+  });
+}

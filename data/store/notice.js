@@ -5,7 +5,7 @@ import {createSlice, original} from '@reduxjs/toolkit';
 //   isError         whether it follows the user from page to page
 //   staysOpen       whether it waits to be closed
 //   undo            the change (see changeSaved) that its Undo button makes
-//   subject         a name by which that offer can be withdrawn
+//   subject         a name by which it can be withdrawn
 export const noticeSlice = createSlice({
   name: 'notice',
   initialState: null,
@@ -14,16 +14,24 @@ export const noticeSlice = createSlice({
     // Closes that message, and not one that has since taken its place.
     noticeClosed: (state, {payload}) =>
       state && original(state) === payload ? null : state,
-    undoWithdrawn: (state, {payload: subject}) =>
-      state?.subject === subject ? null : state,
   },
 });
 
-export const {noticeShown, noticeClosed, undoWithdrawn} = noticeSlice.actions;
+export const {noticeShown, noticeClosed} = noticeSlice.actions;
 
 export const errorShown = phrase => noticeShown({phrase, isError: true});
 
 export const selectNotice = state => state.notice;
+
+/** Closes the message if it is about `subject`, being no longer true. */
+export const withdrawNotice = subject => (dispatch, getState) => {
+  const notice = selectNotice(getState());
+  if (notice?.subject === subject) {
+    dispatch(noticeClosed(notice));
+  }
+};
+
+export const undoWithdrawn = withdrawNotice;
 
 /** Takes the offer on screen. If that fails, the error makes the offer again. */
 export const takeUndo = () => async (dispatch, getState) => {

@@ -1,87 +1,117 @@
 // The mirror of storage: a value is here only once it has been read or written.
 import {createSlice} from '@reduxjs/toolkit';
 
+import {withStorageLock} from '../../device/windows';
 import {Refusal} from '../../logic/refusal';
 import {readRecord, writeRecord} from '../storage/disk';
-import {errorShown, noticeShown} from './notice';
+import {outcomeOf, reportDamage, watched} from './faults';
 
+// Each key holds `{value}`, or `{problem}`, the phrase for why it has none.
 export const savedSlice = createSlice({
   name: 'saved',
   initialState: {},
   reducers: {
-    valuesStored: (state, {payload}) => Object.assign(state, payload),
-    valueDropped(state, {payload: key}) {
-      delete state[key];
+    valueStored(state, {payload: {key, value}}) {
+      state[key] = {value};
+    },
+    readFailed(state, {payload: {key, problem}}) {
+      if (state[key]?.value === undefined) {
+        state[key] = {problem};
+      }
     },
   },
 });
 
-const {valueDropped, valuesStored} = savedSlice.actions;
+const {readFailed, valueStored} = savedSlice.actions;
 
 export const selectSaved = (state, record) =>
-  state.saved[record.key] ?? record.empty;
+  state.saved[record.key]?.value ?? record.empty;
 
-export const selectIsLoaded = (state, record) => record.key in state.saved;
+export const selectIsLoaded = (state, record) =>
+  state.saved[record.key]?.value !== undefined;
 
-/** Reads what is not yet in the store. One that fails is read again next time. */
-async function readMissing(records, dispatch, getState) {
-  const values = {};
-  let failure;
-  const missing = records.filter(record => !selectIsLoaded(getState(), record));
-  await Promise.all(
-    missing.map(async record => {
-      try {
-        const {value, wasDamaged} = await readRecord(record);
-        values[record.key] = value;
-        if (wasDamaged) {
-          const phrase = 'storage.damaged';
-          dispatch(noticeShown({phrase, isError: true, staysOpen: true}));
-        }
-      } catch (error) {
-        failure = error;
+/** The phrase for why one of `records` could not be read, if any. */
+export const selectReadProblem = (state, records) =>
+  records.map(({key}) => state.saved[key]?.problem).find(Boolean);
+
+/** Storage as one turn in the queue sees it. The mirror follows what it does. */
+function openStorage(dispatch, getState, mirrored) {
+  const values = new Map();
+  const onlyCopies = new Set();
+
+  function show({key}, value) {
+    values.set(key, value);
+    // An equal value would draw every list that shows it again.
+    const shown = getState().saved[key]?.value;
+    if (mirrored.has(key) && JSON.stringify(value) !== JSON.stringify(shown)) {
+      dispatch(valueStored({key, value}));
+    }
+  }
+
+  const fetch = record =>
+    watched(dispatch, 'storage.readFailed', record, async () => {
+      const {value, wasDamaged, isOnlyCopy} = await readRecord(record);
+      show(record, value);
+      if (wasDamaged) {
+        dispatch(reportDamage(record));
       }
-    }),
-  );
-  if (missing.length > 0) {
-    dispatch(valuesStored(values));
+      if (isOnlyCopy) {
+        onlyCopies.add(record.key);
+      }
+      return value;
+    });
+
+  async function load(records) {
+    let failure;
+    await Promise.all(
+      records.map(record => {
+        mirrored.set(record.key, record);
+        return fetch(record).catch(error => {
+          dispatch(readFailed({key: record.key, problem: error.phrase}));
+          // The app can make its own records again.
+          failure = record.title ? error : failure;
+        });
+      }),
+    );
+    if (failure) {
+      throw failure;
+    }
   }
-  if (failure) {
-    throw failure;
+
+  const read = record => values.get(record.key) ?? record.empty;
+
+  async function write(record, value) {
+    if (value !== values.get(record.key)) {
+      await watched(dispatch, 'storage.writeFailed', record, async () => {
+        if (onlyCopies.has(record.key)) {
+          throw new Refusal('storage.writeFailed');
+        }
+        await writeRecord(record, value);
+        show(record, value);
+      });
+    }
   }
+
+  return {load, fetch, read, write};
 }
 
 /**
- * Runs `change({read, write})` in its turn in the one queue, once `records` are
- * loaded. `write` shows a value only after storage has taken it.
+ * Runs `change({read, write, fetch})` in its turn in the one queue, on what
+ * storage holds for `records` at that moment. `write` shows a value only after
+ * storage has taken it. `fetch` reads a further record without mirroring it.
  *
- * Resolves to `{ok: true, result}`, or after a Refusal by storage or by a
- * rule, which it shows unless `quiet`, to `{ok: false, phrase}`.
+ * Resolves to `{ok: true, result}`, or after a Refusal by storage or by a rule
+ * to `{ok: false, phrase}`. See `outcomeOf` for the options.
  */
 export const changeSaved =
-  (records, change, {quiet} = {}) =>
-  (dispatch, getState, {enqueue}) =>
-    enqueue(async () => {
-      const read = record => selectSaved(getState(), record);
-      const write = async (record, value) => {
-        if (value !== read(record)) {
-          await writeRecord(record, value);
-          dispatch(valuesStored({[record.key]: value}));
-        }
-      };
-      try {
-        await readMissing(records, dispatch, getState);
-        return {ok: true, result: await change({read, write})};
-      } catch (error) {
-        if (!(error instanceof Refusal)) {
-          throw error;
-        }
-        const {phrase} = error;
-        if (!quiet) {
-          dispatch(errorShown(phrase));
-        }
-        return {ok: false, phrase};
-      }
-    });
+  (records, change, options) =>
+  (dispatch, getState, {enqueue, mirrored}) => {
+    const {load, ...storage} = openStorage(dispatch, getState, mirrored);
+    const job = () => load(records).then(() => change(storage));
+    return enqueue(() =>
+      withStorageLock(() => dispatch(outcomeOf(job, options))),
+    );
+  };
 
 /** Replaces one record with `update(its latest saved value)`. */
 export const updateSaved = (record, update, options) =>
@@ -91,11 +121,25 @@ export const updateSaved = (record, update, options) =>
     options,
   );
 
-/** Frees a value's memory, in its turn. It stays in storage, to be read again. */
-export const unloadSaved =
-  record =>
-  (dispatch, _, {enqueue}) =>
-    enqueue(() => dispatch(valueDropped(record.key)));
+const readSaved =
+  (chooseRecords, options) =>
+  (dispatch, getState, {enqueue, mirrored}) => {
+    const {load} = openStorage(dispatch, getState, mirrored);
+    const job = () => load(chooseRecords(getState(), mirrored));
+    return enqueue(() => dispatch(outcomeOf(job, options)));
+  };
 
+/** Reads those of `records` that are not yet in the store. */
 export const loadSaved = (records, options) =>
-  changeSaved(records, () => {}, options);
+  readSaved(
+    state => records.filter(record => !selectIsLoaded(state, record)),
+    options,
+  );
+
+/** Reads again all that was ever asked for, or only the record with `key`. */
+export const refreshSaved = key =>
+  readSaved(
+    (_, mirrored) =>
+      [...mirrored.values()].filter(record => !key || record.key === key),
+    {quiet: true},
+  );
