@@ -1,5 +1,6 @@
 // History is a list of `{hymnNumber, openedAt, place?}`, newest first. Its order
-// is the order of opening: the dates are never compared, since clocks move.
+// is the order of opening: the dates are never compared, since clocks move. A
+// place is `{leftAt, stanza?, list?}`: what was on screen when the hymn was left.
 
 const HISTORY_LIMIT = 50;
 const RECENT_LIMIT = 10;
@@ -11,42 +12,46 @@ export const entryOf = (history, number) =>
 export const withoutHymn = (history, number) =>
   history.filter(entry => entry.hymnNumber !== number);
 
-const placeAt = (stanza, now) =>
-  stanza ? {stanza, leftAt: now.toISOString()} : undefined;
+const dated = ({stanza, list}, now) =>
+  stanza || list
+    ? {stanza: stanza ?? undefined, list, leftAt: now.toISOString()}
+    : undefined;
 
-/** `stanza` is where the hymn was resumed, or null if it starts at the top. */
-export function withOpen(history, number, stanza, now) {
+/** `start` is the `{stanza, list}` with which the hymn opens. */
+export function withOpen(history, number, start, now) {
   const entry = {
     hymnNumber: number,
     openedAt: now.toISOString(),
-    place: placeAt(stanza, now),
+    place: dated(start, now),
   };
   return [entry, ...withoutHymn(history, number)].slice(0, HISTORY_LIMIT);
 }
 
-/** Notes the stanza where a hymn was left, or with null forgets it. */
-export function withPlace(history, number, stanza, now) {
+/** Notes the `{stanza, list}` at which a hymn was left. With neither, forgets it. */
+export function withPlace(history, number, where, now) {
   const left = entryOf(history, number);
-  if (!left || (!stanza && !left.place)) {
+  const place = dated(where, now);
+  if (!left || (!place && !left.place)) {
     return history;
   }
-  return history.map(entry =>
-    entry === left ? {...entry, place: placeAt(stanza, now)} : entry,
-  );
+  return history.map(entry => (entry === left ? {...entry, place} : entry));
 }
 
-export const withRestored = (history, {entry, position}) => [
-  ...history.slice(0, position),
-  entry,
-  ...history.slice(position),
-];
+/** Puts a removed entry back, unless its hymn has been opened again since. */
+export const withRestored = (history, {entry, position}) =>
+  entryOf(history, entry.hymnNumber)
+    ? history
+    : [...history.slice(0, position), entry, ...history.slice(position)];
 
-/** The stanza at which the strip reopens a hymn, or null for the top. */
-export function resumeStanza(history, number, now) {
-  const place = entryOf(history, number)?.place;
+/** How much longer a place holds. One dated in the future does not hold at all. */
+export function msUntilExpiry(place, now) {
   const age = now - new Date(place?.leftAt);
-  return age >= 0 && age <= RESUME_WINDOW_MS ? place.stanza : null;
+  return age >= 0 && age < RESUME_WINDOW_MS ? RESUME_WINDOW_MS - age : 0;
 }
+
+/** The `{stanza, list}` with which a card reopens its hymn. */
+export const placeToResume = (place, now) =>
+  msUntilExpiry(place, now) > 0 ? {stanza: place.stanza, list: place.list} : {};
 
 export function recentNumbers(history, isInBook) {
   return history

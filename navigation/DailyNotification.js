@@ -19,7 +19,7 @@ export function DailyNotification() {
       afterPaint(() => {
         stops.push(
           notifier.onOpen(({hymnNumber}) =>
-            openHymn(hymnNumber, {replace: true}),
+            openHymn(hymnNumber, {from: 'outside'}),
           ),
         );
         refill();

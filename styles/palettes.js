@@ -1,4 +1,4 @@
-// `accent` reads only on cards; `deepAccent` reads on bars and the page too.
+// `accent` and `echoInk` read only on cards; `deepAccent` on bars and the page too.
 export const PALETTES = {
   light: {
     isDark: false,
@@ -10,6 +10,7 @@ export const PALETTES = {
     onAccent: '#f2f6f5',
     ink: '#1d2b2a',
     softInk: '#435754',
+    echoInk: '#586c69',
     rule: '#b9cdc7',
     danger: '#96231f',
     shadow: 'rgba(15, 122, 114, 0.22)',
@@ -25,6 +26,7 @@ export const PALETTES = {
     onAccent: '#0b1f1d',
     ink: '#e6efed',
     softInk: '#a9bfbb',
+    echoInk: '#93a9a5',
     rule: '#334947',
     danger: '#f4a9a1',
     shadow: 'rgba(0, 0, 0, 0.45)',

@@ -25,3 +25,16 @@ export const LYRIC_LINE = forEachTextSize(points => ({
   lineHeight: points * LINE_SPACING,
   marginBottom: Math.round(points * 0.36),
 }));
+
+/** A hymn's title, at about `points`. */
+export function serifTitle(points) {
+  const fontSize = Math.round(points);
+  return {fontFamily: SERIF, fontSize, lineHeight: Math.round(fontSize * 1.3)};
+}
+
+// On the wide side for the serif's letters, so that an estimate errs toward room.
+const LETTER_EMS = 0.62;
+
+/** How many of the serif's letters can be trusted to fit in `width`. */
+export const lettersToFill = (width, points) =>
+  Math.floor(width / (points * LETTER_EMS));

@@ -7,9 +7,9 @@ import {
   recordOpen,
   removeFromRecent,
   selectRecentNumbers,
-  undoRemoval,
 } from '../../data/store/history';
 import {loadEssentials} from '../../data/store/launch';
+import {takeUndo} from '../../data/store/notice';
 import {loadSaved} from '../../data/store/saved';
 import {disk} from '../../jest/disk';
 import {historyOf} from '../../tools/book/userData';
@@ -81,10 +81,10 @@ function perform(store, action) {
   const thunks = {
     open: action.numbers?.map(n => recordOpen(n)),
     remove: [removeFromRecent(target)],
-    undo: [undoRemoval()],
+    undo: [takeUndo()],
     clear: [clearHistory()],
   };
-  thunks[action.name]?.forEach(store.dispatch);
+  return Promise.all(thunks[action.name]?.map(store.dispatch) ?? []);
 }
 
 test('history matches the reference after every step of 1,000 sequences', async () => {
@@ -104,7 +104,7 @@ test('history matches the reference after every step of 1,000 sequences', async 
           }
           jest.setSystemTime(Date.now() + (action.shiftMs ?? 0));
           disk.beforeWrite = action.fails ? disk.fail : null;
-          perform(store, action);
+          await perform(store, action);
           await store.dispatch(loadSaved([]));
 
           model = expected(model, action);
@@ -115,6 +115,6 @@ test('history matches the reference after every step of 1,000 sequences', async 
         }
       },
     ),
-    {seed: 645, numRuns: 1000},
+    {seed: 645, numRuns: 1000, endOnFailure: true},
   );
 });

@@ -15,7 +15,7 @@ const rowOf = position =>
   screen.queryByTestId(`collections.collection.${position}`);
 
 test('a rename refuses a blank name, and gives a taken one a suffix', async () => {
-  await launchWith({Domingo: [1], Retiro: [2, 3]});
+  await launchWith({Retiro: [2, 3], Domingo: [1]});
   await tap('tab.collections', 'collections.collection.2', 'collection.rename');
   await type('name.input', '  ');
   await tap('name.save');
@@ -28,7 +28,7 @@ test('a rename refuses a blank name, and gives a taken one a suffix', async () =
 });
 
 test('Delete asks first, goes back to the list and spares the others', async () => {
-  await launchWith({Domingo: [1], Retiro: [2, 3]});
+  await launchWith({Retiro: [2, 3], Domingo: [1]});
   await tap('tab.collections', 'collections.collection.1');
   await tap('collection.delete', 'confirm.no', 'collection.delete');
   await tap('confirm.yes');

@@ -6,7 +6,7 @@ import {launch, recent, setAppState, tap, wait} from '../../jest/app';
 const expectDaily = date => {
   const hymn = hymnOfTheDay(date);
   expect(screen.getByTestId('home.daily')).toHaveTextContent(
-    `Himno del día${hymn.number}Open${hymn.title}${hymn.stanzas[0].replace(/\n/g, '')}`,
+    `Hymn of the Day${hymn.number}Open${hymn.title}${hymn.stanzas[0].replace(/\n/g, '')}`,
   );
 };
 

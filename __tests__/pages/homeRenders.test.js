@@ -42,7 +42,8 @@ test('an open makes one write, and re-renders only the strip on Home, once', asy
 
   expect(recent()).toEqual([2, 1, 3]);
   expect(disk.writes).toEqual(['history']);
-  expect(mockRenders.filter(name => name !== 'Por caminos diferentes')).toEqual(
-    ['RecentStrip'],
-  );
+  // Home's title bar is noted by its title. The one with none is the hymn's.
+  expect(mockRenders.filter(name => name !== 'TitleBar')).toEqual([
+    'RecentStrip',
+  ]);
 });

@@ -2,13 +2,13 @@ import {StyleSheet, Text, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {say} from '../../logic/localization';
-import {SPACE} from '../../styles/metrics';
+import {SPACE, TITLE_BAR_BUTTON} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {BAR_TEXT_GROWTH, SERIF} from '../../styles/type';
+import {BAR_TEXT_GROWTH} from '../../styles/type';
 import {GlyphButton} from '../buttons/GlyphButton';
 
-/** The top of every screen. With a `number`, the title is that hymn's. */
-export function TitleBar({title, number, onBack, actions, testID}) {
+/** The top of every screen. A `heading` element takes the place of a `title`. */
+export function TitleBar({title, heading, onBack, actions, testID}) {
   const styles = useStyles();
   const {top, left, right} = useSafeAreaInsets();
   const clearance = {paddingTop: top, paddingLeft: left, paddingRight: right};
@@ -19,26 +19,19 @@ export function TitleBar({title, number, onBack, actions, testID}) {
           glyph="arrow-back"
           label={say('actions.back')}
           onPress={onBack}
-          style={styles.back}
+          style={TITLE_BAR_BUTTON}
           testID="nav.back"
         />
       )}
-      <View
-        accessible
-        role="heading"
-        style={[styles.heading, !onBack && styles.indented]}
-        testID={testID}>
-        {number && (
-          <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={styles.number}>
-            {number}
-          </Text>
-        )}
+      {heading ?? (
         <Text
           maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-          style={number ? styles.hymnTitle : styles.title}>
+          role="heading"
+          style={[styles.title, !onBack && styles.indented]}
+          testID={testID}>
           {title}
         </Text>
-      </View>
+      )}
       {actions}
     </View>
   );
@@ -47,29 +40,19 @@ export function TitleBar({title, number, onBack, actions, testID}) {
 const useStyles = themed(palette =>
   StyleSheet.create({
     bar: {
-      alignItems: 'center',
+      alignItems: 'flex-start',
       backgroundColor: palette.bar,
       flexDirection: 'row',
     },
-    back: {minHeight: 56, minWidth: 52},
-    heading: {
-      alignItems: 'center',
-      columnGap: SPACE.m,
-      flex: 1,
-      flexDirection: 'row',
-      minHeight: 56,
-      paddingRight: SPACE.m,
-      paddingVertical: SPACE.xs,
-    },
-    indented: {paddingLeft: SPACE.l},
-    number: {color: palette.deepAccent, fontSize: 30, fontWeight: '700'},
-    title: {color: palette.ink, flex: 1, fontSize: 22, fontWeight: '600'},
-    hymnTitle: {
+    title: {
       color: palette.ink,
       flex: 1,
-      fontFamily: SERIF,
-      fontSize: 19,
-      lineHeight: 25,
+      fontSize: 22,
+      fontWeight: '600',
+      lineHeight: 28,
+      paddingRight: SPACE.m,
+      paddingVertical: 14,
     },
+    indented: {paddingLeft: SPACE.l},
   }),
 );

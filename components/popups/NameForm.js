@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {LONGEST_NAME} from '../../logic/collections';
 import {say} from '../../logic/localization';
@@ -6,7 +6,7 @@ import {ActionButton} from '../buttons/ActionButton';
 import {TextField} from '../inputs/TextField';
 import {Prose} from '../text/Prose';
 import {useSingleRun} from '../useSingleRun';
-import {SheetBody, SheetButtons} from './Sheet';
+import {SheetBody, SheetButtons, useIsSheetShown} from './Sheet';
 
 /**
  * Asks for a collection's name, inside a Sheet. `onSubmit(name)` resolves to
@@ -15,6 +15,14 @@ import {SheetBody, SheetButtons} from './Sheet';
 export function NameForm({initialName = '', onSubmit, onClose}) {
   const [name, setName] = useState(initialName);
   const [problem, setProblem] = useState(null);
+  const field = useRef();
+  const isShown = useIsSheetShown();
+  // Android brings no keyboard for a field that is focused as its sheet opens.
+  useEffect(() => {
+    if (isShown) {
+      field.current.focus();
+    }
+  }, [isShown]);
   const submit = useSingleRun(async () => {
     const {ok, phrase} = await onSubmit(name);
     return ok ? onClose() : setProblem(phrase);
@@ -23,13 +31,13 @@ export function NameForm({initialName = '', onSubmit, onClose}) {
   return (
     <SheetBody>
       <TextField
-        autoFocus
         blurOnSubmit={false}
         enterKeyHint="done"
         label={say('collections.name')}
         maxLength={LONGEST_NAME}
         onChangeText={setName}
         onSubmitEditing={submit}
+        ref={field}
         selectTextOnFocus
         testID="name.input"
         value={name}

@@ -1,7 +1,13 @@
 import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -12,49 +18,64 @@ import {say} from '../../logic/localization';
 import {COLUMN, CORNER, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {GlyphButton} from '../buttons/GlyphButton';
+import {Tappable} from '../buttons/Tappable';
+import {TapSurface} from '../buttons/useTapGuard';
 import {Prose} from '../text/Prose';
+import {registerSheet} from './openSheets';
+
+const IsShownContext = createContext(false);
+
+/** Whether the sheet around this component has finished appearing. */
+export const useIsSheetShown = () => useContext(IsShownContext);
 
 /** A popup at the foot of the screen. It shows for as long as it is mounted. */
 export function Sheet({title, onClose, testID, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(false);
+  const close = useEffectEvent(onClose);
+  useEffect(() => registerSheet(() => close()), []);
   return (
     <Modal
       aria-label={title}
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={() => setIsShown(true)}
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       transparent>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          accessible={false}
-          onPress={onClose}
-          style={[styles.outside, {minHeight: insets.top + SPACE.xl}]}
-          tabIndex={-1}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={styles.sheet}
-          testID={testID}>
-          <ScrollView
-            contentContainerStyle={{paddingBottom: insets.bottom + SPACE.s}}
-            keyboardShouldPersistTaps="handled">
-            <View style={styles.header}>
-              <Prose kind="heading" style={styles.title}>
-                {title}
-              </Prose>
-              <GlyphButton
-                glyph="close"
-                label={say('actions.close')}
-                onPress={onClose}
-                testID={`${testID}.close`}
-              />
-            </View>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      <TapSurface>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Tappable
+            role={undefined}
+            accessible={false}
+            onPress={onClose}
+            style={[styles.outside, {minHeight: insets.top + SPACE.xl}]}
+            tabIndex={-1}
+          />
+          <View
+            onAccessibilityEscape={onClose}
+            style={styles.sheet}
+            testID={testID}>
+            <ScrollView
+              contentContainerStyle={{paddingBottom: insets.bottom + SPACE.s}}
+              keyboardShouldPersistTaps="handled">
+              <View style={styles.header}>
+                <Prose kind="heading" style={styles.title}>
+                  {title}
+                </Prose>
+                <GlyphButton
+                  glyph="close"
+                  label={say('actions.close')}
+                  onPress={onClose}
+                  testID={`${testID}.close`}
+                />
+              </View>
+              <IsShownContext value={isShown}>{children}</IsShownContext>
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </TapSurface>
     </Modal>
   );
 }

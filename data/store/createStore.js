@@ -3,7 +3,6 @@ import {configureStore} from '@reduxjs/toolkit';
 import {createQueue} from '../../logic/queue';
 import {audioSlice} from './audio';
 import {permissionSlice} from './dailyNotification';
-import {recentSlice} from './history';
 import {launchSlice} from './launch';
 import {noticeSlice} from './notice';
 import {savedSlice} from './saved';
@@ -13,7 +12,6 @@ const SLICES = [
   launchSlice,
   permissionSlice,
   noticeSlice,
-  recentSlice,
   savedSlice,
 ];
 

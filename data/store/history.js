@@ -1,9 +1,7 @@
-import {createSlice} from '@reduxjs/toolkit';
-
 import {
   entryOf,
+  placeToResume,
   recentNumbers,
-  resumeStanza,
   withOpen,
   withoutHymn,
   withPlace,
@@ -11,74 +9,51 @@ import {
 } from '../../logic/history';
 import {hasHymn} from '../hymnal/book';
 import {HISTORY} from '../storage/records';
-import {noticeClosed, noticeShown, selectNotice} from './notice';
+import {noticeShown, undoWithdrawn} from './notice';
 import {changeSaved, selectSaved, updateSaved} from './saved';
-
-// What the strip needs beside the saved history. None of it outlives the app.
-export const recentSlice = createSlice({
-  name: 'recent',
-  initialState: {opens: 0, isHymnSliding: false, removal: null},
-  reducers: {
-    hymnOpened(state) {
-      state.opens += 1;
-      state.isHymnSliding = true;
-    },
-    hymnSlid(state, {payload: isSliding}) {
-      state.isHymnSliding = isSliding;
-    },
-    removalKept(state, {payload: removal}) {
-      state.removal = removal;
-    },
-  },
-});
-
-const {hymnOpened, removalKept} = recentSlice.actions;
-export const {hymnSlid} = recentSlice.actions;
 
 const selectHistory = state => selectSaved(state, HISTORY);
 
 export const selectRecentNumbers = state =>
   recentNumbers(selectHistory(state), hasHymn);
 
-export const selectOpenCount = state => state.recent.opens;
+/** Tells one open from another, even of the same hymn. */
+export function selectLastOpen(state) {
+  const [newest] = selectHistory(state);
+  return newest && `${newest.hymnNumber} ${newest.openedAt}`;
+}
 
-export const selectIsHymnSliding = state => state.recent.isHymnSliding;
+export const selectPlace = (state, number) =>
+  entryOf(selectHistory(state), number)?.place;
 
 /** Changes history's order. That ends the offer to undo an earlier removal. */
-const reorderHistory = update => (dispatch, getState) =>
+const reorderHistory = update => dispatch =>
   dispatch(
     changeSaved([HISTORY], async ({read, write}) => {
       await write(HISTORY, update(read(HISTORY)));
-      if (getState().recent.removal) {
-        dispatch(removalKept(null));
-        const notice = selectNotice(getState());
-        if (notice?.offersUndo) {
-          dispatch(noticeClosed(notice));
-        }
-      }
+      dispatch(undoWithdrawn(HISTORY.key));
     }),
   );
 
 /**
- * Starts the write for one open and, without waiting for it, gives the stanza
- * at which to start, or null for the top.
+ * Starts the write for one open and, without waiting for it, gives the
+ * `{stanza, list}` with which the hymn starts.
  */
 export const recordOpen =
-  (number, {resume} = {}) =>
+  (number, {list, resume} = {}) =>
   (dispatch, getState) => {
     const now = new Date();
-    const stanza = resume
-      ? resumeStanza(selectHistory(getState()), number, now)
-      : null;
-    dispatch(hymnOpened());
-    dispatch(reorderHistory(history => withOpen(history, number, stanza, now)));
-    return stanza;
+    const start = resume
+      ? placeToResume(selectPlace(getState(), number), now)
+      : {list};
+    dispatch(reorderHistory(history => withOpen(history, number, start, now)));
+    return start;
   };
 
-export function savePlace(number, stanza) {
+export function savePlace(number, place) {
   const now = new Date();
   return updateSaved(HISTORY, history =>
-    withPlace(history, number, stanza, now),
+    withPlace(history, number, place, now),
   );
 }
 
@@ -88,19 +63,17 @@ export const removeFromRecent = number => dispatch =>
       const history = read(HISTORY);
       const entry = entryOf(history, number);
       if (entry) {
+        const removal = {entry, position: history.indexOf(entry)};
         await write(HISTORY, withoutHymn(history, number));
-        dispatch(removalKept({entry, position: history.indexOf(entry)}));
-        const phrase = 'recent.removed';
-        dispatch(noticeShown({phrase, values: {number}, offersUndo: true}));
+        dispatch(
+          noticeShown({
+            phrase: 'recent.removed',
+            values: {number},
+            subject: HISTORY.key,
+            undo: reorderHistory(latest => withRestored(latest, removal)),
+          }),
+        );
       }
-    }),
-  );
-
-export const undoRemoval = () => (dispatch, getState) =>
-  dispatch(
-    reorderHistory(history => {
-      const {removal} = getState().recent;
-      return removal ? withRestored(history, removal) : history;
     }),
   );
 

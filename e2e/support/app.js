@@ -1,6 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 
 import {storeInBrowser} from '../../tools/book/userData.js';
+import {deliberateTapper} from '../../tools/deliberateTap.js';
 import {fingerOn, mouseOn} from './pointers.js';
 
 export {expect};
@@ -8,6 +9,8 @@ export {expect};
 function driverFor(page, url) {
   // Covered screens stay in the page, so only what shows counts.
   const byId = testID => page.getByTestId(testID).filter({visible: true});
+
+  const tapDeliberately = deliberateTapper(page);
 
   const app = {
     page,
@@ -31,7 +34,7 @@ function driverFor(page, url) {
 
     async tap(...testIDs) {
       for (const testID of testIDs) {
-        await byId(testID).click();
+        await tapDeliberately(byId(testID));
       }
     },
     async search(query) {

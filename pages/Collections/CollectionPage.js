@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 
 import {EmptyState} from '../../components/lists/EmptyState';
@@ -13,11 +14,14 @@ export function CollectionPage({navigation, route}) {
     selectCollection(state, route.params.id),
   );
   const isDeleted = !collection;
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
+  // Going back closes the page in front, so this one waits until it is that page.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        navigation.goBack();
+      }
+    }, [isDeleted, navigation]),
+  );
 
   return (
     collection && (

@@ -3,13 +3,13 @@ import {useSelector} from 'react-redux';
 
 import {ActionButton} from '../../components/buttons/ActionButton';
 import {Tappable} from '../../components/buttons/Tappable';
+import {LyricLines} from '../../components/text/LyricLines';
 import {Prose} from '../../components/text/Prose';
 import {selectTextSize} from '../../data/store/settings';
-import {DAILY_HYMN_LABEL} from '../../logic/dailyHymn';
 import {say} from '../../logic/localization';
 import {raisedCard, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {LYRIC_LINE, SERIF} from '../../styles/type';
+import {SERIF} from '../../styles/type';
 import {useOpenHymn} from '../shared/useOpenHymn';
 import {useHymnOfTheDay} from './useHymnOfTheDay';
 
@@ -32,7 +32,7 @@ export function DailyCard() {
       testID="home.daily">
       <View style={styles.top}>
         <View style={styles.label}>
-          <Prose kind="heading">{DAILY_HYMN_LABEL}</Prose>
+          <Prose kind="heading">{say('home.daily')}</Prose>
           <Text style={styles.number}>{hymn.number}</Text>
         </View>
         <ActionButton
@@ -42,11 +42,7 @@ export function DailyCard() {
         />
       </View>
       <Text style={styles.title}>{hymn.title}</Text>
-      {hymn.stanzas[0].split('\n').map((line, position) => (
-        <Text key={position} style={[LYRIC_LINE[size], styles.line]}>
-          {line}
-        </Text>
-      ))}
+      <LyricLines lines={hymn.stanzas[0].split('\n')} size={size} />
     </Tappable>
   );
 }
@@ -73,6 +69,5 @@ const useStyles = themed(palette =>
       marginBottom: SPACE.m,
       paddingBottom: SPACE.m,
     },
-    line: {color: palette.ink},
   }),
 );

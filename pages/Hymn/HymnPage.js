@@ -1,56 +1,71 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
+import {useMemo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDispatch} from 'react-redux';
 
+import {ControlPanel} from '../../components/bars/ControlPanel';
+import {ActionButton} from '../../components/buttons/ActionButton';
 import {canListenTo} from '../../data/audio/cache';
 import {getHymn} from '../../data/hymnal/book';
-import {hymnSlid} from '../../data/store/history';
-import {holdScreenAwake} from '../../device/screenAwake';
+import {say} from '../../logic/localization';
+import {ruledAbove} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
+import {useIsScreenLow} from '../../styles/useIsScreenLow';
 import {Page} from '../shared/Page';
+import {HymnHeading} from './HymnHeading';
 import {HymnToolbar} from './HymnToolbar';
 import {ListenBar} from './ListenBar';
 import {Lyrics} from './Lyrics';
 import {NotePreview} from './NotePreview';
+import {useScreenAwake} from './useScreenAwake';
 
-/** Tells the Recent strip to keep still while this page slides over it. */
-function useSlideReports(navigation) {
-  const dispatch = useDispatch();
-  useEffect(() => {
-    const report = isSliding => () => dispatch(hymnSlid(isSliding));
-    const stops = [
-      navigation.addListener('transitionStart', report(true)),
-      navigation.addListener('transitionEnd', report(false)),
-      report(false),
-    ];
-    return () => stops.forEach(stop => stop());
-  }, [dispatch, navigation]);
-}
-
+/** Its params are `number`, the `stanza` at which it resumes, and its `list`. */
 export function HymnPage({navigation, route}) {
-  const {number, stanza} = route.params;
+  const styles = useStyles();
+  const {number, stanza, list} = route.params;
   const hymn = useMemo(() => getHymn(number), [number]);
-  useSlideReports(navigation);
-  useFocusEffect(holdScreenAwake);
+  const lyrics = useRef();
+  const isLow = useIsScreenLow();
+  useScreenAwake();
   const editNote = () => navigation.navigate('note', {number});
+
+  const controls = (
+    <ControlPanel isAtSide={isLow}>
+      {stanza > 1 && (
+        <ActionButton
+          kind="quiet"
+          label={say('recent.backToStart')}
+          onPress={() => lyrics.current.goToTop()}
+          style={styles.backToStart}
+          testID="hymn.backToStart"
+        />
+      )}
+      {canListenTo(hymn) && <ListenBar hymn={hymn} key={number} />}
+      <HymnToolbar hymn={hymn} isAtSide={isLow} onEditNote={editNote} />
+    </ControlPanel>
+  );
 
   return (
     <Page
-      footer={<HymnToolbar hymn={hymn} onEditNote={editNote} />}
-      number={number}
+      footer={controls}
+      heading={<HymnHeading hymn={hymn} />}
+      isFooterAtSide={isLow}
       onBack={navigation.goBack}
-      style={useStyles().page}
-      testID="hymn.header"
-      title={hymn.title}>
-      <Lyrics hymn={hymn} resumedStanza={stanza}>
+      style={styles.page}>
+      <Lyrics
+        firstPlace={stanza <= hymn.stanzas.length ? stanza : null}
+        hymn={hymn}
+        key={number}
+        list={list}
+        onReachTop={() => stanza && navigation.setParams({stanza: null})}
+        ref={lyrics}>
         <NotePreview number={number} onPress={editNote} />
       </Lyrics>
-      {canListenTo(hymn) && <ListenBar hymn={hymn} />}
     </Page>
   );
 }
 
 const useStyles = themed(palette =>
-  StyleSheet.create({page: {backgroundColor: palette.card}}),
+  StyleSheet.create({
+    page: {backgroundColor: palette.card},
+    backToStart: {...ruledAbove(palette), borderRadius: 0},
+  }),
 );

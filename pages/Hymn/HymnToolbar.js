@@ -10,7 +10,7 @@ import {say} from '../../logic/localization';
 import {AddToCollectionSheet} from './AddToCollectionSheet';
 import {ShareSheet} from './ShareSheet';
 
-export function HymnToolbar({hymn, onEditNote}) {
+export function HymnToolbar({hymn, isAtSide, onEditNote}) {
   const {number} = hymn;
   const dispatch = useDispatch();
   const size = useSelector(selectTextSize);
@@ -20,10 +20,11 @@ export function HymnToolbar({hymn, onEditNote}) {
   const close = () => setSheet(null);
 
   return (
-    <BottomBar>
+    <BottomBar isAtSide={isAtSide}>
       <BarButton
         aria-label={say('hymn.changeSize', {size})}
         glyph="format-size"
+        isRepeatable
         label={say('hymn.size', {size})}
         onPress={() => dispatch(cycleTextSize())}
         testID="hymn.fontSize"

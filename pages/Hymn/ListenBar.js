@@ -13,7 +13,7 @@ import {
   toggleAudio,
 } from '../../data/store/audio';
 import {say} from '../../logic/localization';
-import {COLUMN, SPACE, TOUCH_TARGET} from '../../styles/metrics';
+import {COLUMN, ruledAbove, SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
 import {BAR_TEXT_GROWTH} from '../../styles/type';
 import {useOnLeaving} from './useOnLeaving';
@@ -76,6 +76,7 @@ export function ListenBar({hymn}) {
             <Progress share={durationMs && positionMs / durationMs} />
             <GlyphButton
               glyph="replay-10"
+              isRepeatable
               label={say('audio.replay')}
               onPress={() =>
                 dispatch(seekAudio(Math.max(positionMs - REPLAY_MS, 0)))
@@ -91,7 +92,7 @@ export function ListenBar({hymn}) {
 
 const useStyles = themed(palette =>
   StyleSheet.create({
-    bar: {borderTopColor: palette.rule, borderTopWidth: 1},
+    bar: ruledAbove(palette),
     row: {...COLUMN, alignItems: 'center', flexDirection: 'row'},
     button: {
       alignItems: 'center',

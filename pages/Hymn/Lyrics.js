@@ -1,72 +1,74 @@
-import {useMemo} from 'react';
-import {Dimensions, ScrollView, StyleSheet, View} from 'react-native';
+import {useImperativeHandle, useMemo} from 'react';
+import {Dimensions, ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {ActionButton} from '../../components/buttons/ActionButton';
 import {selectTextSize} from '../../data/store/settings';
 import {sungOrder} from '../../logic/hymnLayout';
-import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
-import {themed} from '../../styles/theme';
 import {useDrawnCount} from '../shared/useDrawnCount';
 import {Credits} from './Credits';
 import {partsToFill, SungPart} from './SungPart';
+import {usePageKeys} from './usePageKeys';
 import {useReadingPlace} from './useReadingPlace';
+import {useSavedPlace} from './useSavedPlace';
 
-/** The scrolling text of a hymn. Children go above its first stanza. */
-export function Lyrics({hymn, resumedStanza, children}) {
-  const styles = useStyles();
+// How far each key scrolls, in screenfuls. A page-turning pedal sends these.
+const KEY_SCROLLS = {
+  PageDown: 0.85,
+  PageUp: -0.85,
+  ArrowDown: 0.15,
+  ArrowUp: -0.15,
+};
+
+/**
+ * The scrolling text of a hymn. Children go above its first stanza, and its ref
+ * has `goToTop()`.
+ */
+export function Lyrics({hymn, firstPlace, list, onReachTop, ref, children}) {
   const size = useSelector(selectTextSize);
   const parts = useMemo(() => sungOrder(hymn), [hymn]);
-  const place = useReadingPlace({hymn, resumedStanza, size});
+  const savePlace = useSavedPlace(hymn.number, firstPlace, list);
+  const {goToTop, minHeight, scrollProps, stanzaViews} = useReadingPlace({
+    firstPlace,
+    hymn,
+    size,
+    onMove(place) {
+      savePlace(place);
+      if (!place) {
+        onReachTop();
+      }
+    },
+  });
+  useImperativeHandle(ref, () => ({goToTop}), [goToTop]);
+  usePageKeys(Object.keys(KEY_SCROLLS), key => {
+    const view = scrollProps.ref.current;
+    view.scrollBy(0, KEY_SCROLLS[key] * view.offsetHeight);
+  });
 
   const drawn = useDrawnCount(() =>
-    resumedStanza
-      ? Infinity
-      : partsToFill(parts, size, Dimensions.get('window')),
+    firstPlace ? Infinity : partsToFill(parts, size, Dimensions.get('window')),
   );
 
   return (
-    <>
-      <View ref={place.frameRef} style={styles.frame}>
-        <ScrollView
-          contentContainerStyle={[styles.page, {minHeight: place.pageHeight}]}
-          tabIndex={0}
-          testID="hymn.lyrics"
-          {...place.scrollProps}>
-          {children}
-          {parts.slice(0, drawn).map((part, position) => (
-            <SungPart
-              key={position}
-              part={part}
-              size={size}
-              stanzaViews={place.stanzaViews}
-            />
-          ))}
-          {drawn > parts.length && <Credits hymn={hymn} />}
-        </ScrollView>
-      </View>
-      {place.isResumed && (
-        <ActionButton
-          kind="quiet"
-          label={say('recent.backToStart')}
-          onPress={place.backToStart}
-          style={styles.backToStart}
-          testID="hymn.backToStart"
+    <ScrollView
+      contentContainerStyle={[styles.page, {minHeight}]}
+      tabIndex={0}
+      testID="hymn.lyrics"
+      {...scrollProps}>
+      {children}
+      {parts.slice(0, drawn).map((part, position) => (
+        <SungPart
+          key={position}
+          part={part}
+          size={size}
+          stanzaViews={stanzaViews}
         />
-      )}
-    </>
+      ))}
+      {drawn > parts.length && <Credits hymn={hymn} />}
+    </ScrollView>
   );
 }
 
-const useStyles = themed(palette =>
-  StyleSheet.create({
-    frame: {flex: 1},
-    page: {...COLUMN, padding: SPACE.l, paddingBottom: SPACE.xl},
-    backToStart: {
-      borderRadius: 0,
-      borderTopColor: palette.rule,
-      borderTopWidth: 1,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  page: {...COLUMN, padding: SPACE.l, paddingBottom: SPACE.xl},
+});

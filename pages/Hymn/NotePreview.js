@@ -11,6 +11,13 @@ import {useNote} from '../shared/useNote';
 // A little more than two lines' worth. Laying out more would slow the hymn.
 const previewLength = width => Math.min(width, COLUMN.maxWidth) / 3;
 
+const withoutBlankLines = text =>
+  text
+    .split('\n')
+    .map(line => line.trim())
+    .filter(Boolean)
+    .join('\n');
+
 export function NotePreview({number, onPress}) {
   const styles = useStyles();
   const palette = usePalette();
@@ -25,7 +32,7 @@ export function NotePreview({number, onPress}) {
         testID="hymn.notePreview">
         <Glyph color={palette.deepAccent} name="sticky-note-2" size={20} />
         <Prose kind="aside" numberOfLines={2} style={styles.text}>
-          {note.trim().slice(0, previewLength(width))}
+          {withoutBlankLines(note).slice(0, previewLength(width))}
         </Prose>
       </Tappable>
     )

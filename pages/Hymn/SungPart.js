@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 
+import {LyricLines} from '../../components/text/LyricLines';
 import {CHORUS_LABEL} from '../../logic/hymnLayout';
 import {SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
@@ -36,7 +37,6 @@ export const SungPart = memo(function Part({part, size, stanzaViews}) {
   const styles = useStyles();
   const {kind, index, lines} = part;
   const isChorus = kind === 'chorus';
-  const lineStyle = [LYRIC_LINE[size], styles.line, isChorus && styles.italic];
   const keep = view => {
     stanzaViews[index - 1] = view;
   };
@@ -49,11 +49,7 @@ export const SungPart = memo(function Part({part, size, stanzaViews}) {
       <Text style={[LABEL[size], styles.label]}>
         {isChorus ? CHORUS_LABEL : index}
       </Text>
-      {lines.map((line, position) => (
-        <Text key={position} style={lineStyle}>
-          {line}
-        </Text>
-      ))}
+      <LyricLines isChorus={isChorus} lines={lines} size={size} />
     </View>
   );
 });
@@ -67,7 +63,5 @@ const useStyles = themed(palette =>
       paddingLeft: SPACE.m,
     },
     label: {color: palette.accent},
-    line: {color: palette.ink},
-    italic: {fontStyle: 'italic'},
   }),
 );

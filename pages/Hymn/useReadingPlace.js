@@ -1,88 +1,73 @@
 import {useLayoutEffect, useRef, useState} from 'react';
+import {Platform} from 'react-native';
 
-import {stanzaInView, stanzaToResume} from '../../logic/readingPlace';
-import {SPACE} from '../../styles/metrics';
-import {useSavedPlace} from './useSavedPlace';
+import {followReader} from '../../logic/readingPlace';
+import {afterPaint} from '../shared/afterPaint';
 
-const boundsOf = ({offsetTop, offsetHeight}) => ({
-  top: offsetTop,
-  bottom: offsetTop + offsetHeight,
-});
+function layoutOf(scrollView, stanzaViews) {
+  const frame = scrollView?.getNativeScrollRef();
+  if (!frame?.offsetHeight || !stanzaViews.every(Boolean)) {
+    return null;
+  }
+  return {
+    tops: stanzaViews.map(view => view.offsetTop),
+    width: frame.offsetWidth,
+    height: frame.offsetHeight,
+  };
+}
 
 /**
- * Follows which stanza is being read, and puts it at the top of the screen when
- * the hymn is resumed or its text changes size. That happens in a layout effect,
- * before the frame is painted, so nothing is seen to jump.
+ * Connects a hymn's scroll view to the rules in logic/readingPlace.js. It scrolls
+ * in layout effects, before the frame is painted, so nothing is seen to jump.
  */
-export function useReadingPlace({hymn, resumedStanza, size}) {
-  const frameRef = useRef();
-  const scrollRef = useRef();
-  const [stanzaViews] = useState([]);
-  const [pageHeight, setPageHeight] = useState(0);
-  const [isResumed, setIsResumed] = useState(Boolean(resumedStanza));
-  const moveTo = useSavedPlace(hymn.number, resumedStanza);
-  // `pinnedAt` is the offset that we chose, until the reader scrolls from it.
-  const reading = useRef({stanza: resumedStanza ?? 1, pinnedAt: null}).current;
+export function useReadingPlace({hymn, firstPlace, size, onMove}) {
+  const scrollView = useRef();
+  const [stanzaViews] = useState(() => hymn.stanzas.map(() => null));
+  const [pin, setPin] = useState(null);
+  const [reader] = useState(() =>
+    followReader({
+      place: firstPlace,
+      opensWithChorus: hymn.chorusFirst,
+      measure: () => layoutOf(scrollView.current, stanzaViews),
+      scrollTo: (y, minHeight) => setPin({y, minHeight}),
+      onMove,
+    }),
+  );
 
-  function pinStanza() {
-    const view = stanzaViews[reading.stanza - 1];
-    if (!view) {
-      return;
+  // A hymn that opens at its top is not measured, which would delay its first frame.
+  const placedSize = useRef(firstPlace ? null : size);
+  useLayoutEffect(() => {
+    if (size !== placedSize.current) {
+      placedSize.current = size;
+      reader.onLayout();
     }
-    const y = reading.stanza === 1 ? 0 : view.offsetTop - SPACE.l;
-    reading.pinnedAt = y;
-    // A late stanza reaches the top only with blank page below the hymn.
-    setPageHeight(y && y + frameRef.current.offsetHeight);
-    scrollRef.current.scrollTo({y, animated: false});
-  }
+  }, [reader, size]);
 
   useLayoutEffect(() => {
-    // A hymn opened at its top, and not yet scrolled, needs no measuring.
-    if (reading.stanza > 1 || reading.hasScrolled) {
-      pinStanza();
+    if (pin) {
+      const scroll = () =>
+        scrollView.current.scrollTo({y: pin.y, animated: false});
+      scroll();
+      // Android scrolls before it mounts the taller page, and so may stop short.
+      return Platform.OS === 'android' ? afterPaint(scroll) : undefined;
     }
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- only these move the stanzas
-  }, [size, pageHeight]);
-
-  function onScroll({nativeEvent: {contentOffset, layoutMeasurement}}) {
-    const top = contentOffset.y;
-    const isOurs =
-      reading.pinnedAt !== null && Math.abs(top - reading.pinnedAt) < 2;
-    if (isOurs || stanzaViews.length < hymn.stanzas.length) {
-      return;
-    }
-    const stanzas = stanzaViews.map(boundsOf);
-    const view = {top, bottom: top + layoutMeasurement.height};
-    reading.pinnedAt = null;
-    reading.hasScrolled = true;
-    reading.stanza = stanzaInView(stanzas, view);
-    moveTo(stanzaToResume(stanzas, view));
-    if (top <= 0) {
-      setIsResumed(false);
-    }
-  }
-
-  function backToStart() {
-    reading.stanza = 1;
-    moveTo(null);
-    setIsResumed(false);
-    pinStanza();
-  }
-
-  // A font or a note that arrives late moves the stanzas too.
-  const onContentSizeChange = () => reading.pinnedAt && pinStanza();
+  }, [pin]);
 
   return {
-    backToStart,
-    frameRef,
-    isResumed,
-    pageHeight,
+    goToTop: reader.goToTop,
+    minHeight: pin?.minHeight,
     stanzaViews,
     scrollProps: {
-      onContentSizeChange,
-      onScroll,
-      ref: scrollRef,
-      scrollEventThrottle: 50,
+      onContentSizeChange: reader.onLayout,
+      onScroll: ({nativeEvent}) =>
+        reader.onScroll({
+          offset: nativeEvent.contentOffset.y,
+          height: nativeEvent.layoutMeasurement.height,
+          pageHeight: nativeEvent.contentSize.height,
+        }),
+      ref: scrollView,
+      // With any more, a phone drops events, the last of a scroll among them.
+      scrollEventThrottle: 16,
     },
   };
 }

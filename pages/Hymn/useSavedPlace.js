@@ -1,42 +1,23 @@
-import {useState} from 'react';
+import {useCallback, useRef} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {savePlace} from '../../data/store/history';
 import {useOnLeaving} from './useOnLeaving';
 
-const SETTLE_MS = 500;
-
-function createKeeper(dispatch, number, resumedStanza) {
-  let stanza = resumedStanza;
-  let timer;
-
-  function save() {
-    clearTimeout(timer);
-    timer = undefined;
-    dispatch(savePlace(number, stanza));
-  }
-  return {
-    save,
-    moveTo(latest) {
-      if (latest !== stanza || timer) {
-        stanza = latest;
-        clearTimeout(timer);
-        timer = setTimeout(save, SETTLE_MS);
-      }
-    },
-  };
-}
-
 /**
- * Gives `moveTo(stanza or null)`. The place is saved when scrolling settles on a
- * new one, in case the app is killed, and again on leaving, which is when its
- * ten minutes start.
+ * Gives `moveTo(stanza or null)`. The place is saved at each new stanza, in case
+ * the app is killed, and again on leaving, which is when its ten minutes start.
  */
-export function useSavedPlace(number, resumedStanza) {
+export function useSavedPlace(number, firstStanza, list) {
   const dispatch = useDispatch();
-  const [keeper] = useState(() =>
-    createKeeper(dispatch, number, resumedStanza),
+  const stanza = useRef(firstStanza);
+  const save = useCallback(
+    () => dispatch(savePlace(number, {stanza: stanza.current, list})),
+    [dispatch, list, number],
   );
-  useOnLeaving(keeper.save);
-  return keeper.moveTo;
+  useOnLeaving(save);
+  return latest => {
+    stanza.current = latest;
+    save();
+  };
 }

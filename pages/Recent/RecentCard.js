@@ -3,54 +3,83 @@ import {StyleSheet, Text} from 'react-native';
 
 import {Tappable} from '../../components/buttons/Tappable';
 import {getHymn} from '../../data/hymnal/book';
+import {hyphenateLongWords} from '../../logic/hyphenate';
 import {say} from '../../logic/localization';
 import {raisedCard, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {forEachTextSize, SERIF} from '../../styles/type';
-import {cardInput} from './stripInput';
+import {forEachTextSize, lettersToFill, serifTitle} from '../../styles/type';
+import {optionsInput} from './stripInput';
+import {useHeldStanza} from './useHeldStanza';
 
 // Older hands press slowly, so anything up to a second still opens the hymn.
 const LONG_PRESS_MS = 1100;
 // Room for a twelve-letter word.
 const TITLE_EMS = 7;
 
-const TITLE = forEachTextSize(points => {
-  const fontSize = Math.round(points * 0.7 + 4);
-  return {fontFamily: SERIF, fontSize, lineHeight: Math.round(fontSize * 1.3)};
-});
+const TITLE = forEachTextSize(points => serifTitle(points * 0.7 + 4));
+const PLACE = forEachTextSize(points => ({fontSize: points / 2 + 6}));
 const NUMBER = forEachTextSize(points => ({fontSize: points + 16}));
 
 export const wantedCardWidth = (size, fontScale) =>
   TITLE[size].fontSize * TITLE_EMS * fontScale + 2 * SPACE.m;
+
+// Every card keeps this line, so that none changes size when it holds a place.
+const BLANK_LINE = '\u00a0';
+
+/** Props for a card that can be removed: by its options, or by a screen reader. */
+const removalInput = (showOptions, remove) => ({
+  accessibilityActions: [{name: 'remove', label: say('recent.remove')}],
+  delayLongPress: LONG_PRESS_MS,
+  onAccessibilityAction: remove,
+  onLongPress: showOptions,
+  ...optionsInput(showOptions),
+});
 
 export function RecentCard({
   number,
   position,
   total,
   size,
+  fontScale,
   width,
+  titleLines,
   onOpen,
   onOptions,
   onRemove,
+  testID,
 }) {
   const styles = useStyles();
   const {title} = useMemo(() => getHymn(number), [number]);
-  const open = () => onOpen(number);
-  const showOptions = () => onOptions(number);
+  const stanza = useHeldStanza(number);
+  const place = stanza && say('recent.place', {stanza});
+  const name = say('recent.card', {number, title, position, total});
+  const shownTitle = hyphenateLongWords(
+    title,
+    lettersToFill(width - 2 * SPACE.m, TITLE[size].fontSize * fontScale),
+  );
 
   return (
     <Tappable
-      accessibilityActions={[{name: 'remove', label: say('recent.remove')}]}
-      aria-label={say('recent.card', {number, title, position, total})}
-      delayLongPress={LONG_PRESS_MS}
-      onAccessibilityAction={() => onRemove(number)}
-      onLongPress={showOptions}
-      onPress={open}
+      aria-label={place ? `${name}, ${place}` : name}
+      onPress={() => onOpen(number)}
       style={[styles.card, {width}]}
-      testID={`home.recent.card.${number}`}
-      {...cardInput({open, showOptions, longPressMs: LONG_PRESS_MS})}>
+      testID={testID}
+      {...(onRemove &&
+        removalInput(
+          () => onOptions(number),
+          () => onRemove(number),
+        ))}>
       <Text style={[NUMBER[size], styles.number]}>{number}</Text>
-      <Text style={[TITLE[size], styles.title]}>{title}</Text>
+      <Text
+        // Android ignores soft hyphens unless hyphenation is on.
+        android_hyphenationFrequency={shownTitle === title ? 'none' : 'normal'}
+        numberOfLines={titleLines}
+        style={[TITLE[size], styles.title]}>
+        {shownTitle}
+      </Text>
+      <Text numberOfLines={1} style={[PLACE[size], styles.place]}>
+        {place || BLANK_LINE}
+      </Text>
     </Tappable>
   );
 }
@@ -59,11 +88,12 @@ const useStyles = themed(palette =>
   StyleSheet.create({
     card: {
       ...raisedCard(palette),
-      padding: SPACE.m,
-      paddingTop: SPACE.s,
+      paddingHorizontal: SPACE.m,
+      paddingVertical: SPACE.s,
       userSelect: 'none',
     },
     number: {color: palette.accent, fontWeight: '700'},
     title: {color: palette.ink},
+    place: {color: palette.accent, fontWeight: '600', marginTop: 'auto'},
   }),
 );

@@ -8,5 +8,5 @@ export const stripInput = (hold, letGo) => ({
   onScrollEndDrag: () => letGo('drag'),
 });
 
-/** Props for a card, for input that its Pressable does not cover. None on a phone. */
-export const cardInput = () => ({});
+/** Props for other ways to a card's options than a long press. None on a phone. */
+export const optionsInput = () => ({});

@@ -42,25 +42,7 @@ export const stripInput = (hold, letGo) => ({
   },
 });
 
-// Browsers send no click after a touch of about half a second or more.
-const SLOW_TOUCH_MS = 300;
-let touch;
-
-export const cardInput = ({open, showOptions, longPressMs}) => ({
-  onTouchStart({timeStamp, touches: [{clientX, clientY}]}) {
-    touch = {timeStamp, clientX, clientY};
-  },
-  onTouchEnd(event) {
-    const [{clientX, clientY}] = event.changedTouches;
-    const heldMs = event.timeStamp - touch.timeStamp;
-    const moved = Math.hypot(clientX - touch.clientX, clientY - touch.clientY);
-    if (heldMs >= SLOW_TOUCH_MS && moved <= DRAG_DISTANCE && event.cancelable) {
-      event.preventDefault();
-      if (heldMs < longPressMs) {
-        open();
-      }
-    }
-  },
+export const optionsInput = showOptions => ({
   // A right click or the keyboard's menu key. A finger keeps the longer wait.
   onContextMenu(event) {
     event.preventDefault();

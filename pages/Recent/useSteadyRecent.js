@@ -1,18 +1,17 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {shallowEqual, useStore} from 'react-redux';
 
-import {
-  selectIsHymnSliding,
-  selectOpenCount,
-  selectRecentNumbers,
-} from '../../data/store/history';
+import {selectLastOpen, selectRecentNumbers} from '../../data/store/history';
 
 // A lifted finger's tap, or the scroll that it began, is reported a moment later.
 const LET_GO_MS = 120;
+// Longer than a page takes to slide in, on either kind of phone.
+const SLIDE_MS = 700;
 
 const selectStrip = state => ({
   numbers: selectRecentNumbers(state),
-  opens: selectOpenCount(state),
+  lastOpen: selectLastOpen(state),
 });
 
 function followStore(store, initial, show) {
@@ -20,40 +19,39 @@ function followStore(store, initial, show) {
   let shown = initial;
 
   function catchUp() {
-    const state = store.getState();
-    if (holds.size > 0 || selectIsHymnSliding(state)) {
-      return;
-    }
-    const latest = selectStrip(state);
-    if (
-      latest.opens !== shown.opens ||
-      !shallowEqual(latest.numbers, shown.numbers)
-    ) {
+    const latest = selectStrip(store.getState());
+    const hasChanged =
+      latest.lastOpen !== shown.lastOpen ||
+      !shallowEqual(latest.numbers, shown.numbers);
+    if (hasChanged && holds.size === 0) {
       shown = latest;
       show(latest);
     }
   }
 
-  function letGo(cause) {
+  function release(cause) {
     clearTimeout(holds.get(cause));
-    const timer = setTimeout(() => {
-      holds.delete(cause);
-      catchUp();
-    }, LET_GO_MS);
-    holds.set(cause, timer);
+    holds.delete(cause);
+    catchUp();
+  }
+
+  function hold(cause, ms) {
+    clearTimeout(holds.get(cause));
+    holds.set(cause, ms && setTimeout(release, ms, cause));
   }
 
   return {
-    hold(cause) {
-      clearTimeout(holds.get(cause));
-      holds.set(cause, null);
-    },
-    letGo,
-    start() {
+    hold,
+    letGo: cause => hold(cause, LET_GO_MS),
+    start(navigation) {
       catchUp();
-      const unsubscribe = store.subscribe(catchUp);
+      const stops = [
+        store.subscribe(catchUp),
+        navigation.addListener('blur', () => hold('slide', SLIDE_MS)),
+        navigation.addListener('focus', () => release('slide')),
+      ];
       return () => {
-        unsubscribe();
+        stops.forEach(stop => stop());
         holds.forEach(timer => clearTimeout(timer));
         holds.clear();
       };
@@ -62,14 +60,15 @@ function followStore(store, initial, show) {
 }
 
 /**
- * The strip's `numbers` and the count of `opens`, kept still while a hymn slides
- * in or out and between `hold(cause)` and `letGo(cause)`. Holding causes no
- * render, so a press costs nothing.
+ * The strip's `numbers`, and `lastOpen`, which changes with each open. They keep
+ * still while a page slides over them, and between `hold(cause)` and
+ * `letGo(cause)`. Holding causes no render, so a press costs nothing.
  */
 export function useSteadyRecent() {
   const store = useStore();
+  const navigation = useNavigation();
   const [strip, setStrip] = useState(() => selectStrip(store.getState()));
   const [follower] = useState(() => followStore(store, strip, setStrip));
-  useEffect(() => follower.start(), [follower]);
+  useEffect(() => follower.start(navigation), [follower, navigation]);
   return {...strip, hold: follower.hold, letGo: follower.letGo};
 }

@@ -3,7 +3,6 @@ import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {NoticeBar} from '../../components/bars/NoticeBar';
-import {undoRemoval} from '../../data/store/history';
 import {noticeClosed, selectNotice, takeUndo} from '../../data/store/notice';
 import {say} from '../../logic/localization';
 
@@ -36,11 +35,7 @@ function NoticeIfFocused({notice}) {
         isError={notice.isError}
         message={say(notice.phrase, notice.values)}
         onClose={close}
-        onUndo={
-          notice.undo
-            ? () => dispatch(takeUndo())
-            : notice.offersUndo && (() => dispatch(undoRemoval()))
-        }
+        onUndo={notice.undo && (() => dispatch(takeUndo()))}
       />
     )
   );
