@@ -2,7 +2,7 @@
 // is the order of opening: the dates are never compared, since clocks move. A
 // place is `{leftAt, stanza?, list?}`: what was on screen when the hymn was left.
 
-const HISTORY_LIMIT = 50;
+export const HISTORY_LIMIT = 50;
 const RECENT_LIMIT = 10;
 const RESUME_WINDOW_MS = 10 * 60 * 1000;
 

@@ -9,7 +9,7 @@ import {
   selectRecentNumbers,
 } from '../../data/store/history';
 import {loadEssentials} from '../../data/store/launch';
-import {takeUndo} from '../../data/store/notice';
+import {selectNotice, takeUndo} from '../../data/store/notice';
 import {loadSaved} from '../../data/store/saved';
 import {disk} from '../../jest/disk';
 import {historyOf} from '../../tools/book/userData';
@@ -108,6 +108,11 @@ test('history matches the reference after every step of 1,000 sequences', async 
           await store.dispatch(loadSaved([]));
 
           model = expected(model, action);
+          const notice = selectNotice(store.getState());
+          if (action.fails && action.name !== 'undo' && !notice?.undo) {
+            // The failure's message has taken the place of the offer to undo.
+            model = {list: model.list};
+          }
           expect({
             strip: selectRecentNumbers(store.getState()),
             stored: disk.get('history').map(entry => entry.hymnNumber),

@@ -14,6 +14,7 @@ const GROUNDS = {
   softInk: ['page', 'card'],
   danger: ['page', 'card'],
   accent: ['card'],
+  echoInk: ['card'],
   onAccent: ['accent', 'danger'],
 };
 

@@ -9,8 +9,11 @@ import {
 } from '../../logic/history';
 import {hasHymn} from '../hymnal/book';
 import {HISTORY} from '../storage/records';
-import {noticeShown, undoWithdrawn} from './notice';
+import {noticeShown, withdrawNotice} from './notice';
 import {changeSaved, selectSaved, updateSaved} from './saved';
+
+// On a full phone these writes all fail, and one message a launch is enough.
+const UNASKED = {once: true};
 
 const selectHistory = state => selectSaved(state, HISTORY);
 
@@ -27,12 +30,16 @@ export const selectPlace = (state, number) =>
   entryOf(selectHistory(state), number)?.place;
 
 /** Changes history's order. That ends the offer to undo an earlier removal. */
-const reorderHistory = update => dispatch =>
+const reorderHistory = (update, options) => dispatch =>
   dispatch(
-    changeSaved([HISTORY], async ({read, write}) => {
-      await write(HISTORY, update(read(HISTORY)));
-      dispatch(undoWithdrawn(HISTORY.key));
-    }),
+    changeSaved(
+      [HISTORY],
+      async ({read, write}) => {
+        await write(HISTORY, update(read(HISTORY)));
+        dispatch(withdrawNotice(HISTORY.key));
+      },
+      options,
+    ),
   );
 
 /**
@@ -46,14 +53,18 @@ export const recordOpen =
     const start = resume
       ? placeToResume(selectPlace(getState(), number), now)
       : {list};
-    dispatch(reorderHistory(history => withOpen(history, number, start, now)));
+    dispatch(
+      reorderHistory(history => withOpen(history, number, start, now), UNASKED),
+    );
     return start;
   };
 
 export function savePlace(number, place) {
   const now = new Date();
-  return updateSaved(HISTORY, history =>
-    withPlace(history, number, place, now),
+  return updateSaved(
+    HISTORY,
+    history => withPlace(history, number, place, now),
+    UNASKED,
   );
 }
 

@@ -31,8 +31,6 @@ export const withdrawNotice = subject => (dispatch, getState) => {
   }
 };
 
-export const undoWithdrawn = withdrawNotice;
-
 /** Takes the offer on screen. If that fails, the error makes the offer again. */
 export const takeUndo = () => async (dispatch, getState) => {
   const notice = selectNotice(getState());
