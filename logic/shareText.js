@@ -21,3 +21,12 @@ export function shareText({hymn, note}, labelOf) {
     .map(lines => lines.join('\n'))
     .join('\n\n');
 }
+
+/** A list as plain text: its name, then each number and title, with any note. */
+export function listText(name, entries, labelOf) {
+  const lines = entries.flatMap(({hymn, note}) => [
+    hymnHeading(hymn),
+    ...(note ? [`${labelOf('note')}: ${note.trim()}`] : []),
+  ]);
+  return [name, '', ...lines].join('\n');
+}

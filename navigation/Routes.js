@@ -1,4 +1,5 @@
 import {AboutPage} from '../pages/AboutPage';
+import {AddHymnsPage} from '../pages/Collections/AddHymnsPage';
 import {CollectionPage} from '../pages/Collections/CollectionPage';
 import {CollectionsPage} from '../pages/Collections/CollectionsPage';
 import {ThemePage} from '../pages/Collections/ThemePage';
@@ -24,6 +25,7 @@ const STACKED = {
   hymn: () => HymnPage,
   note: () => NotePage,
   collection: () => CollectionPage,
+  addHymns: () => AddHymnsPage,
   theme: () => ThemePage,
   about: () => AboutPage,
 };

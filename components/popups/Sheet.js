@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
 } from 'react';
 import {
@@ -25,8 +26,20 @@ import {registerSheet} from './openSheets';
 
 const IsShownContext = createContext(false);
 
-/** Whether the sheet around this component has finished appearing. */
-export const useIsSheetShown = () => useContext(IsShownContext);
+/**
+ * A ref for the field that gets the focus once its sheet has appeared. Android
+ * brings no keyboard for one that is focused sooner, as by `autoFocus`.
+ */
+export function useFocusInSheet() {
+  const field = useRef();
+  const isShown = useContext(IsShownContext);
+  useEffect(() => {
+    if (isShown) {
+      field.current.focus();
+    }
+  }, [isShown]);
+  return field;
+}
 
 /** A popup at the foot of the screen. It shows for as long as it is mounted. */
 export function Sheet({title, onClose, testID, children}) {
@@ -92,7 +105,8 @@ export function SheetButtons({children}) {
 const useStyles = themed(palette =>
   StyleSheet.create({
     scrim: {backgroundColor: palette.scrim, flex: 1},
-    outside: {flexGrow: 1},
+    // A browser gives this the focus first, and would draw a ring around it.
+    outside: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
     sheet: {
       ...COLUMN,
       backgroundColor: palette.card,

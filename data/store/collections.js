@@ -22,9 +22,6 @@ const itemsApartFrom = (items, id) =>
 
 export const COLLECTION_RECORDS = [COLLECTIONS, ITEMS];
 
-export const selectAreCollectionsLoaded = state =>
-  COLLECTION_RECORDS.every(record => selectIsLoaded(state, record));
-
 /** The user's collections, newest first, as `{id, name, hymnNumbers}`. */
 export const selectCollections = createSelector(
   // Without their items, they would all seem to be empty.

@@ -2,8 +2,9 @@ import {createPdf, PDF_CSS_MARGIN} from '../../device/pdf';
 import {sendPdf, sendText} from '../../device/share';
 import {sayLabel} from '../../logic/localization';
 import {pdfMarkup} from '../../logic/pdfMarkup';
-import {shareText} from '../../logic/shareText';
+import {noteRecord} from '../storage/records';
 import {errorShown, noticeShown} from './notice';
+import {loadSaved} from './saved';
 
 const sharing = send => async dispatch => {
   try {
@@ -15,9 +16,9 @@ const sharing = send => async dispatch => {
   }
 };
 
-/** `entry` is `{hymn, note?}`. A note is shared only if it is passed here. */
-export const shareAsText = entry =>
-  sharing(() => sendText(shareText(entry, sayLabel)));
+export const loadNotesToShare = numbers => loadSaved(numbers.map(noteRecord));
+
+export const shareAsText = text => sharing(() => sendText(text));
 
 export const sharePdf = pdf => sharing(() => sendPdf(pdf));
 

@@ -4,14 +4,16 @@ import {useDispatch} from 'react-redux';
 import {BottomBar} from '../../components/bars/BottomBar';
 import {BarButton} from '../../components/buttons/BarButton';
 import {ConfirmSheet} from '../../components/popups/ConfirmSheet';
-import {NameForm} from '../../components/popups/NameForm';
-import {Sheet} from '../../components/popups/Sheet';
-import {getHymn} from '../../data/hymnal/book';
+import {NameSheet} from '../../components/popups/NameSheet';
 import {deleteCollection, renameCollection} from '../../data/store/collections';
-import {say} from '../../logic/localization';
-import {PdfProgress} from '../shared/PdfProgress';
+import {say, sayLabel} from '../../logic/localization';
+import {listText} from '../../logic/shareText';
+import {ShareSheet} from '../shared/ShareSheet';
 
-export function CollectionToolbar({collection: {id, name, hymnNumbers}}) {
+export function CollectionToolbar({
+  collection: {id, name, hymnNumbers},
+  onAdd,
+}) {
   const dispatch = useDispatch();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -19,16 +21,23 @@ export function CollectionToolbar({collection: {id, name, hymnNumbers}}) {
   return (
     <BottomBar>
       <BarButton
+        glyph="playlist-add"
+        label={say('collections.addHymns')}
+        onPress={onAdd}
+        testID="collection.add"
+      />
+      <BarButton
+        aria-label={say('collections.rename')}
         glyph="edit"
-        label={say('collections.rename')}
+        label={say('collections.renameShort')}
         onPress={() => setSheet('rename')}
         testID="collection.rename"
       />
       <BarButton
         disabled={hymnNumbers.length === 0}
-        glyph="picture-as-pdf"
-        label={say('share.asPdf')}
-        onPress={() => setSheet('pdf')}
+        glyph="share"
+        label={say('share.title')}
+        onPress={() => setSheet('share')}
         testID="collection.share"
       />
       <BarButton
@@ -38,26 +47,21 @@ export function CollectionToolbar({collection: {id, name, hymnNumbers}}) {
         testID="collection.delete"
       />
       {sheet === 'rename' && (
-        <Sheet onClose={close} testID="name" title={say('collections.rename')}>
-          <NameForm
-            initialName={name}
-            onClose={close}
-            onSubmit={typed =>
-              dispatch(renameCollection(id, typed, {quiet: true}))
-            }
-          />
-        </Sheet>
+        <NameSheet
+          initialName={name}
+          onClose={close}
+          onSubmit={typed =>
+            dispatch(renameCollection(id, typed, {quiet: true}))
+          }
+        />
       )}
-      {sheet === 'pdf' && (
-        <Sheet onClose={close} testID="share" title={say('share.asPdf')}>
-          <PdfProgress
-            getEntries={() =>
-              hymnNumbers.map(number => ({hymn: getHymn(number)}))
-            }
-            onClose={close}
-            title={name}
-          />
-        </Sheet>
+      {sheet === 'share' && (
+        <ShareSheet
+          numbers={hymnNumbers}
+          onClose={close}
+          textOf={entries => listText(name, entries, sayLabel)}
+          title={name}
+        />
       )}
       {sheet === 'delete' && (
         <ConfirmSheet
@@ -65,7 +69,7 @@ export function CollectionToolbar({collection: {id, name, hymnNumbers}}) {
           message={say('cannotUndo')}
           onClose={close}
           onConfirm={() => dispatch(deleteCollection(id))}
-          title={say('collections.deleteQuestion')}
+          title={say('collections.deleteQuestion', {name})}
         />
       )}
     </BottomBar>

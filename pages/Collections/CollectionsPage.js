@@ -4,27 +4,34 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {GlyphButton} from '../../components/buttons/GlyphButton';
 import {MenuRow} from '../../components/lists/MenuRow';
-import {NameForm} from '../../components/popups/NameForm';
-import {Sheet} from '../../components/popups/Sheet';
+import {NameSheet} from '../../components/popups/NameSheet';
 import {Prose} from '../../components/text/Prose';
 import {getThemes} from '../../data/hymnal/book';
 import {
+  COLLECTION_RECORDS,
   createCollection,
-  selectAreCollectionsLoaded,
   selectCollections,
 } from '../../data/store/collections';
 import {say} from '../../logic/localization';
-import {COLUMN, SPACE} from '../../styles/metrics';
+import {COLUMN, SPACE, TITLE_BAR_BUTTON} from '../../styles/metrics';
+import {OnceRead} from '../shared/OnceRead';
 import {Page} from '../shared/Page';
 
 export function CollectionsPage({navigation}) {
   const dispatch = useDispatch();
   const themes = useMemo(getThemes, []);
   const mine = useSelector(selectCollections);
-  const isLoaded = useSelector(selectAreCollectionsLoaded);
   const [isNaming, setIsNaming] = useState(false);
   const startNaming = () => setIsNaming(true);
   const stopNaming = () => setIsNaming(false);
+
+  async function createAndOpen(name) {
+    const outcome = await dispatch(createCollection(name, [], {quiet: true}));
+    if (outcome.ok && navigation.isFocused()) {
+      navigation.navigate('collection', {id: outcome.result});
+    }
+    return outcome;
+  }
 
   // Mine come first, so that a book with many themes does not bury them.
   const sections = [
@@ -39,7 +46,7 @@ export function CollectionsPage({navigation}) {
           glyph="add"
           label={say('collections.new')}
           onPress={startNaming}
-          style={styles.add}
+          style={TITLE_BAR_BUTTON}
           testID="collections.new"
         />
       }
@@ -58,14 +65,15 @@ export function CollectionsPage({navigation}) {
           />
         )}
         renderSectionFooter={({section}) =>
-          isLoaded &&
           section.data.length === 0 && (
-            <MenuRow
-              glyph="add"
-              label={say('collections.none')}
-              onPress={startNaming}
-              testID="collections.first"
-            />
+            <OnceRead records={COLLECTION_RECORDS}>
+              <MenuRow
+                glyph="add"
+                label={say('collections.none')}
+                onPress={startNaming}
+                testID="collections.first"
+              />
+            </OnceRead>
           )
         }
         renderSectionHeader={({section}) => (
@@ -76,25 +84,12 @@ export function CollectionsPage({navigation}) {
         sections={sections}
         stickySectionHeadersEnabled={false}
       />
-      {isNaming && (
-        <Sheet
-          onClose={stopNaming}
-          testID="name"
-          title={say('collections.new')}>
-          <NameForm
-            onClose={stopNaming}
-            onSubmit={name =>
-              dispatch(createCollection(name, [], {quiet: true}))
-            }
-          />
-        </Sheet>
-      )}
+      {isNaming && <NameSheet onClose={stopNaming} onSubmit={createAndOpen} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  add: {minHeight: 56, minWidth: 56},
   column: {...COLUMN, paddingBottom: SPACE.l},
   heading: {padding: SPACE.l, paddingBottom: SPACE.s},
 });

@@ -46,7 +46,7 @@ export function ThemePage({navigation, route}) {
       onBack={navigation.goBack}
       testID="theme.header"
       title={name}>
-      <HymnList listID="theme" numbers={hymnNumbers} />
+      <HymnList list={`theme:${id}`} listID="theme" numbers={hymnNumbers} />
     </Page>
   );
 }

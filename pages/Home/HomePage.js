@@ -10,7 +10,7 @@ import {DailyCard} from './DailyCard';
 
 export function HomePage() {
   return (
-    <Page title={say('appName')}>
+    <Page hasPad title={say('appName')}>
       <ScrollView>
         <RecentStrip />
         <View style={styles.column}>

@@ -2,16 +2,16 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {MenuRow} from '../../components/lists/MenuRow';
-import {NameForm} from '../../components/popups/NameForm';
+import {NameForm} from '../../components/popups/NameSheet';
 import {Sheet} from '../../components/popups/Sheet';
+import {addAndTell, createAndTell} from '../../data/store/adding';
 import {
-  addToCollection,
-  createCollection,
+  COLLECTION_RECORDS,
   selectCollections,
 } from '../../data/store/collections';
-import {noticeShown} from '../../data/store/notice';
 import {say} from '../../logic/localization';
 import {LIST_WINDOW} from '../shared/HymnList';
+import {OnceRead} from '../shared/OnceRead';
 import {useDrawnCount} from '../shared/useDrawnCount';
 
 // The sheet covers the page's messages, so it shows refusals itself.
@@ -24,16 +24,8 @@ export function AddToCollectionSheet({number, onClose}) {
   const [isNaming, setIsNaming] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
-  async function announcing(change) {
-    const outcome = await dispatch(change);
-    if (outcome.ok) {
-      dispatch(noticeShown({phrase: 'collections.added'}));
-    }
-    return outcome;
-  }
-
   async function addTo(id) {
-    const {ok, phrase} = await announcing(addToCollection(id, number, QUIET));
+    const {ok, phrase} = await dispatch(addAndTell(id, number, QUIET));
     return ok ? onClose() : setRefusal({id, phrase});
   }
 
@@ -53,6 +45,7 @@ export function AddToCollectionSheet({number, onClose}) {
     />
   );
 
+  // The form stays in this sheet: iOS cannot show one while another is closing.
   return (
     <Sheet
       onClose={onClose}
@@ -61,10 +54,10 @@ export function AddToCollectionSheet({number, onClose}) {
       {isNaming ? (
         <NameForm
           onClose={onClose}
-          onSubmit={name => announcing(createCollection(name, [number], QUIET))}
+          onSubmit={name => dispatch(createAndTell(name, number, QUIET))}
         />
       ) : (
-        <>
+        <OnceRead records={COLLECTION_RECORDS}>
           <MenuRow
             glyph="add"
             label={say('collections.new')}
@@ -72,7 +65,7 @@ export function AddToCollectionSheet({number, onClose}) {
             testID="addTo.new"
           />
           {collections.slice(0, drawn).map(rowFor)}
-        </>
+        </OnceRead>
       )}
     </Sheet>
   );

@@ -15,6 +15,7 @@ import {HymnToolbar} from './HymnToolbar';
 import {ListenBar} from './ListenBar';
 import {Lyrics} from './Lyrics';
 import {NotePreview} from './NotePreview';
+import {StepBar} from './StepBar';
 import {useScreenAwake} from './useScreenAwake';
 
 /** Its params are `number`, the `stanza` at which it resumes, and its `list`. */
@@ -39,6 +40,7 @@ export function HymnPage({navigation, route}) {
         />
       )}
       {canListenTo(hymn) && <ListenBar hymn={hymn} key={number} />}
+      {list && <StepBar isAtSide={isLow} list={list} number={number} />}
       <HymnToolbar hymn={hymn} isAtSide={isLow} onEditNote={editNote} />
     </ControlPanel>
   );
@@ -46,6 +48,7 @@ export function HymnPage({navigation, route}) {
   return (
     <Page
       footer={controls}
+      hasPad
       heading={<HymnHeading hymn={hymn} />}
       isFooterAtSide={isLow}
       onBack={navigation.goBack}

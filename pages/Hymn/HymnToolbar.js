@@ -6,9 +6,11 @@ import {BarButton} from '../../components/buttons/BarButton';
 import {selectIsFavorite, setFavorite} from '../../data/store/favorites';
 import {selectNote} from '../../data/store/notes';
 import {cycleTextSize, selectTextSize} from '../../data/store/settings';
-import {say} from '../../logic/localization';
+import {hymnHeading} from '../../logic/hymnLayout';
+import {say, sayLabel} from '../../logic/localization';
+import {shareText} from '../../logic/shareText';
+import {ShareSheet} from '../shared/ShareSheet';
 import {AddToCollectionSheet} from './AddToCollectionSheet';
-import {ShareSheet} from './ShareSheet';
 
 export function HymnToolbar({hymn, isAtSide, onEditNote}) {
   const {number} = hymn;
@@ -61,7 +63,12 @@ export function HymnToolbar({hymn, isAtSide, onEditNote}) {
         <AddToCollectionSheet number={number} onClose={close} />
       )}
       {sheet === 'share' && (
-        <ShareSheet hymn={hymn} note={note} onClose={close} />
+        <ShareSheet
+          numbers={[number]}
+          onClose={close}
+          textOf={([entry]) => shareText(entry, sayLabel)}
+          title={hymnHeading(hymn)}
+        />
       )}
     </BottomBar>
   );

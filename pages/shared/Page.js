@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TitleBar} from '../../components/bars/TitleBar';
 import {TapSurface} from '../../components/buttons/useTapGuard';
 import {Notice} from './Notice';
+import {PadButton} from './Pad/PadButton';
 
 /**
  * A screen: its title bar, its content, any message, and its `footer`, which is
@@ -13,6 +14,7 @@ export function Page({
   children,
   footer,
   hasKeyboard,
+  hasPad,
   isFooterAtSide,
   style,
   ...titleBar
@@ -30,7 +32,7 @@ export function Page({
       <Frame
         style={[styles.fill, style]}
         {...(hasKeyboard && {behavior: 'padding'})}>
-        <TitleBar {...titleBar} />
+        <TitleBar actions={hasPad && <PadButton />} {...titleBar} />
         <View style={[styles.fill, isFooterAtSide && styles.row]}>
           <View style={[styles.fill, clearance]}>
             {children}

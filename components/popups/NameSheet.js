@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 
 import {LONGEST_NAME} from '../../logic/collections';
 import {say} from '../../logic/localization';
@@ -6,23 +6,15 @@ import {ActionButton} from '../buttons/ActionButton';
 import {TextField} from '../inputs/TextField';
 import {Prose} from '../text/Prose';
 import {useSingleRun} from '../useSingleRun';
-import {SheetBody, SheetButtons, useIsSheetShown} from './Sheet';
+import {Sheet, SheetBody, SheetButtons, useFocusInSheet} from './Sheet';
 
 /**
- * Asks for a collection's name, inside a Sheet. `onSubmit(name)` resolves to
- * `{ok, phrase}`; a refusal shows under the field and keeps what was typed.
+ * Asks for a collection's name. `onSubmit(name)` resolves to `{ok, phrase}`; a
+ * refusal shows under the field and keeps what was typed.
  */
 export function NameForm({initialName = '', onSubmit, onClose}) {
   const [name, setName] = useState(initialName);
   const [problem, setProblem] = useState(null);
-  const field = useRef();
-  const isShown = useIsSheetShown();
-  // Android brings no keyboard for a field that is focused as its sheet opens.
-  useEffect(() => {
-    if (isShown) {
-      field.current.focus();
-    }
-  }, [isShown]);
   const submit = useSingleRun(async () => {
     const {ok, phrase} = await onSubmit(name);
     return ok ? onClose() : setProblem(phrase);
@@ -37,7 +29,7 @@ export function NameForm({initialName = '', onSubmit, onClose}) {
         maxLength={LONGEST_NAME}
         onChangeText={setName}
         onSubmitEditing={submit}
-        ref={field}
+        ref={useFocusInSheet()}
         selectTextOnFocus
         testID="name.input"
         value={name}
@@ -57,5 +49,17 @@ export function NameForm({initialName = '', onSubmit, onClose}) {
         />
       </SheetButtons>
     </SheetBody>
+  );
+}
+
+/** That form in a sheet of its own. With an `initialName`, it renames. */
+export function NameSheet(props) {
+  const title = say(
+    props.initialName ? 'collections.rename' : 'collections.new',
+  );
+  return (
+    <Sheet onClose={props.onClose} testID="name" title={title}>
+      <NameForm {...props} />
+    </Sheet>
   );
 }
