@@ -9,6 +9,7 @@ import {HymnPage} from '../pages/Hymn/HymnPage';
 import {NotePage} from '../pages/NotePage';
 import {SearchPage} from '../pages/Search/SearchPage';
 import {SettingsPage} from '../pages/Settings/SettingsPage';
+import {BrowserHistory} from './BrowserHistory';
 import {DailyNotification} from './DailyNotification';
 import {TabsUnderStack} from './TabsUnderStack';
 
@@ -33,6 +34,7 @@ const STACKED = {
 export function Routes() {
   return (
     <TabsUnderStack stacked={STACKED} tabs={TABS}>
+      <BrowserHistory />
       <DailyNotification />
     </TabsUnderStack>
   );
