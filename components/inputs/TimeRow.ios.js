@@ -3,11 +3,11 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {dateAt, timeOf} from '../../logic/notificationPlan';
 import {usePalette} from '../../styles/theme';
 import {MenuRow} from '../lists/MenuRow';
-import {useDraft} from './useDraft';
+import {usePickerValue} from './usePickerValue';
 
 /** A row that shows and changes a time of day, "HH:mm". */
 export function TimeRow({label, time, onChange, testID}) {
-  const [shown, change] = useDraft(time, onChange);
+  const [shown, change] = usePickerValue(time, onChange);
   return (
     <MenuRow glyph="schedule" label={label}>
       <DateTimePicker

@@ -1,7 +1,7 @@
 import {CORNER, SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {usePalette} from '../../styles/theme';
 import {MenuRow} from '../lists/MenuRow';
-import {useDraft} from './useDraft';
+import {usePickerValue} from './usePickerValue';
 
 const fieldStyle = ({accent, card, ink}) => ({
   background: card,
@@ -15,7 +15,10 @@ const fieldStyle = ({accent, card, ink}) => ({
 
 export function TimeRow({label, time, onChange, testID}) {
   // The field is empty while a part of it is being retyped.
-  const [shown, change] = useDraft(time, value => value && onChange(value));
+  const [shown, change] = usePickerValue(
+    time,
+    value => value && onChange(value),
+  );
   return (
     <MenuRow glyph="schedule" label={label}>
       <input
