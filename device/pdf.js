@@ -13,7 +13,7 @@ const FOLDER = `${RNFS.CachesDirectoryPath}/pdf`;
 // iOS takes its margins from `padding`, and Android from the style sheet.
 export const PDF_CSS_MARGIN = Platform.OS === 'ios' ? 0 : PAPER.margin;
 
-// The library keeps one job's state, and drops it if another starts.
+// PDFs are made one at a time, because the library loses a job if another starts.
 const enqueue = createQueue();
 
 function fileNameFor(title) {

@@ -10,7 +10,7 @@ export function createPdf(html) {
   const latest = Object.assign(document.createElement('iframe'), {
     srcdoc: html,
   });
-  // As wide as paper: in a frame of no width, each letter is laid out as a line.
+  // In a frame of no width each letter would take a line, which is slow to lay out.
   latest.style.cssText = `position:fixed;width:${PAPER.width}pt;height:0;border:0;visibility:hidden`;
   frame = latest;
   return new Promise(resolve => {

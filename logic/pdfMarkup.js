@@ -6,12 +6,15 @@ import {
   hymnHeading,
   sungOrder,
 } from './hymnLayout.js';
-import {PAPER, pdfPages, PRINT} from './pdfPages.js';
+import {PAGE_WIDTH, PAPER, pdfPages, PRINT} from './pdfPages.js';
 
-// No fixed heights, and no break after the last page: iOS would add a blank one.
+// iOS prints 1.25 CSS pixels to the point, not 1.333, which turns 12 pt into 12.8.
+// But it shrinks a body that is too wide for the paper, so giving the body the
+// page's width restores the scale, and changes nothing where it was right.
+// A fixed height, or a break after the last page, would make iOS add a blank page.
 const styleSheet = margin => `
 @page { size: A4; margin: ${margin}pt }
-body { margin: 0; color: #000; overflow-wrap: anywhere; -webkit-text-size-adjust: none;
+body { margin: 0; min-width: ${PAGE_WIDTH}pt; color: #000; overflow-wrap: anywhere; -webkit-text-size-adjust: none;
   font: ${PRINT.fontSize}pt/${PRINT.lineHeight}pt Georgia, "Noto Serif", "Times New Roman", serif }
 section + section { page-break-before: always }
 h1 { font-size: ${PRINT.headingSize}pt; line-height: ${PRINT.headingHeight}pt; margin: 0 0 ${PRINT.headingGap}pt }

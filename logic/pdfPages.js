@@ -19,7 +19,7 @@ export const PRINT = {
 // Each system prints in its own serif. This suits the widest of the usual ones.
 const EMS_PER_CHARACTER = 0.5;
 
-const PAGE_WIDTH = PAPER.width - 2 * PAPER.margin;
+export const PAGE_WIDTH = PAPER.width - 2 * PAPER.margin;
 const PAGE_HEIGHT = PAPER.height - 2 * PAPER.margin;
 const COLUMN_WIDTH = (PAGE_WIDTH - PRINT.columnGap) / 2;
 
@@ -67,7 +67,8 @@ export function pdfPages({heading, parts, credits}) {
     return [[parts]];
   }
 
-  // The shortest pair of columns that holds it all, or else full ones.
+  // To balance the columns, find the least height at which two hold the hymn.
+  // If none does, full columns continue on further pages.
   let height = heightAt(COLUMN_WIDTH) / 2;
   while (height < room && fillColumns(parts, height).length > 2) {
     height += PRINT.lineHeight;
