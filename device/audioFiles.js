@@ -3,6 +3,11 @@ import RNFS from 'react-native-fs';
 // The folder's path changes between installs, so only names are ever stored.
 const FOLDER = `${RNFS.CachesDirectoryPath}/audio`;
 const PROGRESS_EVERY_MS = 250;
+const USUAL_TUNE_BYTES = 5e6;
+
+// What Android says when it has no room to fill a file, or to create a file or a
+// folder. The library rewords a file that cannot be created as a missing one.
+const NO_SPACE_MESSAGE = /ENOSPC|ENOENT|Directory could not be created/;
 
 const pathOf = name => `${FOLDER}/${name}`;
 
@@ -38,7 +43,7 @@ export const audioFiles = {
         onProgress(contentLength);
       },
       progress: ({bytesWritten}) => onProgress(bytesWritten),
-      // iOS leaves its promise unsettled if it could resume, and calls this.
+      // When a broken download could be resumed, iOS calls this and never settles.
       resumable: interrupt,
     });
     return {
@@ -58,4 +63,15 @@ export const audioFiles = {
   /** Rejects if there is no such file. */
   remove: name => RNFS.unlink(pathOf(name)),
   uriOf: async name => `file://${pathOf(name)}`,
+
+  /**
+   * Whether a full phone explains `error`. It takes both signs: iOS can drop a
+   * download's error, and Android's free space counts blocks that no app may use.
+   */
+  isOutOfSpace: async error =>
+    NO_SPACE_MESSAGE.test(error.message) ||
+    RNFS.getFSInfo().then(
+      ({freeSpace}) => freeSpace < USUAL_TUNE_BYTES,
+      () => false,
+    ),
 };

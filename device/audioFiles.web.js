@@ -66,4 +66,5 @@ export const audioFiles = {
     lastUri = URL.createObjectURL(await blobOf(name));
     return lastUri;
   },
+  isOutOfSpace: async error => error.name === 'QuotaExceededError',
 };

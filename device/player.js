@@ -3,8 +3,8 @@ import {NativeModules} from 'react-native';
 import {createQueue} from '../logic/queue';
 import {withTimeLimit} from '../logic/timeLimit';
 
-// The library's other states follow from our own calls, and arrive after them:
-// every seek buffers, and one tune's stop is reported during the next one's load.
+// The library's other states are ignored, because they would mislead the button:
+// every seek reports buffering, and one tune's stop arrives as the next one loads.
 const STATUSES = {
   playing: 'playing',
   paused: 'paused',
@@ -15,7 +15,7 @@ const STATUSES = {
 const SET_UP_RETRY_MS = 400;
 const LONGEST_SET_UP_MS = 15000;
 
-// Calls go one at a time: overlapping set-ups lose a promise.
+// Calls go one at a time, because if two set-ups overlap, one never settles.
 const enqueue = createQueue();
 let library = null;
 let isSetUp = false;
@@ -49,12 +49,14 @@ function reportPause({playWhenReady}) {
 
 /** Runs on first use, so that a fault in the library cannot reach the lyrics. */
 function loadLibrary() {
-  // Metro treats a throw while loading a module as fatal, so look first.
+  // Without its native module the library throws as it loads, and Metro treats
+  // that as fatal even inside a try.
   if (!NativeModules.TrackPlayerModule) {
     throw new Error('The audio module is missing');
   }
   const {default: TrackPlayer, Event} = require('react-native-track-player');
-  // Android's service needs a task. There are no remote controls for it to serve.
+  // Android's service expects a task that handles lock-screen controls. The app
+  // has none, so the task is empty.
   TrackPlayer.registerPlaybackService(() => async () => {});
   TrackPlayer.addEventListener(Event.PlaybackState, reportState);
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, reportPause);

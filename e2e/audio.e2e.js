@@ -8,10 +8,10 @@ test('check 12: audio needs a connection until it is cached', async ({
   await app.launch();
   await app.openHymn(45);
   await context.setOffline(true);
-  await listen.click();
+  await app.tap('hymn.listen');
   await expect(listen).toContainText('El audio necesita conexión');
   await context.setOffline(false);
-  await listen.click();
+  await app.tap('hymn.listen');
   await expect(listen).toContainText('Pausa');
   await context.setOffline(true);
   await app.tap('nav.back', 'search.row.45', 'hymn.listen');
@@ -97,3 +97,20 @@ for (const [fault, answer] of Object.entries({
     ).toEqual([]);
   });
 }
+
+test('a browser with no room says so, and plays once there is some', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.launch();
+  await app.openHymn(45);
+  const {origin} = new URL(page.url());
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', {origin, quotaSize: 1});
+  await app.tap('hymn.listen');
+  await expect(app.text('No hay espacio libre para el audio')).toBeVisible();
+  await browser.send('Storage.overrideQuotaForOrigin', {origin});
+  await app.tap('hymn.listen');
+  await expect(app.byId('hymn.listen')).toContainText('Pausa');
+});

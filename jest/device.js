@@ -40,6 +40,7 @@ export const audioFiles = {
   }),
   remove: async () => {},
   uriOf: async name => `file:///cache/${name}`,
+  isOutOfSpace: async () => false,
 };
 
 export function resetDevice() {

@@ -18,6 +18,7 @@ import {
   wait,
 } from '../../jest/app';
 import {audioHost, TUNE} from '../../jest/audioHost';
+import {disk} from '../../jest/disk';
 import {bridge, caches, network, speaker, SYSTEMS} from '../../jest/native';
 
 const OFFLINE = 'Audio needs a connection';
@@ -125,6 +126,14 @@ describe.each(SYSTEMS)('on %s', os => {
     await listenUntil(OFFLINE);
     expectNoHarm();
     audioHost.answer = response => response.end(TUNE);
+    await listenUntil('Pause');
+  });
+
+  test('a full phone says so, and plays once there is room', async () => {
+    bridge.isFull = true;
+    await listenUntil('No free space for the audio');
+    expectNoHarm();
+    bridge.isFull = false;
     await listenUntil('Pause');
   });
 
@@ -253,6 +262,14 @@ test('eviction removes the least recently played file, across a restart', async 
   await relaunch();
   await playAndLeave(45);
   expect(cached()).toEqual(['1.mp3', '45.mp3']);
+});
+
+test('a new tune plays and stays cached though the order cannot be saved', async () => {
+  caches.put('audio/1.mp3', 200e6);
+  await playAndLeave(1);
+  disk.beforeWrite = disk.fail;
+  await playAndLeave(45);
+  expect(cached()).toEqual(['45.mp3']);
 });
 
 test('Listen is hidden without a tune, or without an audioBase', async () => {

@@ -3,8 +3,6 @@ import {audioFiles} from '../../device/audioFiles';
 import {SAMPLE_AUDIO_BASE} from '../../device/sampleAudio';
 import {audioUrl, cacheName, filesToEvict} from '../../logic/audioCache';
 import {aboutBook} from '../hymnal/book';
-import {PLAYED_AUDIO} from '../storage/records';
-import {selectSaved, updateSaved} from '../store/saved';
 import {discard, downloadTune} from './download';
 
 const audioBase = () =>
@@ -14,8 +12,12 @@ export const canListenTo = hymn => Boolean(audioBase() && hymn.audioKey);
 
 export const forgetTune = key => discard(cacheName(key));
 
-/** Resolves to a local address for a tune, which it downloads if need be. */
-export const cachedTune = (key, signal) => async (dispatch, getState) => {
+/**
+ * Resolves to a local address for a tune, which it downloads if need be.
+ * `updatePlayed(update)` changes the list of the files that have been played,
+ * latest first, and resolves to the new list.
+ */
+export async function cachedTune(key, {signal, updatePlayed}) {
   const name = cacheName(key);
   let files = await audioFiles.list();
   if (!files.some(file => file.name === name) && !signal.aborted) {
@@ -28,15 +30,12 @@ export const cachedTune = (key, signal) => async (dispatch, getState) => {
   }
 
   const present = new Set(files.map(file => file.name));
-  const withThisFirst = played => [
+  const played = await updatePlayed(earlier => [
     name,
-    ...played.filter(other => other !== name && present.has(other)),
-  ];
-  // If the order cannot be saved the tune still plays, and is not evicted.
-  await dispatch(updateSaved(PLAYED_AUDIO, withThisFirst, {quiet: true}));
-  const played = withThisFirst(selectSaved(getState(), PLAYED_AUDIO));
+    ...earlier.filter(other => other !== name && present.has(other)),
+  ]);
   await Promise.all(
     filesToEvict(files, played).map(file => discard(file.name)),
   );
   return audioFiles.uriOf(name);
-};
+}

@@ -1,8 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {audioFiles} from '../../device/audioFiles';
 import {player} from '../../device/player';
 import {hymnHeading} from '../../logic/hymnLayout';
 import {cachedTune, forgetTune} from '../audio/cache';
+import {PLAYED_AUDIO} from '../storage/records';
+import {selectSaved, updateSaved} from './saved';
 
 const SILENCE = {
   hymnNumber: null,
@@ -34,7 +37,7 @@ export const stopAudio = () => dispatch => {
     current.controller.abort();
     if (current.uri) {
       player.onStatus(null);
-      // If even stopping fails, there is nothing more to try or to tell.
+      // The user has left the tune, and could do nothing about a failure here.
       player.stop().catch(() => {});
     }
     current = null;
@@ -42,19 +45,32 @@ export const stopAudio = () => dispatch => {
   }
 };
 
-/** Runs `step` for the current tune, and shows `problem` if it fails while wanted. */
-const attempt = (problem, step) => async dispatch => {
+/**
+ * Runs `step` for the current tune. If it fails while the tune is still wanted,
+ * the button shows the phrase that `explain(error)` gives.
+ */
+const attempt = (explain, step) => async dispatch => {
   const {signal} = current.controller;
   try {
     await step(signal);
-  } catch {
+  } catch (error) {
+    const problem = await explain(error);
     if (!signal.aborted) {
       dispatch(audioChanged({status: 'error', problem}));
     }
   }
 };
 
-const command = step => attempt('audio.unplayable', step);
+const command = step => attempt(() => 'audio.unplayable', step);
+
+const explainFailedDownload = async error =>
+  (await audioFiles.isOutOfSpace(error)) ? 'audio.noSpace' : 'audio.offline';
+
+const updatePlayed = update => async (dispatch, getState) => {
+  await dispatch(updateSaved(PLAYED_AUDIO, update, {quiet: true}));
+  // Applied again in case the save failed, or the new tune could be evicted.
+  return update(selectSaved(getState(), PLAYED_AUDIO));
+};
 
 const startAudio = hymn => dispatch => {
   dispatch(stopAudio());
@@ -69,8 +85,11 @@ const startAudio = hymn => dispatch => {
     dispatch(audioChanged({...change, problem: 'audio.unplayable'}));
   }
   return dispatch(
-    attempt('audio.offline', async signal => {
-      const uri = await dispatch(cachedTune(hymn.audioKey, signal));
+    attempt(explainFailedDownload, async signal => {
+      const uri = await cachedTune(hymn.audioKey, {
+        signal,
+        updatePlayed: update => dispatch(updatePlayed(update)),
+      });
       if (!signal.aborted) {
         current.uri = uri;
         player.onStatus(onStatus);
@@ -80,7 +99,7 @@ const startAudio = hymn => dispatch => {
   );
 };
 
-/** The one button: it starts, cancels, pauses or goes on. */
+/** A tap on Listen, which starts, cancels, pauses or resumes the tune. */
 export const toggleAudio = hymn => (dispatch, getState) => {
   switch (selectAudio(getState(), hymn.number).status) {
     case 'loading':

@@ -5,6 +5,8 @@ export const SYSTEMS = ['android', 'ios'];
 export const bridge = {
   /** Whose sources the fakes follow. */
   os: 'ios',
+  /** Whether the phone has no room for a download. */
+  isFull: false,
 
   /** Sends an event when the test's clock has moved on by `ms`. */
   emit(name, body, ms = 0) {

@@ -16,6 +16,9 @@ const androidDownloader = ({toFile}, {resolve, reject, hangUp}) => {
       if (isStopped) {
         hangUp();
         reject(new Error('Download has been aborted'));
+      } else if (bridge.isFull) {
+        hangUp();
+        reject(new Error('write failed: ENOSPC (No space left on device)'));
       } else {
         fs.appendFileSync(toFile, chunk);
       }
@@ -28,7 +31,7 @@ const androidDownloader = ({toFile}, {resolve, reject, hangUp}) => {
   };
 };
 
-/** Writes only at the end. Once it could resume, it settles for no fault. */
+/** Writes only at the end. A fault after the first bytes leaves it unsettled. */
 const iosDownloader = (options, {resolve, reject, hangUp}) => {
   const {jobId, toFile, hasResumableCallback} = options;
   const chunks = [];
@@ -41,7 +44,13 @@ const iosDownloader = (options, {resolve, reject, hangUp}) => {
   }
   return {
     begin() {},
-    receive: chunk => chunks.push(chunk),
+    receive(chunk) {
+      chunks.push(chunk);
+      if (bridge.isFull) {
+        hangUp();
+        fail();
+      }
+    },
     finish(result) {
       fs.writeFileSync(toFile, Buffer.concat(chunks));
       resolve(result);

@@ -35,6 +35,10 @@ export const RNFSManager = {
   RNFSCachesDirectoryPath: CACHES,
   downloadFile,
   stopDownload,
+  // Android's figure includes the blocks that the system reserves for itself.
+  getFSInfo: async () => ({
+    freeSpace: bridge.isFull && bridge.os === 'ios' ? 0 : 128e6,
+  }),
   exists: async file => fs.existsSync(file),
   mkdir: async folder => fs.mkdirSync(folder, {recursive: true}),
   unlink: async file => fs.rmSync(file, {recursive: true}),

@@ -41,7 +41,7 @@ link();
 
 beforeEach(() => {
   jest.clearAllTimers();
-  bridge.os = 'ios';
+  Object.assign(bridge, {os: 'ios', isFull: false});
   [network, caches, notifications, printer, shareSheet, speaker].forEach(part =>
     part.reset(),
   );

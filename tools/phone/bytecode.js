@@ -41,7 +41,7 @@ export function compileForPhone(platform, bookFile = process.env.HYMNAL_BOOK) {
   if (!HERMESC) {
     return null;
   }
-  // With a source map, as in a release build, debug data stays out of the app.
+  // Asking for a source map, as a release does, keeps debug data out of the bytecode.
   execFileSync(inModules(`hermes-compiler/hermesc/${HERMESC}`), [
     ...['-w', '-O', '-emit-binary', '-output-source-map'],
     ...['-out', bytecode, bundle],
