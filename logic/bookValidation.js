@@ -43,10 +43,10 @@ const HYMN_FIELDS = [
   ['audioKey', 'text or null', isTextOrNull],
 ];
 
-const sentences = faults => faults.map(fault => fault.cause);
+const causesOf = problems => problems.map(problem => problem.cause);
 
 /** What is wrong with one Hymn record, as `{field, cause}`. */
-export function hymnFaults(hymn) {
+export function hymnProblemsWithField(hymn) {
   if (!isObject(hymn)) {
     return [{cause: 'a hymn must be an object'}];
   }
@@ -59,7 +59,7 @@ export function hymnFaults(hymn) {
 }
 
 /** The same as sentences. Empty when the record is sound. */
-export const hymnProblems = hymn => sentences(hymnFaults(hymn));
+export const hymnProblems = hymn => causesOf(hymnProblemsWithField(hymn));
 
 function themeProblems(theme, numbers) {
   if (
@@ -92,7 +92,7 @@ function repeats(values) {
   return found;
 }
 
-function themeFaults(themes, numbers) {
+function themeProblemsWithIndex(themes, numbers) {
   if (!Array.isArray(themes)) {
     return [{cause: 'themes must be a list'}];
   }
@@ -112,7 +112,7 @@ function themeFaults(themes, numbers) {
  * What is wrong with a book apart from the inside of its Hymn records, as
  * `{cause}`, with a `numberIndex` or `themeIndex` where one entry is at fault.
  */
-export function outlineFaults({about, numbers, themes}) {
+export function outlineProblemsWithIndex({about, numbers, themes}) {
   const general = [
     !isText(about?.title) && 'about.title must be text',
     !isString(about?.credits ?? '') && 'about.credits must be text',
@@ -124,12 +124,13 @@ export function outlineFaults({about, numbers, themes}) {
       cause: `hymn ${number} appears twice`,
     })),
     ...general.filter(Boolean).map(cause => ({cause})),
-    ...themeFaults(themes, numbers),
+    ...themeProblemsWithIndex(themes, numbers),
   ];
 }
 
 /** The same as sentences. Empty when the outline is sound. */
-export const outlineProblems = outline => sentences(outlineFaults(outline));
+export const outlineProblems = outline =>
+  causesOf(outlineProblemsWithIndex(outline));
 
 /** What is wrong with a whole `{about, hymns, themes}` book. */
 export function bookProblems(book) {

@@ -1,7 +1,7 @@
 import {
   bookProblems,
-  hymnFaults,
-  outlineFaults,
+  hymnProblemsWithField,
+  outlineProblemsWithIndex,
 } from '../../logic/bookValidation.js';
 import {generateBook} from '../../tools/book/generate.js';
 
@@ -31,12 +31,16 @@ test.each([
   expect(bookProblems(book)).toContainEqual(expect.stringContaining(problem));
 });
 
-test('a fault points at its field, number or theme', () => {
+test('a problem points at its field, number or theme', () => {
   const {about, hymns, themes} = generateBook(2);
-  expect(hymnFaults({...hymns[0], title: ''})).toMatchObject([
+  expect(hymnProblemsWithField({...hymns[0], title: ''})).toMatchObject([
     {field: 'title'},
   ]);
   expect(
-    outlineFaults({about, numbers: [1, 2, 1], themes: [themes[0], {}]}),
+    outlineProblemsWithIndex({
+      about,
+      numbers: [1, 2, 1],
+      themes: [themes[0], {}],
+    }),
   ).toMatchObject([{numberIndex: 2}, {themeIndex: 1}]);
 });

@@ -1,4 +1,7 @@
-import {hymnFaults, outlineFaults} from '../../logic/bookValidation.js';
+import {
+  hymnProblemsWithField,
+  outlineProblemsWithIndex,
+} from '../../logic/bookValidation.js';
 import {isHymnNumber, isString} from '../../logic/shapes.js';
 import {aboutRecord} from './about.js';
 import {hymnRecord} from './hymnRecord.js';
@@ -9,7 +12,7 @@ import {collectThemes} from './themes.js';
 const DERIVED_FIELDS = ['titleFolded', 'firstLine', 'firstLineFolded'];
 
 function checkRecord(record, place, report) {
-  for (const {field, cause} of hymnFaults(record)) {
+  for (const {field, cause} of hymnProblemsWithField(record)) {
     if (field === 'stanzas' && record.stanzas?.length === 0) {
       report.problem(place, `hymn ${record.number} has no lyrics`);
     } else if (field === 'title' && record.title === '') {
@@ -27,13 +30,13 @@ function checkOutline({place, about, hymns, themes}, report) {
   const firsts = new Map(
     numbered.map(hymn => [hymn.number, hymn.place]).reverse(),
   );
-  for (const fault of outlineFaults({about, numbers, themes})) {
-    const entry = numbered[fault.numberIndex] ?? themes[fault.themeIndex];
-    const first = firsts.get(numbers[fault.numberIndex]);
+  for (const problem of outlineProblemsWithIndex({about, numbers, themes})) {
+    const entry = numbered[problem.numberIndex] ?? themes[problem.themeIndex];
+    const first = firsts.get(numbers[problem.numberIndex]);
     const elsewhere = first && first.file !== entry.place.file;
     report.problem(
       entry?.place ?? place,
-      elsewhere ? `${fault.cause}, first in ${first.file}` : fault.cause,
+      elsewhere ? `${problem.cause}, first in ${first.file}` : problem.cause,
     );
   }
 }

@@ -16,7 +16,9 @@ const USUAL_STYLE = {
   repeatsChorus: false,
 };
 
-function hymnAsText(hymn, style) {
+/** One hymn as a person might type it, in a style that differs by `choices`. */
+export function hymnAsText(hymn, choices) {
+  const style = {...USUAL_STYLE, ...choices};
   let latestChorus;
   const blocks = sungOrder(hymn).flatMap(({kind, index, lines}) => {
     const text = lines.join('\n');
@@ -33,10 +35,7 @@ function hymnAsText(hymn, style) {
 }
 
 /** A book's title and hymns as a person might type them, in a chosen `style`. */
-export const bookAsText = ({about, hymns}, style = {}) =>
-  [
-    about.title,
-    ...hymns.map(hymn => hymnAsText(hymn, {...USUAL_STYLE, ...style})),
-  ]
+export const bookAsText = ({about, hymns}, style) =>
+  [about.title, ...hymns.map(hymn => hymnAsText(hymn, style))]
     .map(block => `${block}\n`)
     .join('\n');

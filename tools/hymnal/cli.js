@@ -7,12 +7,14 @@ import {IMPORTED_BOOK} from '../paths.cjs';
 import {isReadOnly, writeJsonFiles} from './files.js';
 import {importBook} from './importBook.js';
 import {numbersBeside} from './numbering.js';
+import {checkNumbersKept} from './replacedBook.js';
 import {describeAll, ImportFailure, refuse} from './report.js';
 import {summaryOf} from './summary.js';
 
 const USAGE = `Usage: npm run hymnal -- SOURCE [options]
 
-  SOURCE           a text or JSON file, or a folder of OpenLyrics or ChordPro
+  SOURCE           a text or JSON file, or a folder with a text, Markdown,
+                   OpenLyrics or ChordPro file for each hymn
   --out FILE       write the book there instead of bundling it with the app
   --themes FILE    add themes, from lines such as "Navidad: 101-120, 305"
   --audio DIR      link each hymn to its recording there, such as 45.mp3
@@ -21,6 +23,7 @@ const USAGE = `Usage: npm run hymnal -- SOURCE [options]
   --encoding NAME  of files with no byte-order mark (default: utf-8)
   --numbers FILE   where to keep the numbers given to unnumbered songs
                    (default: SOURCE.numbers.json)
+  --renumber       go ahead even if a number would now name a different hymn
 
 docs/hymnbooks.md describes the formats.`;
 
@@ -32,6 +35,7 @@ const OPTIONS = {
   credits: {type: 'string'},
   encoding: {type: 'string'},
   numbers: {type: 'string'},
+  renumber: {type: 'boolean'},
   help: {type: 'boolean', short: 'h'},
 };
 
@@ -50,7 +54,7 @@ function usualNumbersFile(source, out) {
 }
 
 function importAndSave(source, values) {
-  const {title, credits, encoding} = values;
+  const {title, credits, encoding, renumber} = values;
   const [themes, audio, namedOut, namedNumbers] = [
     values.themes,
     values.audio,
@@ -64,14 +68,26 @@ function importAndSave(source, values) {
   }
 
   const about = {...(title && {title}), ...(credits && {credits})};
-  const result = importBook(source, {about, encoding, themes, audio, numbers});
+  const result = importBook(source, {
+    about,
+    encoding,
+    themes,
+    audio,
+    numbers,
+    renumber,
+  });
   const {book, warnings, numbersToSave} = result;
+  if (!renumber) {
+    checkNumbersKept(out, book.hymns);
+  }
   if (numbersToSave && isReadOnly(path.dirname(numbers))) {
     refuse(
       {file: numbers},
       'this folder is read-only; keep the numbers elsewhere with --numbers FILE',
     );
   }
+  // With a listener, Ctrl+C lets the writing end, and so leaves no draft.
+  ['SIGINT', 'SIGTERM'].forEach(signal => process.on(signal, () => {}));
   // The numbers go first: a book must never hold one that is not on file.
   writeJsonFiles([
     ...(numbersToSave ? [[numbers, numbersToSave]] : []),

@@ -44,6 +44,13 @@ export const listFolder = folder =>
 
 export const isHidden = entry => entry.name.startsWith('.');
 
+/** The name of "mi_libro.txt" as "Mi libro". */
+export function nameInWords(file) {
+  const {name} = path.parse(path.resolve(file));
+  const words = cleanLine(name.replace(/_|(?<! )-/g, ' '));
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 /** Gives the place of an offset. Rising offsets cost one pass over the text. */
 export function placeFinder(file, text) {
   let line = 1;
@@ -79,9 +86,8 @@ export function readText(file, encoding = 'utf-8') {
   return text;
 }
 
-/** A file's cleaned lines, as `{text, place}`. */
-export function readLines(file, encoding) {
-  const whole = readText(file, encoding);
+/** The cleaned lines of a file's `whole` text, as `{text, place}`. */
+export function linesOf(file, whole) {
   checkLimit('lines', placeFinder(file, whole)(whole.length).line, {file});
   return whole.split('\n').flatMap((typed, index) => {
     const place = {file, line: index + 1};
@@ -91,6 +97,20 @@ export function readLines(file, encoding) {
       return {text: cleanLine(piece), place};
     });
   });
+}
+
+export const readLines = (file, encoding) =>
+  linesOf(file, readText(file, encoding));
+
+/** A file's first bytes, one character each, by which to tell its format. */
+export function headOf(file) {
+  const bytes = Buffer.alloc(200);
+  if (statOf(file).isFile()) {
+    const opened = onFile(file, 'read', () => fs.openSync(file));
+    fs.readSync(opened, bytes);
+    fs.closeSync(opened);
+  }
+  return bytes.toString('latin1');
 }
 
 /** Whether a folder forbids writing, or is marked so: root could ignore that. */

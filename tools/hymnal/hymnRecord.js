@@ -3,14 +3,10 @@ import {isObject, isString, isText} from '../../logic/shapes.js';
 import {cleanLine, cleanLyrics, cleanStanza} from './cleanText.js';
 import {checkLimit} from './limits.js';
 import {readableTitle} from './readableTitle.js';
+import {isAside} from './readers/directions.js';
 
-// A line wholly in brackets is an echo or a direction, and no one looks it up.
-const ASIDE = /^(\([^()]*\)|\[[^[\]]*\])[.:,;]?$/;
-const DIRECTION =
-  /^(discante( coral)?|(al )?un[ií]sono|solista|d[uú]o|damas|varones)[.:]?$/i;
-
-const isSung = line =>
-  isText(line) && !ASIDE.test(line) && !DIRECTION.test(line);
+// No one looks a hymn up by an echo or a direction.
+const isSung = line => isText(line) && !isAside(line);
 
 function firstLineOf(given, stanzas, chorus, title) {
   const lines = [given, stanzas, chorus]
@@ -40,8 +36,17 @@ const foldIfText = value => (isString(value) ? fold(value) : '');
 
 const blankToNull = value => (value === '' ? null : (value ?? null));
 
+function checkSizes({stanzas, chorus, chorusAfter, place}) {
+  const texts = [stanzas, chorus, Object.values(chorusAfter ?? {})].flat();
+  for (const text of texts.filter(isString)) {
+    checkLimit('blockLength', text.length, place);
+    checkLimit('blockLines', text.split('\n').length, place);
+  }
+}
+
 /** A draft hymn as a Hymn record. `names` are the words that keep a capital. */
 export function hymnRecord(draft, names) {
+  checkSizes(draft);
   const typedTitle = cleanLine(draft.title);
   checkLimit('lineLength', typedTitle?.length, draft.place);
   const title = isString(typedTitle)

@@ -1,40 +1,34 @@
-import path from 'node:path';
-
 import {assembleBook} from './assembleBook.js';
 import {withAudio} from './audio.js';
-import {statOf} from './files.js';
-import {giveNumbers, numbersBeside} from './numbering.js';
+import {nameInWords, statOf} from './files.js';
+import {giveNumbers, isUnnumbered, numbersBeside} from './numbering.js';
+import {formatRefusal} from './otherFormats.js';
+import {proofread} from './proofreading.js';
 import {readJson} from './readers/json.js';
 import {readPlainText} from './readers/plainText.js';
 import {isSongFile, readSongFiles} from './readers/songFiles.js';
 import {readThemesFile} from './readers/themesFile.js';
 import {createReport, refuse} from './report.js';
-
-const UNREADABLE = /\.(docx?|odt|rtf|pdf|pptx?|xlsx?|zip)$/i;
+import {withStatedNumbers} from './statedNumbers.js';
 
 function readerFor(source) {
   if (statOf(source).isDirectory() || isSongFile(source)) {
     return readSongFiles;
   }
-  if (UNREADABLE.test(source)) {
-    refuse({file: source}, 'save this as plain text, or unpack it, first');
+  if (/\.json$/i.test(source)) {
+    return readJson;
   }
-  return /\.json$/i.test(source) ? readJson : readPlainText;
-}
-
-function titleFromName(source) {
-  const {name} = path.parse(path.resolve(source));
-  const words = name.replace(/[-_]+/g, ' ').trim();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  const refusal = formatRefusal(source);
+  return refusal ? refuse({file: source}, refusal) : readPlainText;
 }
 
 /**
  * Reads a hymnbook and writes nothing, or throws an ImportFailure that lists
- * every problem. The options are `encoding`, the paths `themes`, `audio` and
- * `numbers`, and `about`, which overrides what the source says about itself.
+ * every problem. The options are `encoding`, `renumber`, the paths `themes`, `audio`
+ * and `numbers`, and `about`, which overrides what the source says about itself.
  *
- * Gives `{book, warnings}`, with the files that were `skipped` in a folder, and
- * `numbersToSave` if songs were given numbers that are not on file yet.
+ * Gives `{book, warnings}`, with the files that were `skipped` in a folder, how many
+ * numbers were `madeUp`, and `numbersToSave` if any of those is not on file yet.
  */
 export function importBook(source, options = {}) {
   const {encoding, themes, audio, numbers = numbersBeside(source)} = options;
@@ -45,9 +39,10 @@ export function importBook(source, options = {}) {
     report.failOnProblems();
   }
 
+  const stated = withStatedNumbers(draft.hymns, report);
   const {hymns, entries} = giveNumbers(
-    draft.hymns,
-    {source, file: numbers},
+    stated,
+    {source, file: numbers, renumber: options.renumber},
     report,
   );
   const addedThemes = themes
@@ -57,7 +52,7 @@ export function importBook(source, options = {}) {
       )
     : [];
   const about = {
-    title: titleFromName(source),
+    title: nameInWords(source),
     ...draft.about,
     ...options.about,
   };
@@ -66,5 +61,13 @@ export function importBook(source, options = {}) {
     book.hymns = report.attempt(() => withAudio(book.hymns, audio, report));
   }
   report.failOnProblems();
-  return {book, warnings: report.warnings, skipped, numbersToSave: entries};
+  const places = new Map(hymns.map(hymn => [hymn.number, hymn.place]));
+  proofread(book.hymns, places, report);
+  return {
+    book,
+    warnings: report.warnings,
+    skipped,
+    madeUp: stated.filter(isUnnumbered).length,
+    numbersToSave: entries,
+  };
 }

@@ -2,3 +2,4 @@
 exports.chordSheet = () => require('chordsheetjs');
 exports.jsonParser = () => require('jsonc-parser');
 exports.xml = () => require('@rgrove/parse-xml');
+exports.yaml = () => require('yaml');

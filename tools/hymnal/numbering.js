@@ -7,6 +7,7 @@ import {fold} from '../../logic/fold.js';
 import {isHymnNumber, isListOf, isString} from '../../logic/shapes.js';
 import {readText} from './files.js';
 import {groupBy} from './groupBy.js';
+import {refuseRenumbering} from './replacedBook.js';
 import {refuse} from './report.js';
 
 const TRAIT_NAMES = {title: 'title', firstLine: 'first line', file: 'file'};
@@ -44,8 +45,8 @@ function readEntries(file) {
 }
 
 const traitsOf = (hymn, source) => ({
-  title: hymn.title ?? '',
-  firstLine: hymn.stanzas?.[0]?.split('\n')[0] ?? '',
+  title: `${hymn.title ?? ''}`,
+  firstLine: `${hymn.stanzas?.[0] ?? ''}`.split('\n')[0],
   file: path.relative(source, hymn.place.file).replaceAll(path.sep, '/'),
 });
 
@@ -80,25 +81,42 @@ function recognise(songs, entries, report) {
   return found;
 }
 
+export const isUnnumbered = hymn => hymn.number === undefined;
+
+// The entries whose numbers the source now gives to other songs.
+function overtaken(entries, hymns, source) {
+  const byNumber = new Map(hymns.map(hymn => [hymn.number, hymn]));
+  return entries.filter(entry => {
+    const claimant = byNumber.get(entry.number);
+    const traits = claimant && traitsOf(claimant, source);
+    const isAlike = name =>
+      entry[name] && fold(entry[name]) === fold(traits[name]);
+    return claimant && !TRAITS.some(isAlike);
+  });
+}
+
 /**
  * Numbers the draft hymns that have no number. Gives the `hymns`, and the
- * `entries` to save in `file` if they have changed.
+ * `entries` to save in `file` if they have changed. Only with `renumber` may the
+ * source take a number that was given to another song.
  */
-export function giveNumbers(hymns, {source, file}, report) {
-  const isUnnumbered = hymn => hymn.number === undefined;
-  if (!hymns.some(isUnnumbered)) {
-    return {hymns};
-  }
+export function giveNumbers(hymns, {source, file, renumber}, report) {
   const saved = readEntries(file);
+  const lost = new Set(overtaken(saved, hymns, source));
+  if (lost.size > 0 && !renumber) {
+    const changes = [...lost].sort((a, b) => a.number - b.number);
+    refuseRenumbering(file, changes, hymns);
+  }
+  const kept = saved.filter(entry => !lost.has(entry));
   const {compare} = new Intl.Collator('es', {numeric: true});
   const songs = hymns
     .filter(isUnnumbered)
     .map(hymn => ({hymn, ...traitsOf(hymn, source)}))
     .sort((a, b) => compare(fold(a.title), fold(b.title)));
-  const found = recognise(songs, saved, report);
+  const found = recognise(songs, kept, report);
 
   // The entry of a song that has gone stays, so that its number is not reused.
-  const entries = new Map(saved.map(entry => [entry.number, entry]));
+  const entries = new Map(kept.map(entry => [entry.number, entry]));
   const stated = new Set(hymns.map(hymn => hymn.number).filter(isHymnNumber));
   let highest = [...stated, ...entries.keys()].reduce(
     (a, b) => Math.max(a, b),
@@ -107,11 +125,16 @@ export function giveNumbers(hymns, {source, file}, report) {
   const given = new Map();
   for (const song of songs) {
     const {hymn, ...traits} = song;
-    const number = found.get(song)?.number ?? ++highest;
+    const known = found.get(song)?.number;
+    const number =
+      known && !(renumber && stated.has(known)) ? known : ++highest;
     if (stated.has(number)) {
-      report.problem(
+      refuseRenumbering(file, [found.get(song)], hymns);
+    }
+    if (stated.size > 0) {
+      report.warn(
         hymn.place,
-        `${file} keeps ${number} for this song, and another now claims it`,
+        `"${traits.title}" has no number, unlike other songs, and is given ${number}`,
       );
     }
     given.set(hymn, {...hymn, number});

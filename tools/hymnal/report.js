@@ -1,8 +1,30 @@
-const describe = ({file, line, cause}) =>
-  `${file}${line ? `:${line}` : ''}: ${cause}`;
+import {groupBy} from './groupBy.js';
 
-/** One "file:line: cause" line for each finding. */
-export const describeAll = findings => findings.map(describe).join('\n');
+const MOST_OF_A_KIND = 10;
+const MOST_PLACES = 5;
+
+const placeOf = ({file, line}) => (line ? `${file}:${line}` : file);
+
+// Findings are of one kind if they differ only in numbers and in what they quote.
+const kindOf = ({cause}) => cause.replace(/".*"|\d+\w*/g, '');
+
+function describe(alike) {
+  const [first, ...others] = alike.slice(0, MOST_PLACES).map(placeOf);
+  const more = alike.length > MOST_PLACES ? ' and others' : '';
+  const repeats = `\n  ${alike.length} like this: also ${others.join(', ')}${more}`;
+  return `${first}: ${alike[0].cause}${others.length > 0 ? repeats : ''}`;
+}
+
+/** The findings as "file:line: cause". A repeated one is told once, and counted. */
+export const describeAll = findings =>
+  [...groupBy(findings, kindOf).values()]
+    .flatMap(kind =>
+      kind.length > MOST_OF_A_KIND
+        ? [kind]
+        : [...groupBy(kind, finding => finding.cause).values()],
+    )
+    .map(describe)
+    .join('\n');
 
 const byPlace = (a, b) =>
   a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0);

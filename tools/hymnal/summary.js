@@ -25,7 +25,7 @@ const kindsOf = files =>
   );
 
 /** What an import gave, as lines for the person who ran it. */
-export function summaryOf({book, warnings, skipped = []}) {
+export function summaryOf({book, warnings, madeUp, skipped = []}) {
   const {about, hymns, themes} = book;
   const count = test => hymns.filter(test).length;
   const sizes = themes.map(
@@ -34,6 +34,7 @@ export function summaryOf({book, warnings, skipped = []}) {
   return [
     about.title,
     `  Hymns: ${hymns.length}, numbered ${hymns[0].number} to ${hymns.at(-1).number}`,
+    `  Numbers made up: ${madeUp}`,
     `  Gaps in the numbering: ${listOf(gapsIn(hymns))}`,
     `  With a chorus: ${count(hymn => hymn.chorus)}`,
     `  With credits: ${count(hymn => Object.keys(hymn.credits).length > 0)}`,

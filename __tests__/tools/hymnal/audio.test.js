@@ -7,7 +7,10 @@ const {pathOf, save} = scratchFolder();
 
 function importWith(...names) {
   names.forEach(name => save(`audio/${name}`, ''));
-  const source = save('libro.txt', '## 4. Uno\nUna\n\n## 45. Dos\nOtra\n');
+  const source = save(
+    'libro.txt',
+    '## 4. Uno\nUna línea\n\n## 45. Dos\nOtra línea\n',
+  );
   const {book, warnings} = importBook(source, {audio: pathOf('audio')});
   return {
     keys: book.hymns.map(hymn => hymn.audioKey),

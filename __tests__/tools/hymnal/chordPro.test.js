@@ -1,5 +1,5 @@
 import {importBook} from '../../../tools/hymnal/importBook.js';
-import {briefly, causesOf, scratchFolder} from './scratch.js';
+import {briefly, causesOf, scratchFolder, warningsOf} from './scratch.js';
 
 const {pathOf, save, problemsOf} = scratchFolder();
 
@@ -21,11 +21,12 @@ test.each([
     '{c: Intro}/[C] [G]//[Do]ma[Am7]ña[*Rit]na/[C] | [G]/# nota/[D]el #1',
     'mañana+el #1',
   ],
+  ['{c: Damas}/a [Bis]/b/{c: Se repite}', '[Damas]+a [Bis]+b+[Se repite]'],
   ['{key: C}/{textsize: 12}/{define: C base-fret 1}/a', 'a'],
 ])('%s is sung %s', (text, expected) => {
   const {book, warnings} = read(text);
   expect(briefly(book.hymns[0])).toBe(expected);
-  expect(warnings).toEqual([]);
+  expect(warningsOf({warnings})).toEqual([]);
 });
 
 test('directives give the number, credits and themes', () => {
@@ -45,7 +46,7 @@ test('directives give the number, credits and themes', () => {
 test('whatever has words and is left out is told', () => {
   expect(
     causesOf(
-      read('{c: Más lento}/a [otra vez]/{sot}/e|-3-/{eot}').warnings,
+      warningsOf(read('{c: Más lento}/a [otra vez]/{sot}/e|-3-/{eot}')),
     ).sort(),
   ).toEqual([
     '"[otra vez]" is left out as if it were a chord',

@@ -10,16 +10,18 @@ const {pathOf, save} = scratchFolder();
 const GOOD = '## 4. UNO\n1) Primera línea\n@CORO\nOtra\n@TAGS\nNavidad\n';
 
 // As npm runs it: in the project's root, with the user's folder in INIT_CWD.
-const hymnal = (...args) =>
+const runWith = (nodeOptions, ...args) =>
   spawnSync(
     process.execPath,
-    [path.join('tools', 'hymnal', 'cli.js'), ...args],
+    [...nodeOptions, path.join('tools', 'hymnal', 'cli.js'), ...args],
     {
       cwd: ROOT,
       env: {...process.env, INIT_CWD: pathOf()},
       encoding: 'utf8',
     },
   );
+
+const hymnal = (...args) => runWith([], ...args);
 
 const contentOf = name => fs.readFileSync(pathOf(name), 'utf8');
 
@@ -49,7 +51,7 @@ test.each([
     ['falta.txt', '--out', 'book.json'],
     'falta.txt: cannot read it: there is no such file',
   ],
-  [['folder', '--out', 'book.json'], 'no OpenLyrics or ChordPro song'],
+  [['folder', '--out', 'book.json'], 'OpenLyrics or ChordPro song'],
   [['libro.txt', '--out', 'folder'], 'cannot write it: this is a folder'],
   [['libro.txt', '--out', 'libro.txt'], 'would replace its own source'],
   [['libro.txt', '--out', 'b.json', '--encoding', 'x'], 'not a known encoding'],
@@ -70,7 +72,10 @@ test.each([
 test('the options reach the book, and the summary tells all', () => {
   save(
     'libro.txt',
-    Buffer.from(`${GOOD}## 9. Canción\nÑ\nTr. Autor de prueba`, 'latin1'),
+    Buffer.from(
+      `${GOOD}## 9. Canción\nAño nuevo\nTr. Autor de prueba`,
+      'latin1',
+    ),
   );
   save('temas.txt', 'Bautismo: 4-9');
   save('audio/009.mp3', '');
@@ -83,9 +88,10 @@ test('the options reach the book, and the summary tells all', () => {
     credits: 'Cedido',
   });
   expect(stderr).toContain('temas.txt:1: theme Bautismo: the book has gaps');
-  expect(stdout.split('\n').slice(0, 8)).toEqual([
+  expect(stdout.split('\n').slice(0, 9)).toEqual([
     'Mío',
     '  Hymns: 2, numbered 4 to 9',
+    '  Numbers made up: 0',
     '  Gaps in the numbering: 1-3, 5-8',
     '  With a chorus: 1',
     '  With credits: 1',
@@ -93,6 +99,65 @@ test('the options reach the book, and the summary tells all', () => {
     '  Themes: Bautismo (2), Navidad (1)',
     '  Left out or worth checking: 1, listed above',
   ]);
+});
+
+test('a repeated problem is told once, with its count and first places', () => {
+  const headings = Array.from({length: 40}, (_, at) => `## ${at + 1}. Vacío`);
+  const source = save('libro.txt', headings.join('\n'));
+  const {stderr} = hymnal('libro.txt', '--out', 'book.json');
+  expect(stderr.replaceAll(source, 'F').split('\n\n')[0]).toBe(
+    'F:1: hymn 1 has no lyrics\n  40 like this: also F:2, F:3, F:4, F:5 and others',
+  );
+});
+
+test('Ctrl+C while the book is being written leaves no draft', () => {
+  save('libro.txt', GOOD);
+  const interrupt = save(
+    'interrupt.cjs',
+    `const fs = require('node:fs');
+    const {writeFileSync} = fs;
+    fs.writeFileSync = (...args) => {
+      writeFileSync(...args);
+      process.kill(process.pid, 'SIGINT');
+    };`,
+  );
+  runWith(['--require', interrupt], 'libro.txt', '--out', 'new/book.json');
+  expect(fs.readdirSync(pathOf('new'))).toEqual(['book.json']);
+});
+
+describe('a book that replaces another', () => {
+  const AURORA = 'Aurora\nCanta la aurora\nsobre el trigal';
+  const BARCA = 'Barca\nVuelve la barca\njunto al juncal';
+  const run = (hymns, ...args) => {
+    save(
+      'libro.txt',
+      hymns.map((text, at) => `## ${at + 1}. ${text}`).join('\n'),
+    );
+    return hymnal('libro.txt', '--out', 'book.json', ...args);
+  };
+  beforeEach(() => run([AURORA, BARCA]));
+
+  test('may correct titles and lines, and add hymns', () => {
+    const corrected = [
+      AURORA.replace('Aurora', 'Al amanecer'),
+      BARCA.replace('Vuelve la', 'Torna mi'),
+      'Aldea\nDuerme la aldea',
+    ];
+    expect(run(corrected).status).toBe(0);
+  });
+
+  test.each([
+    ['swapped hymns', [BARCA, AURORA], '1, 2'],
+    ['a namesake', [AURORA, 'Barca\nDuerme la aldea\nbajo el nogal'], '2'],
+  ])('stops at %s, until --renumber', (_, hymns, numbers) => {
+    const before = contentOf('book.json');
+    const {status, stderr} = run(hymns);
+    expect(status).toBe(1);
+    expect(stderr).toContain(`would name a different hymn: ${numbers}\n`);
+    expect(contentOf('book.json')).toBe(before);
+    expect(run(hymns, '--renumber').status).toBe(0);
+    expect(contentOf('book.json')).not.toBe(before);
+  });
 });
 
 describe('unnumbered songs', () => {
@@ -119,6 +184,7 @@ describe('unnumbered songs', () => {
     prepare();
     const {stdout} = run(...args);
     expect(stdout).toContain('Other files skipped: 1 (1 .txt)');
+    expect(stdout).toContain('Numbers made up: 1');
     expect(stdout).toContain(`Keep ${pathOf(file)}`);
     addSong('Alba');
     run(...args);

@@ -11,7 +11,7 @@ test.each([
   ['the sample', sampleBook()],
   ['a generated book', generateBook(650)],
 ])('%s imports unchanged', (_, book) => {
-  expect(read(book)).toEqual({book, warnings: []});
+  expect(read(book)).toEqual({book, warnings: [], madeUp: 0});
 });
 
 test('a bare list is cleaned, completed and folded afresh', () => {
@@ -51,11 +51,11 @@ test('comments, trailing commas and quoted numbers change nothing', () => {
   const typed = `// Borrador
     {"hymns": [{"number": "045", "title": "A", "stanzas": ["a",],},],
      "themes": [{"name": "Paz", "hymnNumbers": ["45"]}]}`;
-  expect(importBook(save('libro.json', typed))).toEqual(
+  expect(importBook(save('libro.json', typed)).book).toEqual(
     read({
       hymns: [{number: 45, title: 'A', stanzas: ['a']}],
       themes: [{name: 'Paz', hymnNumbers: [45]}],
-    }),
+    }).book,
   );
 });
 

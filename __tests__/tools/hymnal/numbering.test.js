@@ -63,11 +63,50 @@ test('a song that comes back has its old number', () => {
   expect(numbered('a, Río, r', 'c, Alba, a')).toEqual(['1 r', '3 a']);
 });
 
-test('a given number that another song claims is refused', () => {
+test('a given number that another song claims moves only when asked', () => {
   numbered('a, Río, r');
-  expect(
-    causesOf(failureOf(place('a, Río, r', 'b, 1. Sol, s'))),
-  ).toContainEqual(expect.stringContaining('keeps 1 for this song'));
+  const source = place('a, Río, r', 'b, 1. Sol, s');
+  expect(causesOf(failureOf(source))).toEqual([
+    expect.stringContaining('1 was "Río", and would be "Sol"'),
+  ]);
+  expect(importBook(source, {renumber: true}).numbersToSave).toMatchObject([
+    {number: 2, title: 'Río'},
+  ]);
+});
+
+describe('the number that a source gives', () => {
+  test.each([
+    [['a, 10.000 razones', 'b, Sol'], '1 10.000 razones; 2 Sol'],
+    [['a, 007 Sol', 'b, 10 000 Razones'], '7 Sol; 8 10 000 Razones'],
+    [['a, 007 Sol', 'b, 40 días'], '7 Sol; 8 40 días'],
+    [['a, 040 Sol', 'b, 40 Días'], '40 Sol; 41 40 Días'],
+    [['a, 7 Sol', 'b, 100 Río'], '7 Sol; 100 Río'],
+    [['a, 7 - Sol', 'b, 100 Río'], '7 Sol; 100 Río'],
+    [['a, 100 Ovejas', 'b, Río', 'c, Sol'], '1 100 Ovejas; 2 Río; 3 Sol'],
+    [['a, Himno 45'], '45 Himno 45'],
+    [['7-sol, Sol', '12-rio, Río'], '7 Sol; 12 Río'],
+    [['12-rio, Río'], '12 Río'],
+    [['a, #12 Río'], '12 Río'],
+    [['himno_7, Sol', '12, Río'], '7 Sol; 12 Río'],
+    [['40-dias, 40 días', 'salmo-23, Salmo 23'], '1 40 días; 2 Salmo 23'],
+    [['007, 100 Ovejas', '008, Río'], '7 100 Ovejas; 8 Río'],
+  ])('in %j makes %s', (songs, expected) => {
+    const {hymns} = importBook(place(...songs.map(song => `${song}, a`))).book;
+    expect(hymns.map(hymn => `${hymn.number} ${hymn.title}`).join('; ')).toBe(
+      expected,
+    );
+  });
+
+  test('is listed where two sources disagree, or where it alone is missing', () => {
+    const {warnings, madeUp} = importBook(
+      place('008, 007 Sol, Sale el sol', 'rio, Río, Baja el río'),
+    );
+    expect(madeUp).toBe(1);
+    expect(causesOf(warnings)).toEqual([
+      'numbered 7 by its title, though its file name says 8',
+      '"Río" has no number, unlike other songs, and is given 8',
+    ]);
+  });
 });
 
 test.each(['[{', '{}', '[{"number": 1}]'])(

@@ -27,6 +27,7 @@ function readSource() {
         .replace(/^\d\)/, '')
         .replace('@CORO', '')
         .replaceAll('_', '')
+        .replace(/^Discante coral/m, '[$&]')
         .split('\n')
         .map(wordsOf)
         .filter(Boolean);
@@ -110,6 +111,16 @@ function readSource() {
         /[_@*#]|^\d/m.test([...each.stanzas, each.chorus].join('\n')),
       );
       expect(leaking.map(each => each.number)).toEqual([]);
+    });
+
+    test('its six medleys are listed, beside four skipped stanza numbers', () => {
+      const causes = importBook(SOURCE).warnings.map(({cause}) => cause);
+      expect(causes).toHaveLength(10);
+      expect(
+        causes.flatMap(
+          cause => /^hymn (\d+): .* medley/.exec(cause)?.[1] ?? [],
+        ),
+      ).toEqual(['601', '606', '611', '615', '619', '623']);
     });
 
     test('only hymn 32 opens with a direction, which is not its first line', () => {

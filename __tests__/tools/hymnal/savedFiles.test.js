@@ -27,6 +27,10 @@ const FORMS = [
     'libro.text',
     `## 2. ¡QUÉ MAÑANA!\n***\n1) Llegó “el día”\nal pinar\n***\n@CORO\nCanción de otoño\n***\n2) Se fue la niebla\nMúsica: Autor de prueba\n`,
   ],
+  [
+    'libro/a.md',
+    `---\ntítulo: ¡Qué mañana!\nnumber: 002\ncomposer: Autor de prueba\n---\n## 1\nLlegó “el día”\nal pinar\n\n## Coro\n> *Canción de otoño*\n\n## 2\nSe fue la niebla\n`,
+  ],
   ['libro.json', JSON.stringify([HYMN], null, 1)],
   [
     'libro/a.cho',
@@ -131,22 +135,35 @@ describe('a source is refused', () => {
       ['libro.txt', '\n'.repeat(2e6), '2,000,000 lines'],
       ['libro.txt', `1. A\n${'a'.repeat(2001)}`, '2,000 characters'],
       ['libro.txt', `1. A${'\n\na'.repeat(501)}`, '500 stanzas'],
+      ['libro.txt', `1. A${'\na'.repeat(201)}`, '200 lines in a stanza'],
+      ['libro.cho', `${'a'.repeat(2000)}\n`.repeat(6), '10,000 characters'],
     ].map(([name, text, limit]) => [limit, name, text]),
   )('past %s: %s', (limit, name, text) => {
     expect(causeOf(save(name, text))).toContain(`limit of ${limit}`);
   });
 
-  test('if it is nested without end', () => {
-    expect(causeOf(save('libro.json', '['.repeat(1e5)))).toContain(
-      'too deeply',
-    );
+  test.each([
+    ['libro.json', '['],
+    ['libro.xml', '<song>'],
+  ])('if it is nested without end: %s', (name, opening) => {
+    expect(causeOf(save(name, opening.repeat(1e5)))).toContain('too deeply');
   });
 
   test('if it holds a control character', () => {
     expect(causeOf(save('libro.txt', '1. A\n\x1b[1ma'))).toContain('control');
   });
 
-  test("if it is a word processor's file", () => {
-    expect(causeOf(save('libro.DOCX', 'PK'))).toContain('as plain text');
+  test.each([
+    ['libro.DOCX', 'PK', /Word; save it as plain text/],
+    ['libro.txt', '%PDF-1.4', /PDF; save it as plain text/],
+    ['libro.yml', '- title: Alba', /YAML; convert it to one JSON/],
+    ['libro/1.yaml', 'title: Alba', /YAML; convert it to one JSON/],
+    ['libro/Alba', '<song>\n <title>Alba', /OpenSong; .* as OpenLyrics/],
+    ['libro.json', '{"himnos": []}', /fields "himnos"; .* "stanzas"/],
+  ])('once, by the name of its format: %s', (name, text, message) => {
+    save(name, text);
+    expect(failureOf(pathOf(name.split('/')[0]))).toMatchObject([
+      {cause: expect.stringMatching(message)},
+    ]);
   });
 });

@@ -48,3 +48,10 @@ export const briefly = hymn =>
     .join(' ');
 
 export const causesOf = findings => findings.map(finding => finding.cause);
+
+// Proofreading rightly doubts lyrics such as "a" and "X", which keep tests short.
+const ABOUT_SHORTHAND = /one short word|"X" looks like|same first line, "."/;
+
+/** An import's warnings, but for those that shorthand lyrics bring on. */
+export const warningsOf = ({warnings}) =>
+  warnings.filter(({cause}) => !ABOUT_SHORTHAND.test(cause));

@@ -26,6 +26,13 @@ test.each([
   ]);
 });
 
+test('one line may hold several themes', () => {
+  expect(themesOf('Navidad: 1; 3; Pascua: 2')).toMatchObject([
+    {name: 'Navidad', hymnNumbers: [1, 3]},
+    {name: 'Pascua', hymnNumbers: [2]},
+  ]);
+});
+
 test("a theme joins the book's own of that name, and only once", () => {
   const themes = themesOf(
     'NAVIDAD: 1-2',

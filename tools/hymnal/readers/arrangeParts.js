@@ -3,17 +3,19 @@ import {groupBy} from '../groupBy.js';
 const textOf = parts => parts.flatMap(part => part.lines).join('\n');
 
 /**
- * Turns `{kind, lines, isFinal}` parts, in the order they are written, into a
+ * Turns `{kind, lines, forStanza, isFinal}` parts, in their written order, into a
  * Hymn's stanza and chorus fields. Whatever is not a chorus is a stanza. A chorus
  * is sung after every stanza until a different one is written or, if the order
  * `isExact`, only where it stands.
  */
 export function arrangeParts(parts, isExact) {
+  const count = parts.filter(part => part.kind !== 'chorus').length;
   const stanzas = [];
   const written = [];
   for (const part of parts) {
     if (part.kind === 'chorus') {
-      written.push({...part, after: stanzas.length});
+      const after = part.forStanza <= count ? part.forStanza : stanzas.length;
+      written.push({...part, after});
     } else {
       stanzas.push(textOf([part]));
     }

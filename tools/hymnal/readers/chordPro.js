@@ -1,20 +1,10 @@
 import {readLines} from '../files.js';
-import {groupBy} from '../groupBy.js';
 import {checkLimit} from '../limits.js';
 import {parseChordProLine} from './chordProLines.js';
-import {creditsIn, joinCredits} from './credits.js';
 import {readHymnBody} from './hymnBody.js';
 import {labelOf} from './labels.js';
-import {hymnNumber, splitSongTitle} from './numberedTitle.js';
-
-const ROLES = ['lyricist', 'composer', 'translator', 'tune'];
-const FIELDS = new Map([
-  ...[...ROLES, 'title', 'artist', 'copyright'].map(name => [name, name]),
-  ['author', 'lyricist'],
-  ['arranger', 'composer'],
-  ...['number', 'numero', 'número'].map(name => [name, 'number']),
-  ...['tag', 'theme', 'topic', 'keywords'].map(name => [name, 'tags']),
-]);
+import {isHymnLine} from './notLyrics.js';
+import {fieldNamed, songOf} from './songFields.js';
 
 const REMARK = /^(comment(_italic|_box)?|ci|cb|highlight|subtitle)$/;
 const FOR_PLAYERS_OR_PRINT =
@@ -52,13 +42,13 @@ function sortLines(items, report) {
     section &&
     report.problem(section.place, `{${section.name}} is never ended`);
   const opening = (kind, {place, value}) => {
-    const {number, isFinal} = labelOf(value) ?? {};
-    return {place, opens: {kind, number, isFinal}};
+    const {rest, ...label} = labelOf(value) ?? {};
+    return {place, opens: {...label, kind}};
   };
 
   for (const item of items) {
     const {place, name, value} = item;
-    const field = FIELDS.get(name?.replace(/^x_/, ''));
+    const field = name && fieldNamed(name.replace(/^x_/, ''));
     if (name === undefined) {
       // Inside a section, a blank line is only spacing.
       body.push(...(section && !item.text ? [] : [item]));
@@ -75,7 +65,7 @@ function sortLines(items, report) {
       body.push(opening('chorus', item), {closes: true});
     } else if (field) {
       fields.push({field, value});
-    } else if (REMARK.test(name) && (labelOf(value) || creditsIn(value)[0])) {
+    } else if (REMARK.test(name) && isHymnLine(value)) {
       body.push({place, text: value});
     } else if (!FOR_PLAYERS_OR_PRINT.test(name)) {
       report.warn(place, `{${name}${value && `: ${value}`}} is left out`);
@@ -90,40 +80,22 @@ function readSong(lines, report) {
     parseChordProLine(line, report),
   );
   const {fields, body} = sortLines(items, report);
-  const byField = groupBy(fields, ({field}) => field);
-  const all = field => (byField.get(field) ?? []).map(({value}) => value);
   // A song that says where its chorus returns has said where it does not.
   const isExact = items.some(({name}) => name === 'chorus');
-  const {creditPairs, tags, copyright, ...lyrics} = readHymnBody(
-    body,
-    report,
-    isExact,
-  );
-
-  const named = [
-    ...ROLES.flatMap(role => all(role).flatMap(name => creditsIn(name, role))),
-    ...creditPairs,
-  ];
-  // Hymn collections put the author under {artist}, for want of a performer.
-  const artists = named.some(([role]) => role === 'lyricist')
-    ? []
-    : all('artist').flatMap(name => creditsIn(name, 'lyricist'));
-  const [title = '', second] = all('title');
+  const [title, second] = fields
+    .filter(({field}) => field === 'title')
+    .map(({value}) => value);
   if (second && second !== title) {
     report.warn(
       lines[0].place,
       `a second title, "${second}", is left out; part songs with {new_song}`,
     );
   }
-  return {
-    place: lines[0].place,
-    ...splitSongTitle(title),
-    songbooks: all('number').map(typed => ({number: hymnNumber(typed)})),
-    ...lyrics,
-    credits: joinCredits([...artists, ...named]),
-    copyright: [...all('copyright'), copyright].join(' ').trim(),
-    tags: [...all('tags').flatMap(list => list.split(/[,;]/)), ...tags],
-  };
+  return songOf(
+    lines[0].place,
+    fields,
+    readHymnBody(body, report, blocks => ({blocks, isExact})),
+  );
 }
 
 /** The songs in a ChordPro file, as draft hymns. */

@@ -1,5 +1,6 @@
 import {cleanLine} from '../cleanText.js';
 import {chordSheet} from '../libraries.cjs';
+import {isDirection} from './directions.js';
 import {labelOf} from './labels.js';
 
 // Bar lines, rests and the like, which stand between brackets as chords do.
@@ -27,6 +28,9 @@ function lyricsOf(item, place, report) {
   if (!(item instanceof ChordLyricsPair)) {
     report.warn(place, 'a %{…} expression is left out');
     return '';
+  }
+  if (isDirection(item.chords)) {
+    return `[${item.chords}]${item.lyrics ?? ''}`;
   }
   if (!isChord(item.chords.replace(/[()]/g, ''))) {
     report.warn(place, `"[${item.chords}]" is left out as if it were a chord`);

@@ -2,7 +2,7 @@ import {fold} from '../../../logic/fold.js';
 
 const ROLES = [
   [/^(letra y musica|musica y letra)$/, ['lyricist', 'composer']],
-  [/^(letra|texto|autora?|words|lyrics)$/, ['lyricist']],
+  [/^(letra|texto|autor(a|es)?|words|lyrics)$/, ['lyricist']],
   [/^(musica|melodia|compositora?|arreglo|arr|music)$/, ['composer']],
   [
     /^(tr|trad|traduccion|traducid[oa]|traductora?|translation)$/,
@@ -19,7 +19,9 @@ const LABEL =
 const SPELLED_OUT =
   /^(letra(?: y m[uú]sica)?|traduc\p{L}+|m[uú]sica(?! de))(?: de:?| por:?| [-–—]) /iu;
 
-const rolesOf = label => ROLES.find(([name]) => name.test(fold(label)))?.[1];
+/** The roles that a label such as "Letra y música" names, if any. */
+export const rolesOf = label =>
+  ROLES.find(([name]) => name.test(fold(label)))?.[1];
 
 // A name starts with a capital, and the lyrics "Letra de amor" do not.
 function withColon(text) {
@@ -58,7 +60,8 @@ export function creditsIn(typed, firstRole) {
 export function joinCredits(pairs) {
   const credits = {};
   for (const [role, name] of pairs) {
-    credits[role] = credits[role] ? `${credits[role]}; ${name}` : name;
+    const isAnother = credits[role] && credits[role] !== name;
+    credits[role] = isAnother ? `${credits[role]}; ${name}` : name;
   }
   return credits;
 }

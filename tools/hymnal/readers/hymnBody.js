@@ -1,12 +1,15 @@
 import {fold} from '../../../logic/fold.js';
 import {checkLimit} from '../limits.js';
 import {arrangeParts} from './arrangeParts.js';
-import {blocksOf, chorusName} from './blocks.js';
+import {blocksOf, chorusName, withDirection} from './blocks.js';
+import {joinCredits} from './credits.js';
 import {sortOutLyrics} from './notLyrics.js';
 
 const TRAILS_OFF = /(\.\.\.|…|\betc\.?)$/;
 
 const wordsOf = ({lines}) => fold(lines.join(' '));
+
+const isUnannounced = block => !block.kind && !block.verse;
 
 // A chorus comes back as a bare label, as its opening words, or with no label.
 function withChorusesRecalled(blocks, report) {
@@ -16,10 +19,10 @@ function withChorusesRecalled(blocks, report) {
   let latestWords = latest && wordsOf(latest);
 
   return blocks.flatMap((block, index) => {
-    if (!block.kind && latest && wordsOf(block) === latestWords) {
+    if (isUnannounced(block) && latest && wordsOf(block) === latestWords) {
       const before = blocks[index - 1];
       const hasLabel = before?.kind === 'chorus' && !isWritten(before);
-      return hasLabel ? [] : {...latest, isFinal: false};
+      return hasLabel ? [] : {...block, kind: 'chorus', lines: latest.lines};
     }
     if (block.kind !== 'chorus') {
       return block;
@@ -37,7 +40,7 @@ function withChorusesRecalled(blocks, report) {
     }
     const meant = (block.number && byName.get(block.number)) || latest;
     if (!meant) {
-      report.problem(block.place, 'this chorus is empty');
+      report.warn(block.place, 'this chorus is empty, and is left out');
     }
     return meant ? {...block, lines: meant.lines} : [];
   });
@@ -47,14 +50,8 @@ function withChorusesRecalled(blocks, report) {
 function checkStanzas(stanzas, report) {
   for (const {lines, place} of stanzas) {
     if (lines.length === 0) {
-      report.problem(place, 'this stanza is empty');
+      report.warn(place, 'this stanza is empty, and is left out');
     }
-  }
-  if (stanzas.length > 5 && stanzas.every(({lines}) => lines.length === 1)) {
-    report.warn(
-      stanzas[0].place,
-      'each stanza is one line; is the text double-spaced?',
-    );
   }
   const position = stanzas.findIndex(
     ({number}, index) => number !== undefined && number !== index + 1,
@@ -63,32 +60,37 @@ function checkStanzas(stanzas, report) {
     const {place, number} = stanzas[position];
     report.warn(place, `stanza ${number} will be shown as ${position + 1}`);
   }
-  // A section's name or a page's footer ends up here.
-  const last = stanzas.at(-1);
-  if (stanzas[0]?.number && !last.kind && last.lines.length === 1) {
+  // An optional verse, a section's name or a page's footer ends up here.
+  const lastNumbered = stanzas.findLastIndex(({number}) => number);
+  const extra = lastNumbered >= 0 && stanzas[lastNumbered + 1];
+  if (extra && isUnannounced(extra)) {
     report.warn(
-      last.place,
-      `"${last.lines[0]}" has no number, and will be shown as stanza ${stanzas.length}`,
+      extra.place,
+      `"${extra.lines[0]}" is an unnumbered block after numbered ones, and will be shown as stanza ${lastNumbered + 2}`,
     );
   }
 }
 
 /**
- * The lyrics, `tags`, `copyright` and `creditPairs` in one hymn's lines, as
- * blocksOf takes them. `isExact` is as for arrangeParts.
+ * The one reading of a hymn's lines, for every format: its lyrics, `credits`,
+ * `copyright` and `tags`. The lines are as blocksOf takes them. A format that has
+ * an order of its own gives `inOrder`, from the written blocks to the sung
+ * `blocks` and whether that order `isExact`, as for arrangeParts.
  */
-export function readHymnBody(lines, report, isExact = false) {
+export function readHymnBody(lines, report, inOrder = blocks => ({blocks})) {
   const {sung, creditPairs, copyright} = sortOutLyrics(lines, report);
-  const blocks = blocksOf(sung, report);
-  checkLimit('parts', blocks.length, blocks[0]?.place);
-  const parts = withChorusesRecalled(
-    blocks.filter(
-      // An introduction that was only chords leaves nothing to show.
-      ({kind, lines: [first]}) =>
-        kind !== 'tags' && (first || kind !== 'other'),
-    ),
-    report,
+  const written = blocksOf(sung, report);
+  checkLimit('parts', written.length, written[0]?.place);
+  const linesUnder = kind =>
+    written.filter(block => block.kind === kind).flatMap(block => block.lines);
+
+  const {blocks, isExact} = inOrder(
+    written.filter(({kind}) => kind !== 'tags' && kind !== 'lyricist'),
   );
+  const parts = withChorusesRecalled(blocks, report)
+    .map(withDirection)
+    // An introduction that was only chords leaves nothing to show.
+    .filter(part => part.lines.length > 0 || part.kind === 'stanza');
   checkStanzas(
     parts.filter(part => part.kind !== 'chorus'),
     report,
@@ -99,10 +101,11 @@ export function readHymnBody(lines, report, isExact = false) {
       parts.filter(part => part.lines.length > 0),
       isExact,
     ),
-    creditPairs,
+    credits: joinCredits([
+      ...creditPairs,
+      ...linesUnder('lyricist').map(name => ['lyricist', name]),
+    ]),
     copyright,
-    tags: blocks
-      .filter(block => block.kind === 'tags')
-      .flatMap(block => block.lines.flatMap(line => line.split(','))),
+    tags: linesUnder('tags').flatMap(line => line.split(',')),
   };
 }

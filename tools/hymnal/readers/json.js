@@ -1,10 +1,14 @@
-import {isObject, isString} from '../../../logic/shapes.js';
+import {isListOf, isObject, isString, isText} from '../../../logic/shapes.js';
 import {placeFinder, readText} from '../files.js';
 import {jsonParser} from '../libraries.cjs';
 import {checkLimit, withinDepth} from '../limits.js';
 import {refuse} from '../report.js';
+import {numberedTitle} from './numberedTitle.js';
+import {readVerses} from './verses.js';
 
 const BOOK_FIELDS = new Set(['about', 'hymns', 'themes']);
+
+const MOST_NAMED = 12;
 
 const HYMN_FIELDS = new Set([
   'number',
@@ -63,6 +67,51 @@ function knownFields({place, value}, fields, report) {
   return Object.fromEntries(known);
 }
 
+// Another program's JSON would fail in the same ways at every hymn.
+function refuseForeign(place, values, known) {
+  const found = [...new Set(values.flatMap(Object.keys))];
+  if (found.some(name => !known.has(name))) {
+    const names = found.slice(0, MOST_NAMED).map(name => `"${name}"`);
+    refuse(
+      place,
+      `this JSON has the fields ${names.join(', ')}; the importer wants a list of hymns, bare or under "hymns", each with "number", "title" and "stanzas" (a list of texts), and perhaps "chorus"`,
+    );
+  }
+}
+
+const isOurs = ({number, title, stanzas}) =>
+  isString(title) &&
+  isListOf(stanzas, isString) &&
+  (number !== undefined || numberedTitle(title));
+
+function draftOf({place, value}, report) {
+  const hymn = {
+    ...knownFields({place, value}, HYMN_FIELDS, report),
+    // A record states its number: a missing one is a mistake, not a request.
+    number: unquoted(value.number) ?? null,
+    place,
+  };
+  const {number, stanzas, chorus, firstLine, firstLineFolded} = hymn;
+  const credits = hymn.credits ?? {};
+  const isSound =
+    isListOf(stanzas, isText) && isString(chorus ?? '') && isObject(credits);
+  // The importer's own output has been read once, and must not change.
+  if (!isSound || (firstLine && isString(firstLineFolded))) {
+    return hymn;
+  }
+  const verses = stanzas.map(text => ({name: 'v', place, text}));
+  const body = readVerses(
+    [...verses, {name: 'c', place, text: chorus ?? ''}],
+    report,
+  );
+  return {
+    ...hymn,
+    ...body,
+    credits: {...body.credits, ...credits},
+    songbooks: number === null ? [] : [{number}],
+  };
+}
+
 /** Reads `{about, hymns, themes}`, or a bare list of Hymn records, as a draft. */
 export function readJson(file, {encoding}, report) {
   const text = readText(file, encoding);
@@ -75,6 +124,9 @@ export function readJson(file, {encoding}, report) {
   const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
   if (tree.type === 'object') {
     checkKeys(tree, placeOf);
+    if (!nodeOf('hymns')) {
+      refuseForeign(placeOf(tree), [json], BOOK_FIELDS);
+    }
     knownFields({place: placeOf(tree), value: json}, BOOK_FIELDS, report);
   }
 
@@ -104,17 +156,15 @@ export function readJson(file, {encoding}, report) {
   if (!isObject(about)) {
     report.problem(place, 'about must be an object');
   }
+  const items = objectsIn('hymns', isBareList ? tree : nodeOf('hymns'));
+  const values = items.map(item => item.value);
+  if (!values.some(isOurs)) {
+    refuseForeign(items[0]?.place, values, HYMN_FIELDS);
+  }
   return {
     place,
     about: isObject(about) ? about : {},
-    hymns: objectsIn('hymns', isBareList ? tree : nodeOf('hymns')).map(
-      item => ({
-        ...knownFields(item, HYMN_FIELDS, report),
-        // A record states its number: a missing one is a mistake, not a request.
-        number: unquoted(item.value.number) ?? null,
-        place: item.place,
-      }),
-    ),
+    hymns: items.map(item => draftOf(item, report)),
     themes: objectsIn('themes', nodeOf('themes')).map(item => ({
       ...item.value,
       hymnNumbers: item.value.hymnNumbers?.map?.(unquoted),

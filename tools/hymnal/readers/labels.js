@@ -1,7 +1,9 @@
-// The words with which people announce a part of a hymn.
+// The words and numerals with which people announce a part of a hymn.
 import {fold} from '../../../logic/fold.js';
+import {isRepeat} from './directions.js';
 
-const ROMAN = 'i ii iii iv v vi vii viii ix'.split(' ');
+const UNITS = ['', ...'i ii iii iv v vi vii viii ix'.split(' ')];
+const ROMAN = [...UNITS, ...UNITS.map(units => `x${units}`)];
 const ORDINALS = 'primer segund tercer cuart quint sext septim octav'.split(
   ' ',
 );
@@ -13,65 +15,71 @@ const NAMES = {
     'puente|bridge|pre ?coro|pre ?chorus|intro|interludio|outro|ending|coda',
 };
 
-// Folded, as in "se repite el coro", "2da estrofa" or "coro ii".
+const WHICH = `(?:\\d[a-z]{0,3}|(?:${ORDINALS.join('|')}|ultim)[ao]?|last|final)`;
+
+// Folded, as in "se repite el coro", "2da estrofa" or "coro para la estrofa 3".
 const LABEL = new RegExp(
   [
     '^(?:al |(?:repetir|(?:se )?repite|repeat) (?:el )?)?',
-    `(?:(?:(?<digit>\\d)[a-z]{0,3}|(?<ordinal>${ORDINALS.join('|')})[ao]?|ultim[ao]|last|final) )?`,
+    `(?:${WHICH} )?`,
     `(?:${Object.entries(NAMES)
       .map(([kind, names]) => `(?<${kind}>${names})`)
       .join('|')})`,
-    `(?: ?(?<digits>\\d+)| (?<roman>${ROMAN.join('|')})| final)?$`,
+    `(?: ?\\d+| (?<roman>${UNITS.join('|')})| (?<letter>[ab])| final| ultimo| opcional| optativ[ao]| alternativ[ao]`,
+    `|(?<stanzaMeant>(?: para| del?| tras| despues del?)?(?: las?| el)?(?: ${WHICH}| y)* (?:estrofas?|verso)(?: ${WHICH}| y)*))?$`,
   ].join(''),
 );
 
 // Spares most lines the folding.
 const HAS_NAME = new RegExp(`${Object.values(NAMES).join('|')}|^pre`, 'i');
 
-// "Coro: words", "(Coro) words", "Coro.- words" or "CORO Words".
+// "Coro: words", "(Coro) words", "Coro.- words", "CORO Words" or "Coro (lento)".
 const WITH_WORDS = [
   /^([^:]*):(.*)$/,
   /^([([][^)\]]*[)\]]) (.*)$/,
   /^(\P{Ll}.*?)(?:\.-|\. | [-–—] )(.*)$/u,
-  /^(CORO|ESTRIBILLO) (.*\p{Ll}.*)$/u,
+  /^(CORO|ESTRIBILLO) (.*\p{Ll}.*?):?$/u,
+  /^(.+?) ?(\([^()]*\)|x ?\d|\d ?(?:x|veces)|\bbis)[)\]:.]*$/i,
 ];
 
-const LONGEST_LABEL = 30;
-const TIMES = / ?\(?(x ?\d|\d ?(x|veces)|\bbis)\)?$/i;
+const LONGEST_LABEL = 50;
 
-/** The value of a Roman numeral up to IX. Any other text gives undefined. */
-export const romanNumber = text =>
-  ROMAN.indexOf(text?.toLowerCase()) + 1 || undefined;
+/** The value of a Roman numeral up to XIX. Any other text gives undefined. */
+export const romanNumber = (text = '') =>
+  Math.max(ROMAN.indexOf(text.toLowerCase()), 0) || undefined;
 
 function readLabel(head, rest) {
   // Lyrics that wrap can leave "coro." or "Coro," on a line of its own.
   if (head.length > LONGEST_LABEL || /^\p{Ll}.*[.;!]$|,$|^\//u.test(head)) {
     return undefined;
   }
-  const words = fold(head.replace(TIMES, ''));
+  const words = fold(head);
   const found = LABEL.exec(words)?.groups;
-  if (!found) {
+  // Only a chorus can be recalled, so "Repetir estrofa 1" is a direction.
+  if (!found || (!found.chorus && isRepeat(head))) {
     return undefined;
   }
   const kind = Object.keys(NAMES).find(name => found[name]);
   const number =
-    Number(found.digits ?? found.digit) ||
-    ORDINALS.indexOf(found.ordinal) + 1 ||
-    romanNumber(found.roman);
-  const times =
-    TIMES.exec(head)?.[0] ?? (TIMES.exec(rest)?.index === 0 && rest);
+    Number(words.match(found.stanzaMeant ? /\d+/ : /\d+(?=\D*$)/)) ||
+    ORDINALS.findIndex(ordinal => words.includes(ordinal)) + 1 ||
+    romanNumber(found.roman) ||
+    {a: 1, b: 2}[found.letter];
   return {
     kind,
     number: kind === 'other' ? undefined : number,
+    forStanza: found.stanzaMeant && number,
     isFinal: /ultim|last|final/.test(words),
-    times,
-    rest: rest === times || !fold(rest) ? '' : rest,
+    ...(isRepeat(rest) || /^\([^()]*\)$/.test(rest)
+      ? {direction: rest}
+      : {rest: fold(rest) && rest}),
   };
 }
 
 /**
- * What a line such as "CORO", "[Estrofa 2]" or "Coro: text" opens, as
- * `{kind, number, isFinal, times, rest}`. Any other line gives undefined.
+ * What a line such as "CORO (bis)", "[Estrofa 2]" or "Coro: text" opens, as
+ * `{kind, number, forStanza, isFinal}`, with a `direction` or the `rest` of its
+ * words. Any other line gives undefined.
  */
 export function labelOf(text) {
   if (!HAS_NAME.test(text)) {

@@ -1,18 +1,24 @@
 // What people type among a hymn's lines that nobody sings.
+import {chordLines} from './chords.js';
 import {creditsIn} from './credits.js';
+import {isDirection} from './directions.js';
+import {labelOf} from './labels.js';
 
 const COPYRIGHT = /^(©|copyright |\(c\) \d{4})/i;
-const SCRIPTURE = /^\(?([123] ?)?\p{L}+\.? \d+:\d[\d,;:\-– ]*\)?\.?$/u;
-const CHORD = String.raw`[A-G][#b]?(m|maj|dim|aug|sus|add)?\d*(/[A-G][#b]?)?`;
-// "A" and "E" are also words.
-const CHORDS = new RegExp(`^(?![AE]$)${CHORD}( ${CHORD})*$`);
-const KEY = /^(tono|tonalidad|comp[aá]s) ?:/i;
+const SCRIPTURE = /^\(?([123] ?|I+ )?\p{L}+\.? \d+:\d[\d,;:\-– ]*\)?\.?$/u;
+const FOR_PLAYERS =
+  /^(tono|tonalidad|comp[aá]s|acordes) ?:|^(capo|cejilla)\b.*\d|^(sin tono|indefinido)$/i;
 
 const LEFT_OUT = [
   [SCRIPTURE, 'a Scripture reference'],
-  [CHORDS, 'chords'],
-  [KEY, 'a note for players'],
+  [FOR_PLAYERS, 'a note for players'],
 ];
+
+// A key may stand below these, and still above the lyrics.
+const isHeadnote = text =>
+  /^(\d+|I)\W*$/.test(text) ||
+  SCRIPTURE.test(text) ||
+  creditsIn(text).length > 0;
 
 const LIKE_CREDIT =
   /^(letra|m[uú]sica|tonada|autora?|trad|arr)( ?:$|\.? (de )?(?=\S))/i;
@@ -27,11 +33,23 @@ function checkForCredit({text, place}, report) {
   }
 }
 
+/**
+ * Whether a comment is read as one of the hymn's lines. Converters take the "//"
+ * that opens a repeat for the start of a comment, so one that closes it is sung.
+ */
+export const isHymnLine = comment =>
+  /(?<!:)\/\//.test(comment) ||
+  isDirection(comment) ||
+  Boolean(labelOf(comment) ?? creditsIn(comment)[0]);
+
 /** A hymn's lines as those that are `sung`, `creditPairs` and a `copyright`. */
 export function sortOutLyrics(lines, report) {
   const sung = [];
   const creditPairs = [];
   const notices = [];
+  const chords = chordLines(
+    lines.filter(({text}) => text && !isHeadnote(text)),
+  );
   for (const line of lines) {
     const {text = '', place} = line;
     const pairs = creditsIn(text);
@@ -40,8 +58,11 @@ export function sortOutLyrics(lines, report) {
       creditPairs.push(...pairs);
     } else if (COPYRIGHT.test(text)) {
       notices.push(text);
-    } else if (what) {
-      report.warn(place, `"${text}" is left out as ${what}`);
+    } else if (what || chords.has(line)) {
+      report.warn(
+        place,
+        `"${text}" is left out as ${what ?? 'a key or chords'}`,
+      );
     } else {
       checkForCredit(line, report);
       sung.push(line);

@@ -10,7 +10,7 @@ export const RULE = /^([-=_] ?){3,}$/;
 export const isSpacing = ({text}) =>
   !text || DIVIDER.test(text) || RULE.test(text);
 
-const isUpperCase = text =>
+export const isUpperCase = text =>
   text === text.toUpperCase() && /\p{L}{2}/u.test(text);
 
 // A block's kind is 'numbered', 'labelled', 'credit' or 'plain'.
@@ -21,7 +21,9 @@ function openingOf(text) {
   }
   const [, hashes = '', words = text] = HASHES.exec(text) ?? [];
   const found = numberedTitle(words);
-  if (found || hashes) {
+  // "2o. CORO" is a second chorus, and not a hymn numbered "2o".
+  const isOrdinal = label && /^\d\.?[a-zºª°]/.test(text);
+  if ((found && !isOrdinal) || hashes) {
     return {kind: 'numbered', title: words, hashes, ...found};
   }
   if (label || text.startsWith('@')) {

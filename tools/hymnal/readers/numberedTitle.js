@@ -27,11 +27,3 @@ export function numberedTitle(text) {
     }
   );
 }
-
-/** A song's `{title, number}`. "002 - Título" has a number; "40 días" has none. */
-export function splitSongTitle(text) {
-  const {number, mark, title, saysHymn} = numberedTitle(text) ?? {};
-  return title && (mark || saysHymn || text.startsWith('0'))
-    ? {number, title}
-    : {title: text};
-}

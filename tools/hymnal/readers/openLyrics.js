@@ -1,10 +1,9 @@
 import {cleanLine} from '../cleanText.js';
 import {checkLimit} from '../limits.js';
-import {arrangeParts} from './arrangeParts.js';
-import {creditsIn, joinCredits} from './credits.js';
-import {labelOf} from './labels.js';
-import {hymnNumber, splitSongTitle} from './numberedTitle.js';
-import {inVerseOrder, partsOf} from './verseOrder.js';
+import {isHymnLine} from './notLyrics.js';
+import {hymnNumber} from './numberedTitle.js';
+import {songOf} from './songFields.js';
+import {readVerses} from './verses.js';
 import {elementsAt, nameOf, readXml} from './xml.js';
 
 const ROLES = new Map([
@@ -15,6 +14,8 @@ const ROLES = new Map([
 
 const textOf = element => cleanLine(element.text);
 
+const leftOut = comment => `the comment "${textOf(comment)}" is left out`;
+
 const hasBreaks = node =>
   ['br', 'line'].includes(nameOf(node)) || node.children?.some(hasBreaks);
 
@@ -24,8 +25,11 @@ function lyricsOf(node, context) {
   if (node.type === 'text') {
     return context.usesBreaks ? node.text.replace(/\s+/g, ' ') : node.text;
   }
+  if (name === 'comment' && isHymnLine(textOf(node))) {
+    return `\n${textOf(node)}\n`;
+  }
   if (name === 'comment') {
-    context.warn(`the comment "${textOf(node)}" is left out`, node);
+    context.warn(leftOut(node), node);
     return '';
   }
   const inner = (node.children ?? [])
@@ -35,21 +39,9 @@ function lyricsOf(node, context) {
     const marks = '/'.repeat(node.attributes.repeat);
     return `\n${marks}${inner.trim()}${marks}\n`;
   }
-  return ['br', 'line', 'lines'].includes(name) ? `\n${inner}\n` : inner;
-}
-
-function readVerse(verse, context) {
-  const lines = lyricsOf(verse, context)
-    .split('\n')
-    .map(cleanLine)
-    .filter(Boolean);
-  const name = verse.attributes.name?.trim().toLowerCase() ?? 'v';
-  // Songs made for projection often spell out "Coro" or "Estrofa 2" in the verse.
-  const label = labelOf(lines[0] ?? '');
-  const words = label && [label.rest, ...lines.slice(1)].filter(Boolean);
-  return words?.length > 0
-    ? {name, lines: words, isChorus: label.kind === 'chorus'}
-    : {name, lines};
+  // OpenLP writes a forced break as a formatting tag.
+  const shape = name === 'tag' ? node.attributes.name : name;
+  return ['br', 'line', 'lines'].includes(shape) ? `\n${inner}\n` : inner;
 }
 
 // Spanish if the song has it, or else its first language.
@@ -110,41 +102,41 @@ export function readOpenLyrics(file, {encoding}, report) {
   const names = order?.text.toLowerCase().match(/[^\s,]+/g) ?? [];
   checkLimit('parts', Math.max(written.length, names.length), place);
   const elements = written.filter(node => nameOf(node) === 'verse');
-  if (elements.length < written.length) {
+  const comments = written.filter(node => nameOf(node) === 'comment');
+  comments.forEach(node => warn(leftOut(node), node));
+  if (elements.length + comments.length < written.length) {
     report.problem(place, 'its <lyrics> has text outside any <verse>');
   }
 
   const {verses, preferred} = languageChoice(root, elements, warn);
   const context = {warn, usesBreaks: elements.some(hasBreaks)};
-  const read = verses
-    .map(verse => readVerse(verse, context))
-    .filter(verse => verse.lines.length > 0);
-  const isExact = names.length > 0;
-  const sung = isExact
-    ? inVerseOrder(read, names, cause => warn(cause, order))
-    : read;
-
+  const body = readVerses(
+    verses.map(verse => ({
+      name: verse.attributes.name?.trim().toLowerCase() ?? 'v',
+      place: placeOf(verse),
+      text: lyricsOf(verse, context),
+    })),
+    report,
+    names.length > 0 && {names, place: placeOf(order)},
+  );
+  const fields = [
+    {field: 'title', value: preferred(property('titles', 'title'))[0]},
+    {field: 'copyright', value: property('copyright').map(textOf).join(' ')},
+    ...property('authors', 'author').map(author => ({
+      field: ROLES.get(author.attributes.type) ?? 'lyricist',
+      value: textOf(author),
+    })),
+  ];
   return [
     {
-      place,
-      ...splitSongTitle(preferred(property('titles', 'title'))[0] ?? ''),
+      ...songOf(place, fields, body),
       songbooks: property('songbooks', 'songbook')
         .filter(({attributes}) => attributes.entry?.trim())
         .map(({attributes: {name, entry}}) => ({
           name,
           number: hymnNumber(entry.trim()),
         })),
-      ...arrangeParts(partsOf(sung), isExact),
-      credits: joinCredits(
-        property('authors', 'author').flatMap(author =>
-          creditsIn(
-            textOf(author),
-            ROLES.get(author.attributes.type) ?? 'lyricist',
-          ),
-        ),
-      ),
-      copyright: property('copyright').map(textOf).join(' '),
-      tags: preferred(property('themes', 'theme')),
+      tags: [...preferred(property('themes', 'theme')), ...body.tags],
     },
   ];
 }

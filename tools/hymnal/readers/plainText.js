@@ -1,11 +1,10 @@
-import {readLines} from '../files.js';
 import {checkLimit} from '../limits.js';
 import {refuse} from '../report.js';
-import {joinCredits} from './credits.js';
 import {findHeadings} from './headings.js';
 import {readHymnBody} from './hymnBody.js';
-import {labelOf} from './labels.js';
+import {readMarkdown} from './markdown.js';
 import {DIVIDER, isSpacing, RULE} from './numberedLines.js';
+import {titleIn} from './songFields.js';
 
 const NO_HYMN = 'this text belongs to no hymn; a hymn starts like "45. Título"';
 
@@ -14,17 +13,6 @@ const MOST_OPENING_LINES = 4;
 
 const INDEX =
   /^(#+ ?)?[ií]ndice( (general|alfab[eé]tico|tem[aá]tico|de \p{L}+))?:?$/iu;
-
-const BOLD = /^(#+ )?\*\*([^*]+)\*\*/;
-const SUBHEADING = /^#{3,} ?(.*)/;
-
-// Markdown's "**45. Título**" and "### Coro" mean what they do without the marks.
-function withoutMarkdown(line) {
-  const text = line.text
-    .replace(BOLD, '$1$2')
-    .replace(SUBHEADING, (whole, words) => (labelOf(words) ? words : whole));
-  return text === line.text ? line : {...line, text};
-}
 
 const hasWords = line => !isSpacing(line);
 
@@ -53,33 +41,23 @@ function untilRule(lines, report) {
   if (stray) {
     report.problem(stray.place, NO_HYMN);
   }
-  return start < 0 ? [] : lines.slice(start, end < 0 ? undefined : end);
+  return lines.slice(0, end < 0 ? undefined : end);
 }
 
-// Where dividers part the blocks, a blank line is only spacing inside one.
-function withBlockEnds(lines, hasDividers) {
-  return hasDividers
-    ? lines
-        .filter(line => line.text)
-        .map(line => (DIVIDER.test(line.text) ? {closes: true} : line))
-    : lines;
-}
-
-function readHymn({number, title}, place, below, report) {
-  const written = below.slice(0, below.findLastIndex(hasWords) + 1);
-  const lines = untilRule(written, report);
-  const hasDividers = written.some(line => DIVIDER.test(line.text));
-  const {creditPairs, ...body} = readHymnBody(
-    withBlockEnds(lines, hasDividers),
-    report,
-  );
-  const credits = joinCredits(creditPairs);
-  return {place, number, title, ...body, credits};
+/** As readHymnBody. Where "***" parts the blocks, a blank line is only spacing. */
+export function readTypedBody(typed, report) {
+  const lines = typed.map(line => (RULE.test(line.text) ? {text: ''} : line));
+  const divided = lines
+    .filter(line => line.text)
+    .map(line => (DIVIDER.test(line.text) ? {closes: true} : line));
+  const last = divided.findLastIndex(line => line.text);
+  const hasDividers = divided.slice(0, last).some(line => line.closes);
+  return readHymnBody(hasDividers ? divided : lines, report);
 }
 
 /** Reads a book typed as text into a draft. docs/hymnbooks.md has the format. */
 export function readPlainText(file, {encoding}, report) {
-  const lines = readLines(file, encoding).map(withoutMarkdown);
+  const {lines, fields} = readMarkdown(file, encoding);
   const index = lines.find(({text}) => INDEX.test(text));
   if (index) {
     refuse(
@@ -92,8 +70,9 @@ export function readPlainText(file, {encoding}, report) {
   const isNumbered = headings.some(heading => heading.number !== undefined);
 
   const hymns = headings.flatMap((heading, position) => {
+    const {number, title, titleIndex} = heading;
     const {text, place} = lines[heading.index];
-    if (isNumbered && heading.number === undefined) {
+    if (isNumbered && number === undefined) {
       report.problem(
         place,
         `"${text}" needs a number, as the other hymns have`,
@@ -101,16 +80,16 @@ export function readPlainText(file, {encoding}, report) {
       return [];
     }
     const end = headings[position + 1]?.index;
-    return readHymn(
-      heading,
-      place,
-      lines.slice(heading.titleIndex + 1, end),
-      report,
-    );
+    const below = untilRule(lines.slice(titleIndex + 1, end), report);
+    return {place, number, title, ...readTypedBody(below, report)};
   });
+  const title = titleIn(fields);
   return {
     place: {file, line: 1},
-    about: readOpening(lines.slice(0, headings[0]?.index), report),
+    about: {
+      ...readOpening(lines.slice(0, headings[0]?.index), report),
+      ...(title && {title}),
+    },
     hymns,
   };
 }

@@ -1,21 +1,36 @@
 import path from 'node:path';
 
-import {isHidden, listFolder, statOf} from '../files.js';
+import {isHidden, listFolder, nameInWords, statOf} from '../files.js';
 import {groupBy} from '../groupBy.js';
 import {checkLimit, withinDepth} from '../limits.js';
+import {formatRefusal} from '../otherFormats.js';
+import {refuse} from '../report.js';
 import {readChordPro} from './chordPro.js';
 import {readOpenLyrics} from './openLyrics.js';
+import {readTextSong} from './textSong.js';
 
+const OPEN_LYRICS = /\.xml$/i;
+const CHORD_PRO = /\.(cho|chopro|chordpro|chord|crd|pro)$/i;
+const TEXT = /\.(txt|text|md|markdown)$/i;
 const READERS = [
-  [/\.xml$/i, readOpenLyrics],
-  [/\.(cho|chopro|chordpro|chord|crd|pro)$/i, readChordPro],
+  [OPEN_LYRICS, readOpenLyrics],
+  [CHORD_PRO, readChordPro],
+  [TEXT, readTextSong],
 ];
 
-const readerOf = file => READERS.find(([name]) => name.test(file))?.[1];
+const ABOUT_THE_BOOK =
+  /^_?(readme|l[eé]+me|licen[cs](e|ia)|copying|changelog|contributing|index|[ií]ndice)\./i;
+
+const NO_SONG = 'there is no text, Markdown, OpenLyrics or ChordPro song here';
 
 // A hidden "._song.xml" is what macOS leaves beside a file, and holds no song.
+const isShown = file => !isHidden({name: path.basename(file)});
+
 export const isSongFile = file =>
-  Boolean(readerOf(file)) && !isHidden({name: path.basename(file)});
+  (OPEN_LYRICS.test(file) || CHORD_PRO.test(file)) && isShown(file);
+
+const isTextSong = file =>
+  TEXT.test(file) && isShown(file) && !ABOUT_THE_BOOK.test(path.basename(file));
 
 const filesIn = folder =>
   listFolder(folder).flatMap(entry => {
@@ -26,49 +41,57 @@ const filesIn = folder =>
     return file;
   });
 
-// A song may be in several songbooks. This book is the one that most songs name.
-function withSongbookNumbers(songs, report) {
-  const named = groupBy(
-    songs.flatMap(song => song.songbooks ?? []),
-    songbook => songbook.name,
-  );
-  const share = ({name}) => named.get(name).length;
-  return songs.map(({songbooks = [], ...song}) => {
-    const [chosen] = [...songbooks].sort((a, b) => share(b) - share(a));
-    const number = chosen?.number ?? song.number;
-    const other = [song, ...songbooks].find(
-      each => each.number !== undefined && each.number !== number,
-    );
-    if (other) {
-      report.warn(song.place, `numbered ${number}, and not ${other.number}`);
+// A file's songs, or null if it is XML of another kind.
+function songsIn(file, options, report) {
+  const refusal = formatRefusal(file);
+  if (refusal) {
+    refuse({file}, refusal);
+  }
+  const [, read] = READERS.find(([name]) => name.test(file));
+  const songs = withinDepth(file, () => read(file, options, report));
+  return songs?.length === 1
+    ? [{...songs[0], fileName: nameInWords(file)}]
+    : songs;
+}
+
+// A Map from each of `files` that is meant as songs to those songs.
+function readAll(files, place, options, report) {
+  checkLimit('hymns', files.length, place);
+  const bytes = files.reduce((sum, file) => sum + statOf(file).size, 0);
+  checkLimit('bytes', bytes, place);
+  const byFile = new Map();
+  let count = 0;
+  for (const file of files) {
+    const songs = report.attempt(() => songsIn(file, options, report), []);
+    if (songs) {
+      byFile.set(file, songs);
+      checkLimit('hymns', (count += songs.length), place);
     }
-    return {...song, number};
-  });
+  }
+  return byFile;
+}
+
+// The format that most of a folder's files are in is what its owner meant.
+function whyNoSongs(files) {
+  const refusals = files.map(formatRefusal).filter(Boolean);
+  const groups = [...groupBy(refusals, refusal => refusal).values()];
+  return groups.sort((a, b) => b.length - a.length)[0]?.[0] ?? NO_SONG;
 }
 
 /** Reads a song file, or those at any depth in a folder, into a draft. */
 export function readSongFiles(source, options, report) {
   const place = {file: source};
   const files = statOf(source).isDirectory() ? filesIn(source) : [source];
-  const songFiles = files.filter(isSongFile);
-  checkLimit('hymns', songFiles.length, place);
-  const bytes = songFiles.reduce((sum, file) => sum + statOf(file).size, 0);
-  checkLimit('bytes', bytes, place);
-
-  const skipped = files.filter(file => !isSongFile(file));
-  let count = 0;
-  const songs = songFiles.flatMap(file => {
-    const read = () => readerOf(file)(file, options, report);
-    const found = report.attempt(() => withinDepth(file, read), []);
-    if (!found) {
-      skipped.push(file);
-    }
-    count += found?.length ?? 0;
-    checkLimit('hymns', count, place);
-    return found ?? [];
-  });
-  if (skipped.length === files.length) {
-    report.problem(place, 'there is no OpenLyrics or ChordPro song here');
+  const read = test => readAll(files.filter(test), place, options, report);
+  // Beside OpenLyrics or ChordPro, a text file is a note about the songs.
+  const formatted = read(isSongFile);
+  const byFile = formatted.size > 0 ? formatted : read(isTextSong);
+  if (byFile.size === 0) {
+    report.problem(place, whyNoSongs(files));
   }
-  return {place, hymns: withSongbookNumbers(songs, report), skipped};
+  return {
+    place,
+    hymns: [...byFile.values()].flat(),
+    skipped: files.filter(file => !byFile.has(file)),
+  };
 }

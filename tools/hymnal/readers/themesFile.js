@@ -9,6 +9,8 @@ const NAMED = [
   /^\[?(\p{L}\D*?)\]?()$/u,
 ];
 const BULLET = /^([-*•]|\d+[.)]) (?=\p{L})/u;
+// The break in "Navidad: 1; Pascua: 2".
+const NEXT_THEME = /(?<=[:=].*\d) ?[;,.] ?(?=\p{L}[^:=;,]*[:=])/u;
 const RANGE = /^(\d+)(?:-(\d+))?$/;
 
 const itemsOf = list =>
@@ -51,8 +53,14 @@ function rangeReader(hymns, report) {
 export function readThemesFile(file, {encoding, hymns}, report) {
   const readRange = rangeReader(hymns, report);
   const entries = [];
-  for (const {text: typed, place} of readLines(file, encoding)) {
-    const text = typed.replace(/(^| )#(?!\d).*/, '').replace(BULLET, '');
+  const lines = readLines(file, encoding).flatMap(({text: typed, place}) =>
+    typed
+      .replace(/(^| )#(?!\d).*/, '')
+      .replace(BULLET, '')
+      .split(NEXT_THEME)
+      .map(text => ({text, place})),
+  );
+  for (const {text, place} of lines) {
     const [, name, list] =
       NAMED.map(form => form.exec(text)).find(Boolean) ?? [];
     if (/^#?\d[^:]*$/.test(text) && entries.length > 0) {

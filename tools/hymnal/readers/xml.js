@@ -18,11 +18,11 @@ export function readXml(file, encoding) {
   try {
     return {root: xml().parseXml(body, {includeOffsets: true}).root, placeOf};
   } catch (error) {
+    if (!error.line) {
+      throw error;
+    }
     const [cause] = error.message.split(/ \(line \d+/);
-    refuse(
-      {file, line: above + (error.line ?? 1)},
-      `this is not valid XML: ${cause}`,
-    );
+    refuse({file, line: above + error.line}, `this is not valid XML: ${cause}`);
   }
 }
 

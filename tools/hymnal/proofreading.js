@@ -1,0 +1,84 @@
+// What looks wrong in a finished book, whatever format it came in.
+import {groupBy} from './groupBy.js';
+import {chordsIn} from './readers/chords.js';
+import {isAside} from './readers/directions.js';
+import {labelOf} from './readers/labels.js';
+
+const SHORT_WORD = /^\S{1,12}$/;
+const NUMERAL = /^[([]?(\d+|[IVX]+)([.):\]-](?!\d)|$)|^\d+ ?\p{Lu}/u;
+const LIKE_LABEL =
+  /^\P{L}*(coro|estribillo|estrofa)\b( ?[:(\d]|.*:$)|[([](coro|estribillo)[)\]]/iu;
+const LOUD_LABEL = /\b(CORO|ESTRIBILLO|ESTROFA)\b/;
+const MARKUP = /^[#@]|<\/?[a-z]+ ?\/?>|&\w+;|\p{Cc}/iu;
+const LIST_OF_HYMNS = /^(incluye|contiene|popurr[ií]|medley) ?:/i;
+const MEDLEY_TITLE = /^(melodias|popurri|medley|cadena de coros)\b/;
+
+// Two hymns may well be settings of the same words.
+const MOST_ALIKE = 2;
+const MOST_LINES = 40;
+
+function leftOver(line) {
+  const isLoud = LOUD_LABEL.test(line) && /\p{Ll}/u.test(line);
+  if (labelOf(line) || LIKE_LABEL.test(line) || isLoud) {
+    return 'a label';
+  }
+  return (
+    (NUMERAL.test(line) && 'a numeral') ||
+    (MARKUP.test(line) && 'markup') ||
+    (chordsIn(line) && 'a key or chords')
+  );
+}
+
+function lineDoubts({stanzas, chorus, chorusAfter = {}}) {
+  const texts = [...stanzas, chorus, ...Object.values(chorusAfter)];
+  const lines = texts.filter(Boolean).flatMap(text => text.split('\n'));
+  return [...new Set(lines)]
+    .filter(leftOver)
+    .map(line => `"${line}" looks like ${leftOver(line)} left in the lyrics`);
+}
+
+function stanzaDoubts({stanzas, titleFolded}) {
+  const sizes = stanzas.map(
+    text => text.split('\n').filter(line => !isAside(line)).length,
+  );
+  const [longest, second = MOST_LINES] = [...sizes].sort((a, b) => b - a);
+  const isFarLonger = longest >= 2 * second && longest >= second + 6;
+  const isMedley =
+    LIST_OF_HYMNS.test(stanzas[0]) ||
+    (MEDLEY_TITLE.test(titleFolded) && stanzas.length === 1 && longest <= 2);
+  return [
+    ...stanzas.map(
+      (text, index) =>
+        SHORT_WORD.test(text) &&
+        `stanza ${index + 1} is one short word, "${text}"`,
+    ),
+    (isFarLonger || longest > MOST_LINES) &&
+      `stanza ${sizes.indexOf(longest) + 1} has ${longest} lines, far longer than the rest; is it several?`,
+    stanzas.length > 5 &&
+      longest === 1 &&
+      'each stanza is one line; is the text double-spaced?',
+    (longest === 0 || isMedley) &&
+      'it has no lyrics of its own; is it a medley?',
+  ].filter(Boolean);
+}
+
+/** Lists the doubts about sound Hymn records. `places` maps a number to its place. */
+export function proofread(hymns, places, report) {
+  const byFirstLine = groupBy(hymns, hymn => hymn.firstLineFolded);
+  for (const hymn of hymns) {
+    const place = places.get(hymn.number);
+    for (const doubt of [...stanzaDoubts(hymn), ...lineDoubts(hymn)]) {
+      report.warn(place, `hymn ${hymn.number}: ${doubt}`);
+    }
+    if (MARKUP.test(hymn.title)) {
+      report.warn(place, `hymn ${hymn.number}: its title holds markup`);
+    }
+    const alike = byFirstLine.get(hymn.firstLineFolded);
+    if (alike.length > MOST_ALIKE) {
+      report.warn(
+        place,
+        `${alike.length} hymns have the same first line, "${alike[0].firstLine}"`,
+      );
+    }
+  }
+}

@@ -1,0 +1,96 @@
+// OpenLyrics names verses "v1", "c" and so on, and the pieces of one "v1a", "v1b".
+import {cleanLine} from '../cleanText.js';
+import {groupBy} from '../groupBy.js';
+import {checkLimit} from '../limits.js';
+import {withDirection} from './blocks.js';
+import {readHymnBody} from './hymnBody.js';
+
+const CHORUS = /^(c|coro|chorus|estribillo|refrain) ?\d*$/;
+
+// Programs disagree on whether a lone chorus is "c" or "c1".
+const wholeOf = name =>
+  name.replace(/^([a-z]\d*)[a-z]$/, '$1').replace(/^([a-z])1$/, '$1');
+
+const isPiece = name => /^[a-z]\d*[a-z]$/.test(name);
+
+// The verses in the order of `names`, then any that it omits.
+function inVerseOrder(verses, names, warn) {
+  const byName = groupBy(verses, verse => verse.name);
+  const byWhole = groupBy(verses, verse => wholeOf(verse.name));
+  const mentions = groupBy([...names.keys()], index => names[index]);
+  const ordered = names.flatMap((name, index) => {
+    const found =
+      byName.get(name) ?? (!isPiece(name) && byWhole.get(wholeOf(name)));
+    if (!found) {
+      warn(`verseOrder names "${name}", and there is no such verse`);
+      return [];
+    }
+    // Some exports call every stanza "v", and then mean the next one each time.
+    const turns = mentions.get(name);
+    return byName.get(name)?.length === turns.length
+      ? found[turns.indexOf(index)]
+      : found;
+  });
+  const sung = new Set(ordered);
+  const omitted = verses.filter(verse => !sung.has(verse));
+  omitted.forEach(({name}) =>
+    warn(`verseOrder omits "${name}", which is put last`),
+  );
+  return [...ordered, ...omitted];
+}
+
+function withPiecesJoined(blocks) {
+  const joined = [];
+  blocks.forEach((block, index) => {
+    const {name} = block.verse;
+    const before = blocks[index - 1]?.verse.name ?? '';
+    const goesOn =
+      isPiece(name) && wholeOf(before) === wholeOf(name) && before < name;
+    const last = joined.at(-1);
+    if (goesOn && (block.kind ?? last.kind) === last.kind) {
+      last.lines = last.lines.concat(withDirection(block).lines);
+    } else {
+      joined.push({...block});
+    }
+  });
+  return joined;
+}
+
+function linesOf(verse) {
+  const {name, place} = verse;
+  checkLimit('blockLength', verse.text.length, place);
+  const texts = verse.text.split('\n').map(cleanLine).filter(Boolean);
+  const opens = CHORUS.test(wholeOf(name)) && {kind: 'chorus'};
+  texts.forEach(text => checkLimit('lineLength', text.length, place));
+  return [
+    ...(opens ? [{opens, place, verse}] : []),
+    ...texts.map(text => ({text, place, verse})),
+    {closes: true},
+  ];
+}
+
+/**
+ * As readHymnBody, for a song that comes in `{name, place, text}` verses. Its
+ * `order`, if it has one, is `{names, place}`.
+ */
+export function readVerses(verses, report, order) {
+  return readHymnBody(verses.flatMap(linesOf), report, written => {
+    const blocks = written.filter(block => block.lines[0] ?? block.direction);
+    if (!order) {
+      return {blocks: withPiecesJoined(blocks)};
+    }
+    const byVerse = groupBy(blocks, block => block.verse);
+    const sung = inVerseOrder([...byVerse.keys()], order.names, cause =>
+      report.warn(order.place, cause),
+    );
+    // An order cannot place the stanzas and choruses typed inside one verse.
+    const isExact =
+      byVerse.size === blocks.length &&
+      written.every(({kind, lines}) => kind !== 'chorus' || lines.length > 0);
+    const inTurn = isExact ? sung : [...new Set(sung)];
+    return {
+      blocks: withPiecesJoined(inTurn.flatMap(verse => byVerse.get(verse))),
+      isExact,
+    };
+  });
+}
