@@ -32,7 +32,7 @@ module.exports = {
       },
       transformIgnorePatterns: [
         '/build/books/',
-        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|@reduxjs|immer|react-redux|i18n-js|make-plural))',
+        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|@reduxjs|@exodus|immer|react-redux|i18n-js|make-plural))',
       ],
     },
   ],

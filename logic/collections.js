@@ -54,3 +54,23 @@ export function withMove(numbers, from, to) {
   moved.splice(to, 0, ...moved.splice(from, 1));
   return moved;
 }
+
+/** The two stored lists as one, in which each collection has its `hymnNumbers`. */
+export function joinCollections(collections, items) {
+  const numbersOf = new Map(
+    items.map(item => [item.collectionId, item.hymnNumbers]),
+  );
+  return collections.map(collection => ({
+    ...collection,
+    hymnNumbers: numbersOf.get(collection.id) ?? [],
+  }));
+}
+
+export const splitCollections = joined => ({
+  collections: joined.map(({hymnNumbers, ...collection}) => collection),
+  items: joined.map(({id, hymnNumbers, updatedAt}) => ({
+    collectionId: id,
+    hymnNumbers,
+    updatedAt,
+  })),
+});

@@ -4,6 +4,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
 
 import {
+  joinCollections,
   uniqueName,
   withHymnsAdded,
   withMove,
@@ -30,18 +31,14 @@ export const selectCollections = createSelector(
       ? selectSaved(state, COLLECTIONS)
       : COLLECTIONS.empty,
   state => selectSaved(state, ITEMS),
-  (collections, items) => {
-    const numbersOf = new Map(
-      items.map(item => [item.collectionId, item.hymnNumbers]),
-    );
-    return collections
-      .map(({id, name}) => ({
+  (collections, items) =>
+    joinCollections(collections, items)
+      .map(({id, name, hymnNumbers}) => ({
         id,
         name,
-        hymnNumbers: (numbersOf.get(id) ?? []).filter(hasHymn),
+        hymnNumbers: hymnNumbers.filter(hasHymn),
       }))
-      .reverse();
-  },
+      .reverse(),
 );
 
 export const selectCollection = (state, id) =>

@@ -11,8 +11,10 @@ import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {LYRIC_LINE} from '../../styles/type';
+import {BackupRow} from '../shared/BackupRow';
 import {Page} from '../shared/Page';
 import {NotificationSetting} from './NotificationSetting';
+import {RestoreRow} from './RestoreRow';
 
 function TextSizeSetting() {
   const styles = useStyles();
@@ -66,6 +68,10 @@ export function SettingsPage({navigation}) {
       <ScrollView contentContainerStyle={useStyles().column}>
         <NotificationSetting />
         <TextSizeSetting />
+        <View>
+          <BackupRow testID="settings.backup" />
+          <RestoreRow />
+        </View>
         <View>
           <ClearHistorySetting />
           <MenuRow

@@ -1,0 +1,21 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-browser.js';
+
+export async function pickText(checkSize) {
+  const input = Object.assign(document.createElement('input'), {
+    hidden: true,
+    type: 'file',
+  });
+  // In the page, it cannot be collected while the picker is open.
+  document.body.append(input);
+  await new Promise(resolve => {
+    input.onchange = input.oncancel = resolve;
+    input.click();
+  });
+  input.remove();
+  const [file] = input.files;
+  if (!file) {
+    return null;
+  }
+  checkSize(file.size);
+  return legacyHookDecode(new Uint8Array(await file.arrayBuffer()));
+}
