@@ -14,7 +14,12 @@ module.exports = {
   // With a cold cache, the first test in a file also compiles the libraries.
   testTimeout: 300000,
   projects: [
-    {...shared, displayName: 'node', roots: PLAIN_NODE},
+    {
+      ...shared,
+      displayName: 'node',
+      roots: PLAIN_NODE,
+      transformIgnorePatterns: ['node_modules/(?!@exodus/bytes)'],
+    },
     {
       ...shared,
       displayName: 'app',
@@ -32,7 +37,7 @@ module.exports = {
       },
       transformIgnorePatterns: [
         '/build/books/',
-        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|@reduxjs|@exodus|immer|react-redux|i18n-js|make-plural))',
+        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|@reduxjs|@exodus/bytes|immer|react-redux|i18n-js|make-plural))',
       ],
     },
   ],

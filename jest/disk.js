@@ -18,6 +18,8 @@ export const disk = {
   get: key => JSON.parse(disk.contents()[key] ?? '{}').data,
   put: (key, data, version = 1) =>
     disk.putText(key, JSON.stringify({version, data})),
+  putAll: values =>
+    Promise.all(Object.entries(values).map(entry => disk.put(...entry))),
   putText: (key, text) => memory.setItem(key, text),
 
   fail() {

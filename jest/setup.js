@@ -23,6 +23,7 @@ jest.mock('../device/notifier', () => require('./device'));
 jest.mock('../device/player', () => require('./device'));
 jest.mock('../device/audioFiles', () => require('./device'));
 jest.mock('../device/sampleAudio', () => ({SAMPLE_AUDIO_BASE: 'audio'}));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-html-to-pdf', () => ({generatePDF: jest.fn()}));
 jest.mock('react-native-fs', () => ({
@@ -30,6 +31,7 @@ jest.mock('react-native-fs', () => ({
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+  writeFile: jest.fn(),
 }));
 
 // The stack navigator and the draggable list use InteractionManager, and React

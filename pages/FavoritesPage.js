@@ -28,6 +28,7 @@ export function FavoritesPage() {
           numbers={numbers}
           renderItem={({item}) => (
             <RemovableRow
+              list="favorites"
               listID="favorites"
               number={item}
               onRemove={() => dispatch(removeFavorite(item))}

@@ -117,3 +117,22 @@ test('favorites are newest first, open into Recent, and can be removed', async (
   await tap('tab.home');
   expect(recent()).toEqual([2, 1]);
 });
+
+test('the heart unfavorites too', async () => {
+  await openHymn(2);
+  await tap('hymn.favorite', 'hymn.favorite');
+  expect(disk.get('favorites')).toEqual([]);
+});
+
+test('a new collection made from a hymn holds that hymn', async () => {
+  await openHymn(2);
+  await tap('hymn.addToCollection', 'addTo.new');
+  await type('name.input', 'Retiro');
+  await tap(
+    'name.save',
+    'nav.back',
+    'tab.collections',
+    'collections.collection.1',
+  );
+  expect(order()).toEqual([2]);
+});

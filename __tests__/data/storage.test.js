@@ -34,6 +34,31 @@ test('damaged text that cannot be set aside is not replaced', async () => {
   expect(disk.contents().history).toBe('half a val');
 });
 
+test('on a full disk, what is readable still shows, and is set aside only once', async () => {
+  const text = JSON.stringify({version: 1, data: historyOf(1, 2)}).slice(0, -1);
+  await disk.putText('history', text);
+  disk.beforeWrite = disk.fail;
+  await launch();
+  expect(recent()).toEqual([1, 2]);
+  disk.beforeWrite = key => key === 'history' && disk.fail();
+  await visit(12);
+  disk.beforeWrite = null;
+  await visit(45);
+  expect(recent()).toEqual([45, 1, 2]);
+  expect(setAside()).toEqual([text]);
+});
+
+test("damage is named, and only when the data is the user's", async () => {
+  await disk.putText('validatedBook', '{');
+  await launch();
+  expect(screen.queryByTestId('notice')).toBeNull();
+  await disk.putAll({favorites: 7, collections: 7, items: 7});
+  await relaunch();
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /in: Favorites, Collections\./,
+  );
+});
+
 test('sound settings survive a damaged one', async () => {
   await disk.put('settings', {fontSize: 'XL', notifyTime: '25:61'});
   await launch();
@@ -68,7 +93,7 @@ test('a failed read blocks writes until a read succeeds', async () => {
 });
 
 describe('a record', () => {
-  const record = {key: 'trial', isIntact: () => true, salvage: data => data};
+  const record = {key: 'trial', salvage: data => data};
 
   test('is upgraded one step at a time from its stored version', async () => {
     const upgrades = [data => `${data} two`, data => `${data} three`];

@@ -59,6 +59,15 @@ test('a blank name, a repeated hymn and a 201st are refused', () => {
   );
 });
 
+test('a name with nothing to see is blank, but a joined emoji is a name', () => {
+  for (const unseen of ['\u200b', ' \u200d\u2060\ufeff ', '\u3164\xad\ufe0f']) {
+    expect(refusalOf(() => uniqueName(unseen, []))).toBe(
+      'collections.needsName',
+    );
+  }
+  expect(uniqueName('👩\u200d👧', [])).toBe('👩\u200d👧');
+});
+
 test('a drag moves one hymn, and those that the book lacks keep their places', () => {
   const stored = upTo(12);
   const shownHymns = fc.subarray(stored, {minLength: 1});

@@ -1,23 +1,28 @@
 import {screen} from '@testing-library/react-native';
 import book from 'bundled-book';
 import {Linking} from 'react-native';
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
 
-import {launch, relaunch, tapText} from '../../jest/app';
+import {launch, relaunch, tap, tapText} from '../../jest/app';
 import {disk} from '../../jest/disk';
+import {noteOn} from '../../tools/book/userData';
 
 const soundLeaves = [...book.leaves];
 afterEach(() => book.leaves.splice(0, Infinity, ...soundLeaves));
 
+const rewriteTexts = rewrite =>
+  soundLeaves.forEach((leaf, index) => {
+    book.leaves[index] = () => leaf().map(rewrite);
+  });
+
 /** Empties the stanzas of one hymn, or of all of them. */
 function damage(number) {
-  const broken = text => {
+  rewriteTexts(text => {
     const hymn = text.includes('"stanzas"') && JSON.parse(text);
     return hymn && [hymn.number, undefined].includes(number)
       ? JSON.stringify({...hymn, stanzas: []})
       : text;
-  };
-  soundLeaves.forEach((leaf, index) => {
-    book.leaves[index] = () => leaf().map(broken);
   });
 }
 
@@ -48,3 +53,21 @@ test('a book is validated once, and again when it changes', async () => {
   await relaunch();
   expect(screen.getByText('Reinstall the app')).toBeVisible();
 });
+
+test.each([
+  ['one hymn', '"number":645'],
+  ['every text', ''],
+])(
+  'where %s does not parse, the screen warns and saves a copy',
+  async (_, mark) => {
+    rewriteTexts(text => (text.includes(mark) ? text.slice(0, -1) : text));
+    console.error.mockImplementation(() => {});
+    await disk.putAll(noteOn(1, 'En Sol'));
+    await launch();
+    expect(screen.getByText(/Reinstalling erases/)).toBeVisible();
+    await tap('damagedBook.backup', 'backup.withNotes');
+    const [path, base64] = RNFS.writeFile.mock.lastCall;
+    expect(Buffer.from(base64, 'base64').toString()).toContain('En Sol');
+    expect(Share.open.mock.lastCall[0].url).toBe(`file://${path}`);
+  },
+);

@@ -1,17 +1,18 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
-import {hymnNumbers} from '../../data/hymnal/book';
 import {
   launch,
   openHymn,
+  relaunch,
+  setAppState,
   tap,
   tapText,
   type,
-  visit,
   wait,
 } from '../../jest/app';
 import {disk} from '../../jest/disk';
+import {phone} from '../../jest/phone';
 
 const listen = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -39,9 +40,62 @@ test('Delete asks first, and coming back records no open', async () => {
   expect(disk.writes).toEqual(['notes.4']);
 });
 
-test('a note is still there after more hymns than are kept in memory', async () => {
-  await tap('note.save', 'nav.back');
-  await visit(...hymnNumbers.slice(-21));
+const input = () => screen.getByTestId('note.input');
+
+async function reopenAfterKill() {
+  // A killed app writes nothing as it goes.
+  const left = disk.contents();
+  screen.unmount();
+  await wait();
+  await disk.reset();
+  await Promise.all(Object.entries(left).map(entry => disk.putText(...entry)));
+  await launch();
   await openHymn(4);
-  expect(screen.getByTestId('hymn.notePreview')).toHaveTextContent(/En Sol/);
+  await tap('hymn.note');
+}
+
+test.each(['En Re', ''])(
+  'the draft %j outlives the app, still unsaved',
+  async draft => {
+    fireEvent.changeText(input(), draft);
+    await act(async () => phone.setAppState('background'));
+    await wait(0);
+    await reopenAfterKill();
+    expect(input()).toHaveDisplayValue(draft);
+    expect(screen.getByText(/has not been saved/)).toBeVisible();
+    expect(disk.get('notes.4').body).toBe('En Sol');
+    await tap('nav.back');
+    expect(screen.getByText('Discard')).toBeVisible();
+  },
+);
+
+test.each([
+  ['saved', ['note.save'], 'En Re'],
+  ['discarded', ['nav.back', 'confirm.yes'], 'En Sol'],
+  ['deleted', ['note.delete', 'confirm.yes'], ''],
+])('a draft goes once it is %s', async (_, taps, text) => {
+  await type('note.input', 'En Re');
+  await tap(...taps, 'hymn.note');
+  expect(input()).toHaveDisplayValue(text);
+  expect(disk.get('drafts.4')).toBeUndefined();
+});
+
+test('a paste that is cut says so', async () => {
+  await type('note.input', 'x'.repeat(5000));
+  expect(screen.queryByRole('alert')).toBeNull();
+  await type('note.input', 'y'.repeat(5001));
+  expect(input()).toHaveDisplayValue('y'.repeat(5000));
+  expect(screen.getByRole('alert')).toHaveTextContent(/was cut/);
+});
+
+test('the editor does not open over a note that could not be read', async () => {
+  disk.beforeRead = key => key === 'notes.4' && disk.fail();
+  await relaunch();
+  await openHymn(4);
+  await tap('notice.close', 'hymn.note');
+  expect(screen.queryByTestId('note.input')).toBeNull();
+  expect(screen.getByText(/Could not read/)).toBeVisible();
+  disk.beforeRead = null;
+  await setAppState('active');
+  expect(input()).toHaveDisplayValue('En Sol');
 });

@@ -18,6 +18,8 @@ import {
 const FORMAT = 'himnario-copia';
 const VERSION = 1;
 export const LARGEST_COPY_BYTES = 20 * 1024 * 1024;
+// Each note is a write of its own, and no hymnal has this many hymns.
+const MOST_NOTES = 10000;
 
 // What a decoder leaves where bytes were not in the encoding that it expected.
 const LOST_LETTER = '\ufffd';
@@ -56,6 +58,9 @@ export function unpackCopy(text) {
   }
   if (text.includes(LOST_LETTER)) {
     throw new Refusal('restore.encoding');
+  }
+  if (file.notes?.length > MOST_NOTES) {
+    throw new Refusal('storage.tooLarge');
   }
 
   // What storage would refuse as too large is refused before anything changes.

@@ -19,13 +19,16 @@ export function wrap(record, data) {
 
 const MOST_REPAIRS = 10;
 
+// A number at the very end may have been cut, and hymn 12 is not hymn 123. A
+// string cut after punctuation would be repaired by ending it at its first comma.
+const DOUBTFUL_END = /(\d{1,16}|[\s,:/+()[\]{}]{1,16})$/;
+
 /** Where the text is past repair, this gives what comes before that point. */
 function parseDamaged(text) {
   let readable = text;
   for (let tries = 0; tries < MOST_REPAIRS; tries++) {
     try {
-      // A number at the very end may have been cut, and hymn 12 is not hymn 123.
-      return JSON.parse(jsonrepair(readable.replace(/\d{1,16}$/, '')));
+      return JSON.parse(jsonrepair(readable.replace(DOUBTFUL_END, '')));
     } catch ({position = Infinity}) {
       readable = readable.slice(0, Math.min(position, readable.length - 1));
     }

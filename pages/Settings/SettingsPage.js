@@ -14,6 +14,7 @@ import {LYRIC_LINE} from '../../styles/type';
 import {BackupRow} from '../shared/BackupRow';
 import {Page} from '../shared/Page';
 import {NotificationSetting} from './NotificationSetting';
+import {OfflineSetting} from './OfflineSetting';
 import {RestoreRow} from './RestoreRow';
 
 function TextSizeSetting() {
@@ -68,6 +69,7 @@ export function SettingsPage({navigation}) {
       <ScrollView contentContainerStyle={useStyles().column}>
         <NotificationSetting />
         <TextSizeSetting />
+        <OfflineSetting />
         <View>
           <BackupRow testID="settings.backup" />
           <RestoreRow />

@@ -1,0 +1,92 @@
+import {unwrap, wrap} from '../../data/storage/envelope';
+import {
+  COLLECTIONS,
+  FAVORITES,
+  HISTORY,
+  ITEMS,
+  noteRecord,
+  SETTINGS,
+} from '../../data/storage/records';
+import {collectionsOf, favoritesOf, historyOf} from '../../tools/book/userData';
+
+const NOTE = noteRecord(1);
+const reread = (record, data) => unwrap(record, wrap(record, data));
+const cutsOf = text => Array.from(text, (_, length) => text.slice(0, length));
+
+const {collections, items} = collectionsOf({
+  'Culto, "a" [1]': [123, 45],
+  Retiro: [678, 9],
+});
+
+test.each([
+  [FAVORITES, favoritesOf(123, 45, 678)],
+  [HISTORY, historyOf(123, 45, 678)],
+  [COLLECTIONS, collections],
+  [ITEMS, items],
+])(
+  'list %# cut anywhere keeps each whole entry, and invents no hymn',
+  (record, entries) => {
+    for (const cut of cutsOf(wrap(record, entries))) {
+      const whole = entries.filter(entry =>
+        cut.includes(JSON.stringify(entry)),
+      );
+      const {value, wasDamaged} = unwrap(record, cut);
+      expect([cut, wasDamaged, value.slice(0, whole.length)]).toEqual([
+        cut,
+        true,
+        whole,
+      ]);
+      const numbers = value.flatMap(
+        entry => entry.hymnNumbers ?? entry.hymnNumber ?? [],
+      );
+      expect([123, 45, 678, 9]).toEqual(expect.arrayContaining(numbers));
+    }
+  },
+);
+
+test('a note cut anywhere keeps its words up to the cut', () => {
+  const body = 'En Sol, lento: [coro] "dos" veces,\ny {fin} Juan 3:16 / amén';
+  const text = wrap(NOTE, {body, updatedAt: '2027-01-03'});
+  const start = text.indexOf('En');
+  const lettersOf = words => words.replace(/\\n|[^a-zé]/gi, '');
+  for (const cut of cutsOf(text).slice(start + 1)) {
+    const kept = lettersOf(cut.slice(start, text.indexOf('","upd')));
+    expect([cut, lettersOf(unwrap(NOTE, cut).value?.body ?? '')]).toEqual([
+      cut,
+      kept,
+    ]);
+  }
+});
+
+test('a bad or repeated number costs only itself', () => {
+  const {value, wasDamaged} = reread(ITEMS, [
+    {...items[0], hymnNumbers: [3, 'x', 1, 3, -2, 2]},
+  ]);
+  expect([value[0].hymnNumbers, wasDamaged]).toEqual([[3, 1, 2], true]);
+});
+
+test('a missing date or a malformed place costs only itself', () => {
+  expect(reread(NOTE, {body: 'En Sol'}).value.body).toBe('En Sol');
+  expect(reread(FAVORITES, [{hymnNumber: 4}]).value).toMatchObject([
+    {hymnNumber: 4},
+  ]);
+  const [entry] = historyOf(4);
+  const place = {leftAt: entry.openedAt, list: 7};
+  expect(reread(HISTORY, [{...entry, place}]).value).toEqual([entry]);
+});
+
+test('settings from a version with fewer or more of them are not damaged', () => {
+  expect(reread(SETTINGS, {fontSize: 'L', later: 1})).toEqual({
+    value: {...SETTINGS.empty, fontSize: 'L', later: 1},
+    wasDamaged: false,
+  });
+});
+
+test('an upgrade that throws on one entry still brings the others', () => {
+  const upgrades = [list => list.map(old => ({hymnNumber: old.hymn.number}))];
+  const text = wrap(FAVORITES, [{hymn: {number: 1}}, {}, {hymn: {number: 2}}]);
+  expect(unwrap({...FAVORITES, upgrades}, text)).toMatchObject({
+    value: [{hymnNumber: 1}, {hymnNumber: 2}],
+    wasDamaged: true,
+  });
+});
