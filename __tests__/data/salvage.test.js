@@ -44,6 +44,17 @@ test.each([
   },
 );
 
+test('one wrong character costs at most the entries on either side of it', () => {
+  const text = wrap(FAVORITES, favoritesOf(1, 2, 3, 4, 5, 6));
+  for (const start of cutsOf(text)) {
+    for (const wrong of ['', '\0', '"', '{', ']', ':', 'x']) {
+      const damaged = start + wrong + text.slice(start.length + 1);
+      const kept = unwrap(FAVORITES, damaged).value;
+      expect([damaged, kept.length >= 4]).toEqual([damaged, true]);
+    }
+  }
+});
+
 test('a note cut anywhere keeps its words up to the cut', () => {
   const body = 'En Sol, lento: [coro] "dos" veces,\ny {fin} Juan 3:16 / amén';
   const text = wrap(NOTE, {body, updatedAt: '2027-01-03'});

@@ -17,14 +17,22 @@ export function wrap(record, data) {
   return text;
 }
 
+function parseWhole(text) {
+  const stored = JSON.parse(text);
+  if (stored.data === undefined) {
+    throw new SyntaxError('The data is missing');
+  }
+  return stored;
+}
+
 const MOST_REPAIRS = 10;
 
 // A number at the very end may have been cut, and hymn 12 is not hymn 123. A
 // string cut after punctuation would be repaired by ending it at its first comma.
-const DOUBTFUL_END = /(\d{1,16}|[\s,:/+()[\]{}]{1,16})$/;
+const DOUBTFUL_END = /[\s,:"\\/+()[\]{}]{0,16}\d{0,16}$/;
 
 /** Where the text is past repair, this gives what comes before that point. */
-function parseDamaged(text) {
+function parseRepaired(text) {
   let readable = text;
   for (let tries = 0; tries < MOST_REPAIRS; tries++) {
     try {
@@ -33,6 +41,16 @@ function parseDamaged(text) {
       readable = readable.slice(0, Math.min(position, readable.length - 1));
     }
   }
+}
+
+/** A list's entries are repaired one by one, so that none can spoil the next. */
+function parseDamaged(record, text) {
+  if (!Array.isArray(record.empty)) {
+    return parseRepaired(text);
+  }
+  // A quote inside a string is escaped, so only an entry starts like this.
+  const [head, ...entries] = text.split(/[[,](?=\{"\w)/);
+  return {...parseRepaired(head), data: entries.map(parseRepaired).flat()};
 }
 
 /** Gives `{value, wasDamaged}`: all that is readable, in today's format. */
@@ -57,8 +75,8 @@ export function unwrap(record, text) {
     );
 
   const stored = orElse(
-    () => JSON.parse(text),
-    () => parseDamaged(text),
+    () => parseWhole(text),
+    () => parseDamaged(record, text),
   );
   const hasVersion = Number.isInteger(stored?.version) && stored.version > 0;
   const version = hasVersion ? stored.version : versionOf(record);
