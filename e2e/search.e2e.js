@@ -1,4 +1,5 @@
 import {expect, test} from './support/app.js';
+import {BOOKS} from './support/books.js';
 
 test.use({book: 'generated'});
 
@@ -19,10 +20,7 @@ test('Enter opens a number, and on return the next number replaces it', async ({
   await app.launch();
   await app.tap('tab.search');
   await expect(field).toBeFocused();
-  await expect(field).toHaveAttribute(
-    'placeholder',
-    'Número, título o primera línea',
-  );
+  await expect(field).toHaveAttribute('placeholder', 'Número, título o letra');
   await page.keyboard.type('45', {delay: 50});
   await page.keyboard.press('Enter');
   await app.expectHymn(45);
@@ -46,4 +44,44 @@ test('Back returns to the list where it was left', async ({app}) => {
   await app.tap('search.row.30', 'nav.back');
   expect(offset).toBeGreaterThan(1000);
   await expect(list).toHaveJSProperty('scrollTop', offset);
+});
+
+test.describe('the index of the lyrics', () => {
+  // A service worker would fetch the index by itself, out of the test's sight.
+  test.use({book: 'sample', serviceWorkers: 'block'});
+  const INDEX = /\/words\.\w+\.json$/;
+  const hymn = BOOKS.sample().hymns.find(({number}) => number === 45);
+  const line = hymn.chorus.split('\n')[1];
+
+  test('is fetched by the first words, and titles do not wait for it', async ({
+    app,
+    page,
+  }) => {
+    const held = [];
+    await page.route(INDEX, route => held.push(route));
+    await app.launch();
+    await app.search('300');
+    await app.expectShown('search.row', [300]);
+    expect(held).toHaveLength(0);
+
+    await app.byId('search.input').fill(hymn.title);
+    await app.expectShown('search.row', [45]);
+    await app.byId('search.input').fill(line);
+    await expect(app.text('Buscando en las letras…')).toBeVisible();
+    expect(held).toHaveLength(1);
+    await held[0].continue();
+    await expect(app.byId('search.row.45')).toContainText(`Coro: ${line}`);
+  });
+
+  test('says so when it cannot be fetched, and the next key tries again', async ({
+    app,
+    page,
+  }) => {
+    await page.route(INDEX, route => route.abort(), {times: 1});
+    await app.launch();
+    await app.search(line);
+    await expect(app.byId('search.list')).toContainText('Conéctese a internet');
+    await page.keyboard.press('Space');
+    await expect(app.byId('search.row.45')).toContainText(`Coro: ${line}`);
+  });
 });

@@ -1,77 +1,292 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
 import fc from 'fast-check';
 
 import {fold} from '../../logic/fold.js';
-import {
-  createSearch,
-  numberInQuery,
-  searchableText,
-} from '../../logic/search.js';
+import {excerptOf} from '../../logic/search/excerpt.js';
+import {headingsText} from '../../logic/search/headings.js';
+import {createSearch} from '../../logic/search/search.js';
+import {readWordIndex, wordIndexText} from '../../logic/search/wordIndex.js';
+import {qualityOf, rememberedQueries} from '../../tools/bench/searchQueries.js';
 import {generateBook} from '../../tools/book/generate.js';
+import {sampleBook} from '../../tools/book/sample.js';
+import {importBook} from '../../tools/hymnal/importBook.js';
+import {REAL_BOOKS} from '../../tools/paths.cjs';
 
-const hymns = generateBook(1300).hymns.filter(({number}) => number % 7 !== 0);
+const marked = spans =>
+  spans?.map(({text, isMatch}) => (isMatch ? `[${text}]` : text)).join('');
 
-const newSearch = () =>
-  createSearch(
-    hymns.map(hymn => hymn.number),
-    searchableText(hymns),
-  );
-
-/** The rule, written the slow and obvious way. */
-function expectedFor(query) {
-  const text = fold(query);
-  const tiers = /^\d+$/.test(text)
-    ? [h => String(h.number) === text, h => String(h.number).startsWith(text)]
-    : [
-        h => h.titleFolded.startsWith(text),
-        h => h.titleFolded.includes(text) || h.firstLineFolded.includes(text),
+/** `find` gives numbers, and `row` the title, part and line of the first. */
+function searchOf({hymns}, wordIndex = readWordIndex(wordIndexText(hymns))) {
+  const numbers = hymns.map(hymn => hymn.number);
+  const search = createSearch(numbers, headingsText(hymns));
+  return {
+    find: query => [...search(query, wordIndex).keys()],
+    row(query) {
+      const [[number, why]] = search(query, wordIndex);
+      const {title, part, line} = excerptOf(
+        hymns[numbers.indexOf(number)],
+        why,
+      );
+      return [
+        marked(title),
+        part?.kind === 'stanza' ? `stanza ${part.index}` : part?.kind,
+        marked(line),
       ];
-  return [...new Set(tiers.flatMap(tier => hymns.filter(tier)))].map(
-    hymn => hymn.number,
-  );
+    },
+  };
 }
 
-test('typing and deleting any text gives what the rule gives', () => {
-  const phrase = fc.oneof(
-    fc.constantFrom(...hymns.flatMap(hymn => [hymn.title, hymn.firstLine])),
-    fc.integer({min: 1, max: 20000}).map(String),
-  );
-  fc.assert(
-    fc.property(
-      fc.array(fc.tuple(phrase, fc.nat(8)), {maxLength: 3}),
-      typed => {
-        const search = newSearch();
-        for (const [text, start] of typed) {
-          const from = /^\d/.test(text) ? 0 : start;
-          for (const length of [1, 2, 3, 4, 9, 14, 9, 3, 0]) {
-            const query = text.slice(from, from + length);
-            expect(search(query).join()).toBe(expectedFor(query).join());
-          }
-        }
+function hymnOf(number, title, stanzas, more) {
+  const [firstLine] = stanzas[0].split('\n');
+  const [titleFolded, firstLineFolded] = [title, firstLine].map(fold);
+  return {
+    number,
+    title,
+    titleFolded,
+    firstLine,
+    firstLineFolded,
+    stanzas,
+    ...more,
+  };
+}
+
+const SMALL_BOOK = {
+  hymns: [
+    hymnOf(1, 'Mi defensa', [
+      'Torre alta es mi defensa',
+      "Brilla do'quier su luz",
+    ]),
+    hymnOf(2, 'Ando por fe', ['¡Ando, por FÉ!\nsin ver la orilla']),
+    hymnOf(3, 'Feliz mañana', ['¡Santo! ¡Santo! canta el alba']),
+    hymnOf(
+      45,
+      'La barca',
+      ['Cruza la barca el lago', 'Los ángeles vigilan\nhasta llegar al cielo'],
+      {
+        chorus: 'Rema, rema sin temor,\nque el puerto cerca está',
+        chorusAfter: {2: 'Echa el ancla y descansa'},
       },
     ),
-    {seed: 45, numRuns: 150},
+    hymnOf(450, 'Cerca del puerto', [
+      'Está la noche que el viento\ndeja sin voz ni temor',
+    ]),
+  ],
+};
+
+describe('on a small book', () => {
+  const {find, row} = searchOf(SMALL_BOOK);
+
+  test.each([
+    '45',
+    '045',
+    '#45',
+    '45.',
+    ' himno 45',
+    'Himno #45',
+    'No. 45',
+    'No.45',
+    'Nº 45',
+    'N.° 45',
+    'número 45',
+    'himno núm. 45',
+  ])('%j means 45', query => {
+    expect(find(query)).toEqual([45, 450]);
+  });
+
+  test('a number leads the words after it only if they are of its hymn', () => {
+    expect(find('puerto')).toEqual([450, 45]);
+    expect(find('45 puerto')).toEqual([45, 450]);
+    expect(find('45.La barca')).toEqual([45]);
+    expect(find('3 La barca')).toEqual([45]);
+  });
+
+  test('a title that starts so, then a whole word, then part of a word', () => {
+    expect(find('fe')).toEqual([3, 2, 1]);
+  });
+
+  test.each([
+    ['a line break', 'vigilan hasta llegar', 45],
+    ['words out of order', 'vigilan los ángeles', 45],
+    ['a missing word', 'hasta al cielo', 45],
+    ['a wrong word', 'los ángeles cuidan hasta llegar', 45],
+    ['a dropped letter', 'ángles vigilan', 45],
+    ['swapped letters', 'ángeles viiglan', 45],
+    ['a slip that spells another word', 'torre alba', 1],
+    ['a missed space', 'ángelesvigilan hasta', 45],
+    ['spelling by ear', 'anjeles bijilan asta yegar al sielo', 45],
+    ['an unfinished word', 'los áng', 45],
+    ['words far apart', 'lago ángeles', 45],
+    ['a comma with no space', 'santo,santo', 3],
+    ['an apostrophe', "do'quier", 1],
+    ['no apostrophe', 'doquier', 1],
+    ['a changed chorus', 'echa el ancla', 45],
+    ['emoji', '🙏 ángeles🎵', 45],
+    [
+      'a pasted paragraph',
+      `${SMALL_BOOK.hymns[3].stanzas.join('\n')} ${'y más '.repeat(900)}`,
+      45,
+    ],
+  ])('a match survives %s', (_, query, number) => {
+    expect(find(query)[0]).toBe(number);
+  });
+
+  test('a whole phrase beats the same words scattered', () => {
+    expect(find('que el puerto cerca está')[0]).toBe(45);
+    expect(find('sin temor')).toEqual([45, 450]);
+  });
+
+  test.each([
+    'horario del autobús',
+    'zzz',
+    '🙏',
+    '(x+)+$[',
+    'constructor',
+    '9'.repeat(400),
+  ])('unrelated query %# finds nothing', query => {
+    expect(find(query)).toEqual([]);
+  });
+
+  test.each(['¡¿', '   ', '0', '.*'])('%j lists the whole book', query => {
+    expect(find(query)).toEqual([1, 2, 3, 45, 450]);
+  });
+
+  test('numbers, titles and first lines need no index', () => {
+    const bare = searchOf(SMALL_BOOK, null);
+    expect(['45', 'barca', 'santo,santo', 'ancla'].map(bare.find)).toEqual([
+      [45, 450],
+      [45],
+      [3],
+      [],
+    ]);
+  });
+
+  test.each([
+    ['45', 'La barca', undefined, 'Cruza la barca el lago'],
+    ['2', 'Ando por fe', undefined, undefined],
+    ['la bar', '[La barca]', undefined, 'Cruza la barca el lago'],
+    [
+      'santo canta',
+      'Feliz mañana',
+      'stanza 1',
+      '¡Santo! ¡[Santo! canta] el alba',
+    ],
+    ['rema rema', 'La barca', 'chorus', '[Rema, rema] sin temor,'],
+    [
+      'bijilan asta',
+      'La barca',
+      'stanza 2',
+      'Los ángeles [vigilan] / [hasta] llegar al cielo',
+    ],
+    ['fe ando', '[Ando] por [fe]', undefined, undefined],
+  ])('the row for %j shows why', (query, ...shown) => {
+    expect(row(query)).toEqual(shown);
+  });
+});
+
+test('every match by number, title or first line is there, above all others', () => {
+  const hymns = generateBook(500).hymns.filter(({number}) => number % 7 !== 0);
+  const {find} = searchOf({hymns});
+
+  // The rule, written the slow and obvious way.
+  function required(text) {
+    const fields = h => [h.titleFolded, h.firstLineFolded];
+    const tiers = /^\d+$/.test(text)
+      ? [h => String(h.number) === text, h => String(h.number).startsWith(text)]
+      : [
+          h => h.titleFolded.startsWith(text),
+          h => fields(h).some(field => ` ${field} `.includes(` ${text} `)),
+          h => fields(h).some(field => field.includes(text)),
+        ];
+    return [...new Set(tiers.flatMap(tier => hymns.filter(tier)))].map(
+      hymn => hymn.number,
+    );
+  }
+
+  const heading = fc.constantFrom(
+    ...hymns.flatMap(hymn => [hymn.title, hymn.firstLine]),
+  );
+  const query = fc.oneof(
+    fc
+      .tuple(heading, fc.nat(8), fc.nat(20))
+      .map(([text, start, length]) => text.slice(start, start + length)),
+    fc.integer({min: 1, max: 600}).map(String),
+  );
+  fc.assert(
+    fc.property(query, text => {
+      const expected = required(fold(text));
+      expect(find(text).slice(0, expected.length).join()).toBe(expected.join());
+    }),
+    {seed: 45, numRuns: 600, endOnFailure: true},
   );
 });
 
-test.each(['45', '045', '#45', '45.', ' himno 45', 'Himno #45'])(
-  '%j means 45',
-  query => {
-    expect(numberInQuery(query)).toBe(45);
-    expect(newSearch()(query).slice(0, 3)).toEqual([45, 450, 451]);
-  },
-);
+function expectRememberedWordsToFind(book) {
+  const {first, inFive} = qualityOf(
+    searchOf(book).find,
+    rememberedQueries(book, 400, 7),
+  );
+  expect(first).toBeGreaterThanOrEqual(95);
+  expect(inFive).toBeGreaterThanOrEqual(99);
+}
 
-test.each(['¡¿', '   ', '0'])('%j lists the whole book', query => {
-  expect(newSearch()(query)).toHaveLength(hymns.length);
+test('misremembered words find their hymn in the sample', () => {
+  expectRememberedWordsToFind(sampleBook());
 });
 
-test('a query does not match across a title and its first line', () => {
-  const {number, title, firstLine} = hymns[0];
-  expect(newSearch()(title)).toContain(number);
-  expect(newSearch()(`${title} ${firstLine}`)).toEqual([]);
-  expect(newSearch()(`${title}\t${firstLine}`)).toEqual([]);
-});
+(existsSync(REAL_BOOKS) ? describe : describe.skip)('on the real book', () => {
+  const fiveWords = text => text.split(/\s+/).slice(0, 5).join(' ');
+  let book, find, row;
+  beforeAll(() => {
+    ({book} = importBook(
+      path.join(REAL_BOOKS, 'text/himnario-majestuoso.txt'),
+    ));
+    ({find, row} = searchOf(book));
+  });
 
-test('a number too long to be one finds nothing', () => {
-  expect(newSearch()('9'.repeat(400))).toEqual([]);
+  test('misremembered words find their hymn', () => {
+    expectRememberedWordsToFind(book);
+  });
+
+  test("the start of 31's chorus puts it first, and its row shows that line", () => {
+    const {chorus} = book.hymns[30];
+    const [, part, line] = row(fiveWords(chorus));
+    expect(find(fiveWords(chorus))[0]).toBe(31);
+    expect([part, fold(line)]).toEqual(['chorus', fold(chorus.split('\n')[0])]);
+  });
+
+  test("words that run past hymn 1's first line put it first", () => {
+    expect(find(fiveWords(book.hymns[0].stanzas[0]))[0]).toBe(1);
+  });
+
+  test.each(['fe', 'pan'])('%j as a word comes before it inside one', word => {
+    const kinds = find(word).map(number => {
+      const {titleFolded, firstLineFolded} = book.hymns[number - 1];
+      const text = ` ${titleFolded} ${firstLineFolded} `;
+      return [
+        titleFolded.startsWith(word),
+        text.includes(` ${word} `),
+        text.includes(word),
+        true,
+      ].indexOf(true);
+    });
+    expect(kinds).toEqual(expect.arrayContaining([1, 2, 3]));
+    expect(kinds).toEqual([...kinds].sort());
+  });
+
+  test.each([
+    ['gracia sublime', 139],
+    ['grande fidelidad', 102],
+    ['sublime grasia', 139],
+  ])('%j has %i among the first three', (query, number) => {
+    expect(find(query).slice(0, 3)).toContain(number);
+  });
+
+  test.each(['horario del autobús', 'horario', 'precio de la gasolina', 'zzz'])(
+    '%j finds nothing',
+    query => {
+      expect(find(query)).toEqual([]);
+    },
+  );
 });

@@ -1,19 +1,94 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Keyboard, StyleSheet, TextInput} from 'react-native';
 
-import {getHymn} from '../../data/hymnal/book';
-import {launch, numbersShown, search, tapText, wait} from '../../jest/app';
+import {getHymn, hymnNumbers} from '../../data/hymnal/book';
+import {
+  launch,
+  numbersShown,
+  search,
+  tap,
+  tapText,
+  type,
+  wait,
+} from '../../jest/app';
 
 const rows = () => numbersShown('search.row');
+const row = number => screen.getByTestId(`search.row.${number}`);
+const field = () => screen.getByTestId('search.input');
 
 beforeEach(launch);
 
-test('an empty query lists the book in number order, with first lines', async () => {
+test('an empty query lists the book in number order', async () => {
   await search('');
-  const {title, firstLine} = getHymn(3);
   expect(rows().slice(0, 12)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
-  expect(screen.getByTestId('search.row.3')).toHaveTextContent(
-    `3${title}${firstLine}`,
+});
+
+test('a row has its first line, unless that repeats the title', async () => {
+  const hymns = hymnNumbers.map(getHymn);
+  const same = hymns.find(
+    h => h.titleFolded === h.firstLineFolded && h.title !== h.firstLine,
   );
+  const other = hymns.find(h => h.titleFolded[0] !== h.firstLineFolded[0]);
+  await search(String(same.number));
+  expect(row(same.number)).toHaveTextContent(`${same.number}${same.title}`);
+  await search(String(other.number));
+  expect(row(other.number)).toHaveTextContent(
+    `${other.number}${other.title}${other.firstLine}`,
+  );
+});
+
+test('rows and the field grow with the text size', async () => {
+  const {title} = getHymn(45);
+  const sizes = () =>
+    [
+      field(),
+      within(row(45)).getByText(title),
+      within(row(45)).getByText('45'),
+    ].map(({props}) => StyleSheet.flatten(props.style).fontSize);
+  await search('45');
+  expect(sizes()).toEqual([19, 19, 26]);
+  await tap('search.row.45', 'hymn.fontSize', 'hymn.fontSize', 'nav.back');
+  expect(sizes()).toEqual([25, 28, 32]);
+});
+
+test.each([
+  ['Coro', getHymn(45).chorus],
+  ['Stanza 3', getHymn(45).stanzas[2]],
+])('words of the lyrics show their line, marked %j', async (label, text) => {
+  const line = text.split('\n')[1];
+  await search(line);
+  expect(rows()[0]).toBe(45);
+  expect(within(row(45)).getByText(`${label}: ${line}`)).toBeVisible();
+  expect(within(row(45)).getByTestId('match')).toBeVisible();
+});
+
+test('a number that the book lacks is no hymn', () => {
+  expect([0, 44, 9999].map(getHymn)).toEqual([undefined, undefined, undefined]);
+});
+
+test('dragging the list puts the keyboard away', async () => {
+  await search('');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  fireEvent(screen.getByTestId('search.list'), 'scrollBeginDrag');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('focus selects the old query once, and never what is typed after it', async () => {
+  const render = TextInput.prototype.render;
+  const selections = [];
+  jest.spyOn(TextInput.prototype, 'render').mockImplementation(function () {
+    selections.push(this.props.selection);
+    return render.call(this);
+  });
+  await search('');
+  fireEvent(field(), 'focus');
+  await type('search.input', '45');
+  expect(selections.filter(Boolean)).toEqual([]);
+
+  fireEvent(field(), 'focus');
+  await type('search.input', '3');
+  expect(selections.filter(Boolean)).toEqual([{start: 0, end: 2}]);
+  expect(field()).not.toHaveProp('selectTextOnFocus');
 });
 
 test('results change 150 ms after typing stops', async () => {
@@ -47,6 +122,9 @@ test('no results offers Clear, which brings back the whole list', async () => {
 
 test.each([
   ['himno 045', true],
+  ['Nº 45', true],
+  [`45 ${getHymn(45).title}`, true],
+  [`45 ${getHymn(9).title}`, false],
   ['4500', false],
   ['senor', false],
   ['', false],

@@ -1,23 +1,45 @@
 import {StyleSheet, Text, View} from 'react-native';
 
+import {CHORUS_LABEL} from '../../logic/hymnLayout';
 import {say} from '../../logic/localization';
 import {SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {SERIF} from '../../styles/type';
+import {forEachTextSize, SERIF} from '../../styles/type';
 import {Tappable} from '../buttons/Tappable';
 import {Glyph} from '../text/Glyph';
-import {Prose} from '../text/Prose';
+import {Marked} from '../text/Marked';
 
-/** A hymn in a list. `handle` sits at its end, outside the part that opens it. */
-export function HymnRow({hymn, handle, isChecked, ...props}) {
+const labelOf = ({kind, index}) =>
+  kind === 'chorus' ? CHORUS_LABEL : say('search.stanza', {index});
+
+/**
+ * A hymn in a list, by its `number` and an `excerpt` from excerptOf. `handle`
+ * sits at its end, outside the part that opens it.
+ */
+export function HymnRow({
+  number,
+  excerpt,
+  handle,
+  isChecked,
+  textSize,
+  ...props
+}) {
   const styles = useStyles();
+  const {title, line, part} = excerpt;
   return (
     <View style={styles.row}>
       <Tappable style={styles.opener} {...props}>
-        <Text style={styles.number}>{hymn.number}</Text>
+        <Text style={[styles.number, NUMBER_SIZE[textSize]]}>{number}</Text>
         <View style={styles.words}>
-          <Text style={styles.title}>{hymn.title}</Text>
-          <Prose kind="aside">{hymn.firstLine}</Prose>
+          <Text style={[styles.title, TITLE_SIZE[textSize]]}>
+            <Marked spans={title} />
+          </Text>
+          {line && (
+            <Text style={[styles.line, LINE_SIZE[textSize]]}>
+              {part && <Text style={styles.part}>{labelOf(part)}: </Text>}
+              <Marked spans={line} />
+            </Text>
+          )}
         </View>
         {isChecked && (
           <View
@@ -33,6 +55,20 @@ export function HymnRow({hymn, handle, isChecked, ...props}) {
   );
 }
 
+const NUMBER_SIZE = forEachTextSize(points => {
+  const fontSize = Math.round(13 + points * 0.68);
+  // Wide enough for three digits, so that the titles line up.
+  return {fontSize, minWidth: Math.round(fontSize * 1.85)};
+});
+
+const sizeByLyrics = share =>
+  forEachTextSize(points => ({
+    fontSize: Math.round(points * share),
+    lineHeight: Math.round(points * share * 1.37),
+  }));
+const TITLE_SIZE = sizeByLyrics(1);
+const LINE_SIZE = sizeByLyrics(0.85);
+
 const useStyles = themed(palette =>
   StyleSheet.create({
     row: {
@@ -43,26 +79,22 @@ const useStyles = themed(palette =>
     },
     opener: {
       alignItems: 'center',
-      columnGap: SPACE.l,
+      columnGap: SPACE.m,
       flex: 1,
       flexDirection: 'row',
+      minHeight: 60,
       padding: SPACE.m,
     },
     number: {
       color: palette.accent,
-      fontSize: 26,
       fontVariant: ['tabular-nums'],
       fontWeight: '700',
-      minWidth: 48,
       textAlign: 'right',
     },
     check: {color: palette.accent},
     words: {flex: 1},
-    title: {
-      color: palette.ink,
-      fontFamily: SERIF,
-      fontSize: 19,
-      lineHeight: 26,
-    },
+    title: {color: palette.ink, fontFamily: SERIF},
+    line: {color: palette.softInk},
+    part: {color: palette.deepAccent, fontWeight: '700'},
   }),
 );

@@ -2,15 +2,15 @@
 import {about, hash, numbers} from 'bundled-book';
 
 import {dailyHymnNumber} from '../../logic/dailyHymn';
-import {createSearch} from '../../logic/search';
 import {firstAtLeast} from '../../logic/sortedNumbers';
 import {textAt} from './texts';
 
-const [SEARCHABLE, THEMES, FIRST_HYMN] = [0, 1, 2];
+const [HEADINGS, THEMES, FIRST_HYMN] = [0, 1, 2];
 
 export const aboutBook = about;
 export const bookHash = hash;
 export const hymnNumbers = numbers;
+export const getHeadingsText = () => textAt(HEADINGS);
 export const getThemes = () => JSON.parse(textAt(THEMES));
 
 export const hasHymn = number =>
@@ -18,14 +18,8 @@ export const hasHymn = number =>
 
 export const hymnAt = position => JSON.parse(textAt(FIRST_HYMN + position));
 
-/** A fresh copy of the Hymn record for a number that the book has. */
-export const getHymn = number => hymnAt(firstAtLeast(numbers, number));
+/** A fresh copy of a Hymn record, or undefined if the book lacks that number. */
+export const getHymn = number =>
+  hasHymn(number) ? hymnAt(firstAtLeast(numbers, number)) : undefined;
 
 export const hymnOfTheDay = date => getHymn(dailyHymnNumber(numbers, date));
-
-let search;
-
-export function searchHymns(query) {
-  search ??= createSearch(numbers, textAt(SEARCHABLE));
-  return search(query);
-}

@@ -1,5 +1,7 @@
-import {leaves, textsPerLeaf} from 'bundled-book';
+import {textGroups, textsPerGroup, wordIndexText} from 'bundled-book';
 
 /** One of the book's texts, in the order of tools/book/pack.js. */
 export const textAt = index =>
-  leaves[Math.floor(index / textsPerLeaf)]()[index % textsPerLeaf];
+  textGroups[Math.floor(index / textsPerGroup)]()[index % textsPerGroup];
+
+export const loadWordIndexText = async () => wordIndexText();

@@ -1,4 +1,4 @@
-import {offsets} from 'bundled-book';
+import {offsets, wordIndexFile} from 'bundled-book';
 
 const decoder = new TextDecoder();
 let bytes;
@@ -10,3 +10,6 @@ export async function loadTexts() {
 
 export const textAt = index =>
   decoder.decode(bytes.subarray(offsets[index], offsets[index + 1]));
+
+export const loadWordIndexText = async () =>
+  (await fetch(wordIndexFile)).text();

@@ -1,8 +1,11 @@
 import {memo, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {HymnRow} from '../../components/lists/HymnRow';
 import {getHymn} from '../../data/hymnal/book';
+import {selectTextSize} from '../../data/store/settings';
+import {excerptOf} from '../../logic/search/excerpt';
 import {COLUMN} from '../../styles/metrics';
 import {useOpenHymn} from './useOpenHymn';
 
@@ -11,28 +14,41 @@ export const LIST_WINDOW = {initialNumToRender: 12, windowSize: 5};
 
 /**
  * The row that opens hymn `number` as part of `list`, or else hands the number
- * to `onChoose`. Its test id is `${listID}.row.${number}`.
+ * to `onChoose`. It shows `why` a search found it. Its
+ * test id is `${listID}.row.${number}`.
  */
 export const OpeningRow = memo(function Row({
   number,
   list,
   listID,
   onChoose,
+  why,
   ...props
 }) {
   const openHymn = useOpenHymn();
-  const hymn = useMemo(() => getHymn(number), [number]);
+  const textSize = useSelector(selectTextSize);
+  const excerpt = useMemo(() => excerptOf(getHymn(number), why), [number, why]);
   return (
     <HymnRow
-      hymn={hymn}
+      excerpt={excerpt}
+      number={number}
       onPress={() => (onChoose ? onChoose(number) : openHymn(number, {list}))}
       testID={`${listID}.row.${number}`}
+      textSize={textSize}
       {...props}
     />
   );
 });
 
-export function HymnList({numbers, checked, list, listID, onChoose, ...props}) {
+export function HymnList({
+  numbers,
+  checked,
+  list,
+  listID,
+  onChoose,
+  reasons,
+  ...props
+}) {
   return (
     <FlatList
       contentContainerStyle={styles.column}
@@ -45,6 +61,7 @@ export function HymnList({numbers, checked, list, listID, onChoose, ...props}) {
           listID={listID}
           number={item}
           onChoose={onChoose}
+          why={reasons?.get(item)}
         />
       )}
       testID={`${listID}.list`}

@@ -1,47 +1,22 @@
-import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {useDebounce} from 'use-debounce';
 
-import {ActionButton} from '../../components/buttons/ActionButton';
 import {GlyphButton} from '../../components/buttons/GlyphButton';
 import {TextField} from '../../components/inputs/TextField';
-import {EmptyState} from '../../components/lists/EmptyState';
-import {hasHymn, searchHymns} from '../../data/hymnal/book';
+import {searchHymns} from '../../data/hymnal/search';
+import {selectTextSize} from '../../data/store/settings';
 import {say} from '../../logic/localization';
-import {numberInQuery} from '../../logic/search';
+import {readQuery} from '../../logic/search/search';
 import {COLUMN, SPACE, TOUCH_TARGET} from '../../styles/metrics';
-import {HymnList} from './HymnList';
+import {forEachTextSize} from '../../styles/type';
+import {SearchResults} from './SearchResults';
 import {useFieldOnArrival} from './useFieldOnArrival';
+import {useWordIndex} from './useWordIndex';
 
 const TYPING_PAUSE_MS = 150;
 const LONGEST_QUERY = 200;
-
-const Results = memo(function List({query, onClear, listID, ...props}) {
-  const list = useRef();
-  const numbers = useMemo(() => searchHymns(query), [query]);
-  useEffect(() => {
-    list.current.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
-
-  return (
-    <HymnList
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={
-        <EmptyState glyph="search-off" message={say('search.none')}>
-          <ActionButton
-            label={say('actions.clear')}
-            onPress={onClear}
-            testID={`${listID}.clear`}
-          />
-        </EmptyState>
-      }
-      listID={listID}
-      numbers={numbers}
-      ref={list}
-      {...props}
-    />
-  );
-});
 
 /**
  * The search field and its results, with test ids that start with `listID`. A
@@ -52,6 +27,8 @@ const Results = memo(function List({query, onClear, listID, ...props}) {
 export function HymnSearch({listID, onChoose, choosesMany, checked}) {
   const [query, setQuery] = useState('');
   const [settledQuery] = useDebounce(query, TYPING_PAUSE_MS);
+  const wordIndex = useWordIndex(query);
+  const textSize = useSelector(selectTextSize);
   const field = useFieldOnArrival(query);
   const clear = useCallback(() => {
     setQuery('');
@@ -62,12 +39,20 @@ export function HymnSearch({listID, onChoose, choosesMany, checked}) {
       if (choosesMany) {
         field.current.selectAll();
       }
-      if (hasHymn(number)) {
-        onChoose(number);
-      }
+      onChoose(number);
     },
     [choosesMany, field, onChoose],
   );
+
+  function submit() {
+    const {number} = readQuery(query);
+    const [best] = searchHymns(query, wordIndex).keys();
+    if (number && number === best) {
+      choose(number);
+    } else if (choosesMany) {
+      field.current.selectAll();
+    }
+  }
 
   return (
     <>
@@ -81,10 +66,10 @@ export function HymnSearch({listID, onChoose, choosesMany, checked}) {
           label={say('search.hint')}
           maxLength={LONGEST_QUERY}
           onChangeText={setQuery}
-          onSubmitEditing={() => choose(numberInQuery(query))}
+          onSubmitEditing={submit}
           ref={field}
           selectTextOnFocus
-          style={query !== '' && styles.filledField}
+          style={[FIELD_SIZE[textSize], query !== '' && styles.filledField]}
           testID={`${listID}.input`}
           value={query}
         />
@@ -98,16 +83,22 @@ export function HymnSearch({listID, onChoose, choosesMany, checked}) {
           />
         )}
       </View>
-      <Results
+      <SearchResults
         checked={checked}
         listID={listID}
         onChoose={choose}
         onClear={clear}
         query={settledQuery}
+        wordIndex={wordIndex}
       />
     </>
   );
 }
+
+// It grows less than the lyrics do, so that its hint fits a narrow phone.
+const FIELD_SIZE = forEachTextSize(points => ({
+  fontSize: Math.round(6 + points * 0.67),
+}));
 
 const styles = StyleSheet.create({
   fieldRow: {...COLUMN, justifyContent: 'center', padding: SPACE.m},

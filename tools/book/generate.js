@@ -12,7 +12,7 @@ const WORDS = `Señor gracia camino corazón mañana canción alabanza río mont
 const THEME_NAMES = ['Navidad', 'Bautismo', 'Día de la Madre'];
 
 /** Gives `between(low, high)`, a repeatable source of whole numbers. */
-function seededIntegers(seed) {
+export function seededIntegers(seed) {
   const MODULUS = 2147483647;
   let state = (seed * 7654321 + 1) % MODULUS;
   return (low, high) => {

@@ -4,9 +4,11 @@
 // unsound book is packed as it is, for the app to refuse.
 import {createHash} from 'node:crypto';
 
-import {searchableText} from '../../logic/search.js';
+import {bookProblems} from '../../logic/bookValidation.js';
+import {headingsText} from '../../logic/search/headings.js';
+import {wordIndexText} from '../../logic/search/wordIndex.js';
 
-const TEXTS_PER_LEAF = 8;
+const TEXTS_PER_GROUP = 8;
 
 const literal = value => JSON.stringify(value ?? null);
 
@@ -18,7 +20,7 @@ const moduleOf = fields =>
     .map(([name, source]) => `${name}: ${source},\n`)
     .join('')}};\n`;
 
-/** The texts are what is searched, the themes, and then each hymn. */
+/** The texts are the headings that search reads, the themes, and then each hymn. */
 function takeApart(book) {
   const hymns = (Array.isArray(book?.hymns) ? [...book.hymns] : []).sort(
     (a, b) => a?.number - b?.number,
@@ -30,42 +32,52 @@ function takeApart(book) {
       numbers: literal(hymns.map(hymn => hymn?.number)),
     },
     texts: [
-      searchableText(hymns.map(Object)),
+      headingsText(hymns.map(Object)),
       literal(book?.themes),
       ...hymns.map(literal),
     ],
+    wordIndex: wordIndexText(bookProblems(book).length === 0 ? hymns : []),
   };
 }
 
 /** Hermes reads a function, and the text in it, only when it is called. */
 export function packForPhone(book) {
-  const {outline, texts} = takeApart(book);
-  const leaves = [];
-  for (let start = 0; start < texts.length; start += TEXTS_PER_LEAF) {
-    leaves.push(`() => ${literal(texts.slice(start, start + TEXTS_PER_LEAF))}`);
+  const {outline, texts, wordIndex} = takeApart(book);
+  const groups = [];
+  for (let start = 0; start < texts.length; start += TEXTS_PER_GROUP) {
+    groups.push(
+      `() => ${literal(texts.slice(start, start + TEXTS_PER_GROUP))}`,
+    );
   }
   return moduleOf({
     ...outline,
-    textsPerLeaf: TEXTS_PER_LEAF,
-    leaves: `[${leaves.join(',\n')}]`,
+    textsPerGroup: TEXTS_PER_GROUP,
+    textGroups: `[${groups.join(',\n')}]`,
+    wordIndexText: `() => ${literal(wordIndex)}`,
   });
 }
 
 /**
  * A browser scans all of a script, so the texts go in `files`, which maps names
- * to bytes. The page fetches `launchFile` while the script loads.
+ * to bytes. The page fetches `launchFile` while the script loads, and the first
+ * search by words fetches the other.
  */
 export function packForBrowser(book) {
-  const {outline, texts} = takeApart(book);
+  const {outline, texts, wordIndex} = takeApart(book);
   const encoded = texts.map(text => Buffer.from(text));
   let offset = 0;
   const offsets = [0, ...encoded.map(({length}) => (offset += length))];
   const bytes = Buffer.concat(encoded);
   // The script holds offsets into the file, so a cache must never mix two builds.
   const launchFile = `book.${shortHash(bytes)}.txt`;
+  const wordIndexFile = `words.${shortHash(wordIndex)}.json`;
   return {
-    files: {[launchFile]: bytes},
+    files: {[launchFile]: bytes, [wordIndexFile]: Buffer.from(wordIndex)},
     launchFile,
-    source: moduleOf({...outline, offsets: literal(offsets)}),
+    source: moduleOf({
+      ...outline,
+      offsets: literal(offsets),
+      wordIndexFile: literal(wordIndexFile),
+    }),
   };
 }
