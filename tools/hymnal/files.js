@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import whatwgEncoding from 'whatwg-encoding';
+import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
 
 import {cleanLine} from './cleanText.js';
 import {checkLimit} from './limits.js';
@@ -67,13 +67,11 @@ export function placeFinder(file, text) {
 /** A file's text, with "\n" between its lines. A BOM outranks `encoding`. */
 export function readText(file, encoding = 'utf-8') {
   const name =
-    whatwgEncoding.labelToName(encoding) ??
+    normalizeEncoding(encoding) ??
     refuse({file: '--encoding'}, `"${encoding}" is not a known encoding`);
   checkLimit('bytes', statOf(file).size, {file});
   const bytes = onFile(file, 'read', () => fs.readFileSync(file));
-  const text = whatwgEncoding
-    .decode(bytes, name)
-    .replace(/\r\r\n|\r\n?/g, '\n');
+  const text = legacyHookDecode(bytes, name).replace(/\r\r\n|\r\n?/g, '\n');
   for (const [sign, advice] of GARBLED) {
     const offset = text.search(sign);
     if (offset >= 0) {
