@@ -18,11 +18,11 @@ const shapes = name =>
     .map(node => node.attributes);
 
 /** The part of the icon that a launcher shows, as SVG. */
-export function shownIcon() {
-  const margin = (GRID - SHOWN) / 2;
+export function shownIcon(shown = SHOWN) {
+  const margin = (GRID - shown) / 2;
   return source.replace(
     /viewBox="[^"]*"/,
-    `viewBox="${margin} ${margin} ${SHOWN} ${SHOWN}"`,
+    `viewBox="${margin} ${margin} ${shown} ${shown}"`,
   );
 }
 
