@@ -8,6 +8,9 @@ import notifee, {
 } from '@notifee/react-native';
 
 import {DAILY_HYMN_LABEL} from '../logic/dailyHymn';
+import {dayOf} from '../logic/notificationPlan';
+
+export const NOTIFIES_ONLY_WHILE_OPEN = false;
 
 const CHANNEL = {
   id: 'daily-hymn',
@@ -19,7 +22,10 @@ const reportedTaps = new Set();
 let heldTap = null;
 let openHandler = null;
 
-/** One tap can arrive by two routes, and before the app is ready for it. */
+/**
+ * One tap can arrive both as an event and as the initial notification, so a
+ * repeat is ignored. It is held until there is a screen to open its hymn.
+ */
 function reportTap({data}) {
   if (!reportedTaps.has(data.dueAt)) {
     reportedTaps.add(data.dueAt);
@@ -55,12 +61,10 @@ async function permissionIn({authorizationStatus}) {
 }
 
 /** Android silently drops an exact alarm unless the user has allowed them. */
-async function alarmType() {
-  const {android} = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.ENABLED
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-}
+const alarmType = async () =>
+  (await notifier.mayBeLate())
+    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
 
 export const notifier = {
   /** Both resolve to 'granted' or 'denied'. Only the first may prompt. */
@@ -70,11 +74,18 @@ export const notifier = {
       .then(permissionIn),
   readPermission: () => notifee.getNotificationSettings().then(permissionIn),
 
+  /** Whether Android denies exact alarms, as it does by default from version 14. */
+  async mayBeLate() {
+    const {android} = await notifee.getNotificationSettings();
+    return android.alarm !== AndroidNotificationSetting.ENABLED;
+  },
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
   /** Takes the place of any notification for the same calendar day. */
   async schedule(date, title, body, {hymnNumber}) {
     const timestamp = date.getTime();
     const notification = {
-      id: date.toDateString(),
+      id: dayOf(date),
       title,
       body,
       data: {hymnNumber: String(hymnNumber), dueAt: String(timestamp)},
@@ -100,7 +111,16 @@ export const notifier = {
     }
   },
 
-  cancelAll: () => notifee.cancelTriggerNotifications(),
+  /** Resolves to the `dayOf` each notification that has yet to be shown. */
+  scheduledDays: () => notifee.getTriggerNotificationIds(),
+  async cancel(days) {
+    if (days.length > 0) {
+      await notifee.cancelTriggerNotifications(days);
+    }
+  },
+  // Given no ids, Android empties its table some time after it has answered,
+  // and erases whatever was scheduled meanwhile.
+  cancelAll: async () => notifier.cancel(await notifier.scheduledDays()),
 
   /** Calls `handler({hymnNumber})` once for each tap. Gives a way to stop. */
   onOpen(handler) {
@@ -108,7 +128,7 @@ export const notifier = {
     deliverTap();
     notifee.getInitialNotification().then(
       initial => initial && reportTap(initial.notification),
-      // The tap usually comes as an event as well.
+      // A failure here can be ignored, since the tap also comes as an event.
       () => {},
     );
     return () => {

@@ -1,4 +1,7 @@
-// The browser's notifications, which can be timed only while the page is open.
+import {dayOf} from '../logic/notificationPlan';
+
+/** A browser has no alarms, so the page's own timers stand in for them. */
+export const NOTIFIES_ONLY_WHILE_OPEN = true;
 
 // A longer delay overflows, and the timer fires at once.
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
@@ -6,42 +9,73 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 const timers = new Map();
 let openHandler = null;
 
-const verdict = permission => (permission === 'granted' ? 'granted' : 'denied');
-
-function show(title, body, payload) {
-  const notification = new Notification(title, {body, data: payload});
-  notification.onclick = () => {
-    window.focus();
-    notification.close();
-    openHandler?.(payload);
-  };
+async function permissionFrom(ask) {
+  if (!window.Notification) {
+    return 'unsupported';
+  }
+  return (await ask()) === 'granted' ? 'granted' : 'denied';
 }
 
-export const notifier = {
-  requestPermission: async () =>
-    verdict(await window.Notification?.requestPermission()),
-  readPermission: async () => verdict(window.Notification?.permission),
+async function show(title, options) {
+  try {
+    const notification = new Notification(title, options);
+    notification.onclick = () => {
+      window.focus();
+      notification.close();
+      openHandler?.(options.data);
+    };
+  } catch {
+    // Chrome on Android lets only the service worker show a notification.
+    const registration = await navigator.serviceWorker.ready;
+    await registration.showNotification(title, options);
+  }
+}
 
-  async schedule(date, title, body, payload) {
-    const day = date.toDateString();
+/** Sets this window's timer for `day`. With no notification, it only clears it. */
+function setTimer(day, notification) {
+  clearTimeout(timers.get(day));
+  timers.delete(day);
+  if (notification) {
+    const {date, title, ...options} = notification;
     const delay = date - Date.now();
     const next = () =>
       delay > LONGEST_TIMER_MS
-        ? notifier.schedule(date, title, body, payload)
-        : show(title, body, payload);
-    clearTimeout(timers.get(day));
+        ? setTimer(day, notification)
+        : show(title, {...options, tag: day});
     timers.set(day, setTimeout(next, Math.min(delay, LONGEST_TIMER_MS)));
-  },
+  }
+}
 
-  async cancelAll() {
-    timers.forEach(timer => clearTimeout(timer));
-    timers.clear();
-  },
+// Every open window keeps the same timers, so that turning it off in one stops
+// them all. Their notifications share a tag, and so show as one.
+const otherWindows = new BroadcastChannel('notifications');
+otherWindows.onmessage = ({data}) => setTimer(data.day, data.notification);
+
+function setTimerInEveryWindow(day, notification) {
+  setTimer(day, notification);
+  otherWindows.postMessage({day, notification});
+}
+
+export const notifier = {
+  requestPermission: () =>
+    permissionFrom(() => Notification.requestPermission()),
+  readPermission: () => permissionFrom(() => Notification.permission),
+  mayBeLate: async () => false,
+
+  schedule: async (date, title, body, data) =>
+    setTimerInEveryWindow(dayOf(date), {date, title, body, data}),
+  scheduledDays: async () => [...timers.keys()],
+  cancel: async days => days.forEach(day => setTimerInEveryWindow(day, null)),
+  cancelAll: () => notifier.cancel([...timers.keys()]),
 
   onOpen(handler) {
+    const onWorkerMessage = ({data}) =>
+      data.tappedNotification && handler(data.tappedNotification);
     openHandler = handler;
+    navigator.serviceWorker?.addEventListener('message', onWorkerMessage);
     return () => {
       openHandler = null;
+      navigator.serviceWorker?.removeEventListener('message', onWorkerMessage);
     };
   },
 };

@@ -26,8 +26,14 @@ async function setTime(app, time) {
     .toMatchObject({notifyTime: time});
 }
 
+async function turnOn({app, page}) {
+  await setPermission(page, 'granted');
+  await app.tap('tab.settings', 'settings.notify');
+  await expect(app.byId('settings.notify')).toBeChecked();
+}
+
 test.beforeEach(async ({app, page}) => {
-  await page.addInitScript(watchNotifications);
+  await page.context().addInitScript(watchNotifications);
   await page.clock.install({time: new Date('2027-01-10T07:00-06:00')});
   await app.launch();
 });
@@ -40,13 +46,67 @@ test('check 11: with permission denied, the toggle reverts and guides', async ({
   await app.tap('tab.settings', 'settings.notify');
   await expect(app.text(GUIDANCE)).toBeVisible();
   await expect(app.byId('settings.notify')).not.toBeChecked();
+
+  await setPermission(page, 'granted');
+  await expect(app.byId('settings.notify')).toBeChecked();
+  await expect(app.text(GUIDANCE)).toBeHidden();
+});
+
+test('a browser that has no notifications says so', async ({app, page}) => {
+  await page.evaluate(() => delete window.Notification);
+  await app.tap('tab.settings', 'settings.notify');
+  await expect(
+    app.text('Este navegador no muestra notificaciones'),
+  ).toBeVisible();
+  await expect(app.text(GUIDANCE)).toBeHidden();
+  await expect(app.byId('settings.notify')).not.toBeChecked();
+});
+
+test.describe('as in Chrome on Android', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  test('the worker shows it, and a tap opens that day’s hymn', async ({
+    app,
+    context,
+    page,
+  }) => {
+    await page.evaluate(() => {
+      window.Notification = new Proxy(Notification, {
+        construct() {
+          throw new TypeError('Illegal constructor');
+        },
+      });
+    });
+    await turnOn({app, page});
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await page.clock.fastForward('02:00:00');
+
+    const [worker] = context.serviceWorkers();
+    const bodies = () =>
+      worker.evaluate(async () =>
+        (await self.registration.getNotifications()).map(({body}) => body),
+      );
+    await expect.poll(bodies).toHaveLength(1);
+    const [body] = await bodies();
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      self.dispatchEvent(
+        new self.NotificationEvent('notificationclick', {notification}),
+      );
+    });
+    await app.expectHymn(parseInt(body, 10));
+  });
 });
 
 test.describe('with permission granted', () => {
-  test.beforeEach(async ({app, page}) => {
-    await setPermission(page, 'granted');
-    await app.tap('tab.settings', 'settings.notify');
-    await expect(app.byId('settings.notify')).toBeChecked();
+  test.beforeEach(turnOn);
+
+  test('Settings says that it arrives only while the app is open', async ({
+    app,
+  }) => {
+    await expect(app.byId('settings.notify')).toContainText(
+      'solo llega mientras la aplicación está abierta',
+    );
   });
 
   test('check 11: it arrives at its time, and a click opens that day’s hymn', async ({
@@ -87,11 +147,24 @@ test.describe('with permission granted', () => {
     }
   });
 
-  test('turned off, nothing arrives', async ({app, page}) => {
+  test('turned off, nothing arrives in this window or another', async ({
+    app,
+    context,
+    page,
+  }) => {
+    const other = await context.newPage();
+    await other.goto(page.url());
+    await other.getByTestId('tab.settings').waitFor();
+    await page.clock.runFor(1000);
+    await page.clock.fastForward('02:00:00');
+    await expect.poll(() => notificationsIn(other)).toHaveLength(1);
+
     await app.tap('settings.notify');
-    await expect(app.byId('settings.notify')).not.toBeChecked();
+    await other.getByTestId('tab.settings').click();
+    await expect(other.getByTestId('settings.notify')).not.toBeChecked();
     await page.clock.fastForward('48:00:00');
-    expect(await notificationsIn(page)).toEqual([]);
+    expect(await notificationsIn(page)).toHaveLength(1);
+    expect(await notificationsIn(other)).toHaveLength(1);
   });
 
   test('a permission that is withdrawn shows on return', async ({

@@ -1,17 +1,19 @@
 // Stand-ins for the Notifier, the Player and the audio files.
+import {dayOf} from '../logic/notificationPlan';
 
 export const notifier = {
   requestPermission: async () => notifier.permission,
   readPermission: async () => notifier.permission,
+  mayBeLate: async () => false,
   async schedule(date, title, body, payload) {
-    notifier.scheduled = [
-      ...notifier.scheduled.filter(
-        other =>
-          other.date > new Date() &&
-          other.date.toDateString() !== date.toDateString(),
-      ),
-      {date, title, body, payload},
-    ];
+    await notifier.cancel([dayOf(date)]);
+    notifier.scheduled.push({date, title, body, payload});
+  },
+  scheduledDays: async () => notifier.scheduled.map(({date}) => dayOf(date)),
+  async cancel(days) {
+    notifier.scheduled = notifier.scheduled.filter(
+      ({date}) => date > new Date() && !days.includes(dayOf(date)),
+    );
   },
   async cancelAll() {
     notifier.scheduled = [];

@@ -7,6 +7,9 @@ export const dateAt = time => moment(time, 'HH:mm').toDate();
 
 export const timeOf = date => moment(date).format('HH:mm');
 
+/** Names the local day of `date`. It is also the id of that day's notification. */
+export const dayOf = date => date.toDateString();
+
 /** The next 30 moments at which the wall clock reads `time`, one for each day. */
 export function notificationDates(now, time) {
   const [hour, minute] = time.split(':').map(Number);

@@ -43,6 +43,7 @@ describe.each(SYSTEMS)('on %s', os => {
       body: '12 · Título',
     });
     await notifier.cancelAll();
+    await jest.runAllTimersAsync();
     expect(pendingTimes()).toEqual([]);
   });
 

@@ -1,94 +1,135 @@
+// Two things are stored. NOTIFY_WANTED is what the user asked for, and the setting
+// `notifyEnabled` is whether it has come true. While they differ, each launch
+// and each return to the app tries again.
 import {createSlice} from '@reduxjs/toolkit';
 
 import {notifier} from '../../device/notifier';
-import {DAILY_HYMN_LABEL} from '../../logic/dailyHymn';
-import {notificationDates} from '../../logic/notificationPlan';
-import {hymnOfTheDay} from '../hymnal/book';
-import {SETTINGS} from '../storage/records';
-import {errorShown} from './notice';
-import {selectIsLoaded} from './saved';
+import {isAnyDayScheduled, scheduleAhead} from '../notificationSchedule';
+import {NOTIFY_WANTED, SETTINGS} from '../storage/records';
+import {noticeShown, withdrawNotice} from './notice';
+import {
+  changeSaved,
+  loadSaved,
+  selectIsLoaded,
+  selectSaved,
+  updateSaved,
+} from './saved';
 import {changeSettings, selectSettings} from './settings';
 
-export const permissionSlice = createSlice({
-  name: 'isPermissionDenied',
-  initialState: false,
-  reducers: {permissionRead: (_, {payload}) => payload === 'denied'},
-});
-
-const {permissionRead} = permissionSlice.actions;
-
-export const selectIsPermissionDenied = state => state.isPermissionDenied;
-
-const showFailure = dispatch => () => {
-  dispatch(errorShown('notification.failed'));
+const FAILURE = {
+  phrase: 'notification.failed',
+  isError: true,
+  subject: 'notification',
 };
 
-/** Changes take turns, so that overlapping ones leave exactly one schedule. */
+// `obstacle` is what keeps it off: 'denied', 'unsupported' or 'failed'.
+export const permissionSlice = createSlice({
+  name: 'notification',
+  initialState: {obstacle: null, mayBeLate: false},
+  reducers: {statusFound: (state, {payload}) => Object.assign(state, payload)},
+});
+
+const {statusFound} = permissionSlice.actions;
+
+export const selectNotificationStatus = state => state.notification;
+
+const showFailure = dispatch => () => {
+  dispatch(noticeShown(FAILURE));
+};
+
+/** Runs changes one at a time, so that overlapping ones leave one schedule. */
 const inTurn =
   change =>
-  (dispatch, getState, {enqueueScheduling}) =>
-    enqueueScheduling(() => change(dispatch, getState)).catch(
-      showFailure(dispatch),
-    );
+  (dispatch, _, {enqueueScheduling}) =>
+    enqueueScheduling(() => dispatch(change)).catch(showFailure(dispatch));
 
-async function scheduleAhead(state) {
-  for (const date of notificationDates(
-    new Date(),
-    selectSettings(state).notifyTime,
-  )) {
-    const {number, title} = hymnOfTheDay(date);
-    await notifier.schedule(date, DAILY_HYMN_LABEL, `${number} · ${title}`, {
-      hymnNumber: number,
-    });
-  }
-}
-
-async function saveAndReschedule(changes, dispatch, getState) {
-  const {ok} = await dispatch(changeSettings(changes));
-  if (ok) {
-    await notifier.cancelAll();
-    if (selectSettings(getState()).notifyEnabled) {
-      await scheduleAhead(getState());
+/** Saves the toggle. If that leaves it off, even by failing, nothing may arrive. */
+const saveToggle =
+  ({isWanted, isOn}, options) =>
+  async (dispatch, getState) => {
+    const save = async ({read, write}) => {
+      await write(NOTIFY_WANTED, isWanted || null);
+      if (read(SETTINGS).notifyEnabled !== isOn) {
+        await write(SETTINGS, {...read(SETTINGS), notifyEnabled: isOn});
+      }
+    };
+    await dispatch(changeSaved([NOTIFY_WANTED, SETTINGS], save, options));
+    if (!selectSettings(getState()).notifyEnabled) {
+      await notifier.cancelAll();
     }
-  }
-}
+  };
 
-const changeSchedule = changes =>
-  inTurn((dispatch, getState) =>
-    saveAndReschedule(changes, dispatch, getState),
-  );
-
-// The prompt takes no turn, since it may never be answered.
-const turnOn = () => dispatch =>
-  notifier.requestPermission().then(permission => {
-    dispatch(permissionRead(permission));
-    if (permission === 'granted') {
-      return dispatch(changeSchedule({notifyEnabled: true}));
+/** Resolves to 'failed' if no day is scheduled afterwards, and else to null. */
+const tryToSchedule =
+  (time, {isNewTime, quiet}) =>
+  async dispatch => {
+    try {
+      await scheduleAhead(time, isNewTime);
+      dispatch(withdrawNotice(FAILURE.subject));
+      return null;
+    } catch {
+      if (!quiet) {
+        dispatch(noticeShown(FAILURE));
+      }
+      return (await isAnyDayScheduled(time)) ? null : 'failed';
     }
-  }, showFailure(dispatch));
+  };
 
-export const setNotifyEnabled = notifyEnabled =>
-  notifyEnabled ? turnOn() : changeSchedule({notifyEnabled});
-
-export const setNotifyTime = notifyTime => changeSchedule({notifyTime});
-
-/** Tops the schedule up to 30 days, at launch and on each return to the app. */
-export const refillNotifications = () =>
-  inTurn(async (dispatch, getState) => {
-    if (!selectIsLoaded(getState(), SETTINGS)) {
+/**
+ * Makes the schedule what the user wants, as far as the system allows, and sets
+ * the toggle to the result. `answer` is the permission that a prompt just gave.
+ */
+const updateSchedule =
+  ({answer, isNewTime} = {}) =>
+  async (dispatch, getState) => {
+    await dispatch(loadSaved([NOTIFY_WANTED], {quiet: true}));
+    const state = getState();
+    if (!selectIsLoaded(state, SETTINGS)) {
       return;
     }
-    const {notifyEnabled} = selectSettings(getState());
-    if (notifyEnabled || selectIsPermissionDenied(getState())) {
-      dispatch(permissionRead(await notifier.readPermission()));
-    }
-    if (!notifyEnabled) {
+    const {notifyEnabled, notifyTime} = selectSettings(state);
+    if (!notifyEnabled && !selectSaved(state, NOTIFY_WANTED)) {
       // The app may have been killed between saving "off" and cancelling.
-      await notifier.cancelAll();
-    } else if (selectIsPermissionDenied(getState())) {
-      await saveAndReschedule({notifyEnabled: false}, dispatch, getState);
-    } else {
-      // No cancelling here: an inexact alarm for today may be late but pending.
-      await scheduleAhead(getState());
+      return notifier.cancelAll();
+    }
+
+    // Someone who refused long ago is not told so again at every launch.
+    const wasToldToAllow =
+      selectNotificationStatus(state).obstacle === 'denied';
+    const quiet = !answer && !notifyEnabled && !wasToldToAllow;
+    const permission = answer ?? (await notifier.readPermission());
+    const obstacle =
+      permission === 'granted'
+        ? await dispatch(tryToSchedule(notifyTime, {isNewTime, quiet}))
+        : permission;
+    if (!obstacle || !quiet) {
+      dispatch(statusFound({obstacle, mayBeLate: await notifier.mayBeLate()}));
+      await dispatch(saveToggle({isWanted: true, isOn: !obstacle}, {quiet}));
+    }
+  };
+
+// The system's prompt may never be answered, so it waits outside the queue,
+// where it cannot hold up other changes.
+const turnOn = () => dispatch => {
+  dispatch(updateSaved(NOTIFY_WANTED, () => true));
+  return notifier
+    .requestPermission()
+    .then(
+      answer => dispatch(inTurn(updateSchedule({answer}))),
+      showFailure(dispatch),
+    );
+};
+
+export const setNotifyEnabled = isOn =>
+  isOn ? turnOn() : inTurn(saveToggle({isWanted: false, isOn}));
+
+export const setNotifyTime = notifyTime =>
+  inTurn(async dispatch => {
+    const {ok} = await dispatch(changeSettings({notifyTime}));
+    if (ok) {
+      await dispatch(updateSchedule({isNewTime: true}));
     }
   });
+
+/** Tops the schedule up to 30 days, at launch and on each return to the app. */
+export const refillNotifications = () => inTurn(updateSchedule());

@@ -1,17 +1,19 @@
 // Notifee's native module, with the system's permission, alarms and tray.
-import {bridge, delay, EVENT_SOURCE} from './bridge';
+import {bridge, delay, EVENT_SOURCE, nativeError} from './bridge';
 
 const EVENT = 'app.notifee.notification-event';
 const PRESS = 1;
 const EXACT_ALARM_TYPES = [2, 3, 4];
 const MOST_PENDING = {android: 50, ios: 64};
+const ANDROID_DELETE_MS = 20;
 const STATUSES = {undecided: -1, denied: 0, granted: 1};
 
 let triggers;
 let initialTap;
 
 const byTime = (a, b) => a.trigger.timestamp - b.trigger.timestamp;
-const isDue = ({trigger}) => trigger.timestamp <= Date.now();
+const isDue = ({trigger}) =>
+  trigger.timestamp + notifications.lateByMs <= Date.now();
 
 export const notifications = {
   reset() {
@@ -23,9 +25,13 @@ export const notifications = {
       prompt: async () => 'granted',
       allowsExactAlarms: false,
       isChannelBlocked: false,
+      canSchedule: true,
       channels: new Map(),
       /** How long the phone takes to store each trigger. */
       schedulingMs: 0,
+      /** How long after its time each alarm goes off. */
+      lateByMs: 0,
+      isShowingAlarmSettings: false,
     });
   },
 
@@ -74,6 +80,19 @@ const isDroppedByAndroid = ({android}, {alarmManager}) =>
   (EXACT_ALARM_TYPES.includes(alarmManager?.type) &&
     !notifications.allowsExactAlarms);
 
+const pendingIds = () =>
+  notifications.pending().map(({notification}) => notification.id);
+
+/** Cancels all, or only `ids`. Android answers before it has deleted them. */
+async function cancel(ids) {
+  const remove = () => (ids ?? pendingIds()).forEach(id => triggers.delete(id));
+  if (bridge.os === 'android') {
+    setTimeout(remove, ANDROID_DELETE_MS);
+  } else {
+    remove();
+  }
+}
+
 export const NotifeeApiModule = {
   ...EVENT_SOURCE,
   ANDROID_API_LEVEL: 36,
@@ -84,6 +103,9 @@ export const NotifeeApiModule = {
     }
     return getNotificationSettings();
   },
+  async openAlarmPermissionSettings() {
+    notifications.isShowingAlarmSettings = true;
+  },
   async createChannel(channel) {
     notifications.channels.set(channel.id, channel);
   },
@@ -93,6 +115,9 @@ export const NotifeeApiModule = {
     if (notifications.schedulingMs) {
       await delay(notifications.schedulingMs);
     }
+    if (!notifications.canSchedule) {
+      throw nativeError('unknown');
+    }
     const isDropped =
       notifications.pending().length >= MOST_PENDING[bridge.os] ||
       (bridge.os === 'android' && isDroppedByAndroid(notification, trigger));
@@ -100,11 +125,10 @@ export const NotifeeApiModule = {
       triggers.set(notification.id, {notification, trigger});
     }
   },
-  async cancelTriggerNotifications() {
-    for (const {notification} of notifications.pending()) {
-      triggers.delete(notification.id);
-    }
-  },
+  getTriggerNotificationIds: async () => pendingIds(),
+  cancelTriggerNotifications: cancel,
+  cancelTriggerNotificationsWithIds: cancel,
+  cancelAllNotificationsWithIds: cancel,
   async getInitialNotification() {
     const tap = initialTap;
     initialTap = null;
