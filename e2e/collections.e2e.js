@@ -7,7 +7,7 @@ for (const pointer of ['mouse', 'finger']) {
     await app.launch();
     await app.tap('tab.collections', 'collections.new');
     await app.byId('name.input').fill('Domingo');
-    await app.tap('name.save');
+    await app.tap('name.save', 'nav.back');
     for (const number of [1, 2, 3]) {
       await app.openHymn(number);
       await app.tap('hymn.addToCollection', 'addTo.row.1', 'nav.back');

@@ -82,7 +82,7 @@ test.describe('with twelve hymns in history', () => {
       ]);
       await app.tap('home.options.remove');
       await app.expectRecent([1, ...TEN.slice(2), 11]);
-      await app.text('Deshacer').click();
+      await app.tap('notice.undo');
       await app.expectRecent(TEN);
 
       await app[pointer].press(app.card(2), 1500);

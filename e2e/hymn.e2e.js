@@ -1,34 +1,20 @@
-import {historyOf} from '../tools/book/userData.js';
+import {historyOf, textSize} from '../tools/book/userData.js';
 import {expect, test} from './support/app.js';
 
-const XL = {fontSize: 'XL', notifyEnabled: false, notifyTime: '08:00'};
 const START = new Date('2027-01-10T16:30:00Z');
 const minutesLater = minutes => new Date(Number(START) + minutes * 60000);
-
-const scrollTo = (app, testID) =>
-  app.byId(testID).evaluate(element => element.scrollIntoView());
 
 const expectPlace = (app, stanza) =>
   expect
     .poll(async () => (await app.stored('history'))[0].place?.stanza)
     .toBe(stanza);
 
-async function expectAtTop(app, stanza) {
-  await expect
-    .poll(async () => {
-      const part = await app.byId(`hymn.stanza.${stanza}`).boundingBox();
-      const frame = await app.byId('hymn.lyrics').boundingBox();
-      return Math.round(part.y - frame.y);
-    })
-    .toBe(16);
-}
-
 /** Leaves the five-stanza hymn 7 at stanza 3, at XL, and stays on its page. */
 async function readToStanza3(app) {
   await app.page.clock.setFixedTime(START);
-  await app.launch({settings: XL, history: historyOf(7, 300)});
+  await app.launch({...textSize('XL'), history: historyOf(7, 300)});
   await app.card(7).click();
-  await scrollTo(app, 'hymn.stanza.3');
+  await app.scrollToStanza(3);
   await expectPlace(app, 3);
 }
 
@@ -39,10 +25,10 @@ test.describe('a hymn left at stanza 3', () => {
     app,
   }) => {
     await app.tap('nav.back', 'home.recent.card.7');
-    await expectAtTop(app, 3);
+    await app.expectAtTop(3);
     await app.tap('nav.back');
     await app.openHymn(8);
-    await expectAtTop(app, 1);
+    await app.expectAtTop(1);
   });
 
   test('is at that stanza in every frame that is painted', async ({
@@ -63,7 +49,7 @@ test.describe('a hymn left at stanza 3', () => {
     });
     await app.card(7).click();
     await page.waitForFunction(() => window.offsets.length > 20);
-    await expectAtTop(app, 3);
+    await app.expectAtTop(3);
     expect(await page.evaluate(() => new Set(window.offsets).size)).toBe(1);
   });
 
@@ -72,18 +58,20 @@ test.describe('a hymn left at stanza 3', () => {
     page,
   }) => {
     await page.setViewportSize({width: 768, height: 1200});
-    await app.launch({settings: {...XL, fontSize: 'S'}});
+    await app.launch(textSize('S'));
     await app.card(7).click();
-    await expectAtTop(app, 3);
+    await app.expectAtTop(3);
   });
 
-  test('offers "Volver al inicio", which forgets the place', async ({app}) => {
+  test('offers "Ir a la primera estrofa", which forgets the place', async ({
+    app,
+  }) => {
     await app.tap('nav.back', 'home.recent.card.7');
-    await app.text('Volver al inicio').click();
-    await expectAtTop(app, 1);
+    await app.text('Ir a la primera estrofa').click();
+    await app.expectAtTop(1);
     await app.tap('nav.back', 'home.recent.card.7');
-    await expectAtTop(app, 1);
-    await expect(app.text('Volver al inicio')).toHaveCount(0);
+    await app.expectAtTop(1);
+    await expect(app.text('Ir a la primera estrofa')).toHaveCount(0);
   });
 
   test('counts its ten minutes from when it was left', async ({app, page}) => {
@@ -91,11 +79,11 @@ test.describe('a hymn left at stanza 3', () => {
     await app.tap('nav.back');
     await page.clock.setFixedTime(minutesLater(39.9));
     await app.card(7).click();
-    await expectAtTop(app, 3);
+    await app.expectAtTop(3);
     await app.tap('nav.back');
     await page.clock.setFixedTime(minutesLater(50));
     await app.card(7).click();
-    await expectAtTop(app, 1);
+    await app.expectAtTop(1);
   });
 
   test('counts switching to another app as leaving', async ({app, page}) => {
@@ -103,29 +91,68 @@ test.describe('a hymn left at stanza 3', () => {
     await app.setHidden(true);
     await app.launch();
     await app.card(7).click();
-    await expectAtTop(app, 3);
+    await app.expectAtTop(3);
   });
 
   test('starts at the top when opened from Search', async ({app}) => {
     await app.tap('nav.back');
     await app.openHymn(7);
-    await expectAtTop(app, 1);
+    await app.expectAtTop(1);
   });
 
-  test('starts at the top once it has been scrolled to its last stanza', async ({
-    app,
-  }) => {
-    await scrollTo(app, 'hymn.stanza.5');
-    await expectPlace(app, undefined);
+  test('resumes at its last stanza, if that was being read', async ({app}) => {
+    await app.scrollToStanza(5);
     await app.tap('nav.back', 'home.recent.card.7');
-    await expectAtTop(app, 1);
+    await app.expectAtTop(5);
+  });
+
+  test('says so on its card until that expires, and the card keeps its size', async ({
+    app,
+    page,
+  }) => {
+    await app.tap('nav.back');
+    await expect(app.card(7)).toContainText('Estrofa 3');
+    await expect(app.card(7)).toHaveAccessibleName(/Estrofa 3$/);
+    const box = await app.card(7).boundingBox();
+    await app.setHidden(true);
+    await page.clock.setFixedTime(minutesLater(11));
+    await app.setHidden(false);
+    await expect(app.card(7)).not.toContainText('Estrofa');
+    expect(await app.card(7).boundingBox()).toEqual(box);
+  });
+
+  test('stays there through rotations, with scroll anchoring off', async ({
+    app,
+    page,
+  }) => {
+    await page.addStyleTag({content: '* {overflow-anchor: none}'});
+    for (const [width, height] of [
+      [844, 390],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({width, height});
+      await app.settle();
+      await app.expectAtTop(3);
+    }
+    await expectPlace(app, 3);
+  });
+
+  test('can be scrolled and left at once', async ({app, page}) => {
+    await app.byId('hymn.stanza.4').evaluate(async part => {
+      part.scrollIntoView();
+      await new Promise(requestAnimationFrame);
+      document.querySelector('[data-testid="nav.back"]').click();
+    });
+    await app.settle();
+    await expect(app.card(7)).toContainText('Estrofa 4');
+    expect(await page.pageErrors()).toEqual([]);
   });
 
   test('keeps that stanza in view through every text size', async ({app}) => {
     for (const size of ['S', 'M', 'L', 'XL']) {
       await app.tap('hymn.fontSize');
       await expect(app.byId('hymn.fontSize')).toContainText(`Letra ${size}`);
-      await expectAtTop(app, 3);
+      await app.expectAtTop(3);
     }
   });
 });
@@ -134,7 +161,7 @@ test('a long scroll saves the place in a few writes, and keeps the order', async
   app,
   page,
 }) => {
-  await app.launch({settings: XL, history: historyOf(7, 300)});
+  await app.launch({...textSize('XL'), history: historyOf(7, 300)});
   await app.card(7).click();
   await app.byId('hymn.stanza.5').waitFor();
   await app.byId('hymn.lyrics').evaluate(async lyrics => {
@@ -173,4 +200,15 @@ test('the screen is held awake on a hymn, and released on Home', async ({
   await expect.poll(locks).toBe(1);
   await app.tap('nav.back');
   await expect.poll(locks).toBe(0);
+});
+
+test('Page Down scrolls a hymn that has not been touched, as a pedal does', async ({
+  app,
+  page,
+}) => {
+  await app.launch({...textSize('XL'), history: historyOf(7)});
+  await app.card(7).click();
+  await app.byId('hymn.stanza.5').waitFor();
+  await page.keyboard.press('PageDown');
+  await expect(app.byId('hymn.stanza.1')).not.toBeInViewport();
 });

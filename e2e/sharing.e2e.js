@@ -58,6 +58,7 @@ test('check 10: a collection of three prints as three A4 pages', async ({
     'collections.theme.2',
     'theme.copy',
     'collection.share',
+    'share.pdf',
   );
   const html = await (
     await page.waitForFunction(() => window.printed)

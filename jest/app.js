@@ -2,6 +2,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {App} from '../App';
+import {disk} from './disk';
 import {phone} from './phone';
 
 /** Lets time pass: by default, enough for writes and screen transitions. */
@@ -13,7 +14,11 @@ export async function wait(ms = 1000) {
   }
 }
 
-export async function launch() {
+/** Starts the app, after storing `saved`, an object of keys and values. */
+export async function launch(saved = {}) {
+  for (const [key, data] of Object.entries(saved)) {
+    await disk.put(key, data);
+  }
   render(<App />);
   await wait();
 }
@@ -78,3 +83,8 @@ export const numbersShown = (prefix, options) =>
     .map(element => Number(element.props.testID.split('.').pop()));
 
 export const recent = options => numbersShown('home.recent.card', options);
+
+export const expectHymn = number =>
+  expect(screen.getByTestId('hymn.header')).toHaveTextContent(
+    new RegExp(`^${number}\\D`),
+  );

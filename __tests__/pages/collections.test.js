@@ -4,12 +4,7 @@ import {launch, openHymn, relaunch, tap, type} from '../../jest/app';
 import {disk} from '../../jest/disk';
 import {collectionsOf} from '../../tools/book/userData';
 
-async function launchWith(numbersByName) {
-  for (const [key, data] of Object.entries(collectionsOf(numbersByName))) {
-    await disk.put(key, data);
-  }
-  await launch();
-}
+const launchWith = numbersByName => launch(collectionsOf(numbersByName));
 
 const rowOf = position =>
   screen.queryByTestId(`collections.collection.${position}`);
@@ -44,4 +39,15 @@ test('a hymn can be added to the last of thirty collections', async () => {
   await tap('hymn.addToCollection', 'addTo.row.30', 'hymn.addToCollection');
   expect(screen.getByTestId('addTo.row.30')).toBeChecked();
   expect(screen.getByTestId('addTo.row.29')).not.toBeChecked();
+});
+
+test('"New collection" from a hymn holds that hymn, and the notice names it', async () => {
+  await launchWith({Domingo: []});
+  await openHymn(45);
+  await tap('hymn.addToCollection', 'addTo.new');
+  await type('name.input', 'Domingo');
+  await tap('name.save');
+  expect(screen.getByText('Added hymn 45 to “Domingo (2)”')).toBeVisible();
+  await tap('nav.back', 'tab.collections');
+  expect(rowOf(1)).toHaveTextContent(/Domingo \(2\)1 hymn/);
 });

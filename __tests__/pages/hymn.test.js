@@ -1,8 +1,9 @@
 import {screen, within} from '@testing-library/react-native';
 
-import {getHymn} from '../../data/hymnal/book';
-import {launch, openHymn, tap} from '../../jest/app';
+import {getHymn, hymnNumbers} from '../../data/hymnal/book';
+import {launch, openHymn, tap, type} from '../../jest/app';
 import {phone} from '../../jest/phone';
+import {PALETTES} from '../../styles/palettes';
 
 const parts = () =>
   screen
@@ -62,4 +63,20 @@ test('the font icon and Settings change the same size', async () => {
   await tap('settings.fontSize.S');
   await openHymn(1);
   expect(screen.getByTestId('hymn.fontSize')).toHaveTextContent(/Text S$/);
+});
+
+test("a note's preview skips blank lines", async () => {
+  await openHymn(1);
+  await tap('hymn.note');
+  await type('note.input', '\nEn Sol\n \n\nSin prisa');
+  await tap('note.save');
+  expect(screen.getByText(/En Sol/).props.children).toBe('En Sol\nSin prisa');
+});
+
+test('an echo is quieter than its line', async () => {
+  const hasEcho = number => /\(.+\)/.test(getHymn(number).chorus);
+  await openHymn(hymnNumbers.find(hasEcho));
+  expect(screen.getAllByText(/^\(.+\)$/)[0]).toHaveStyle({
+    color: PALETTES.light.echoInk,
+  });
 });

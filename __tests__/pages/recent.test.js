@@ -188,6 +188,17 @@ describe('the strip', () => {
     expect(width()).toBeGreaterThan(usual * 1.5);
   });
 
+  test('a card says its stanza, and stops when the ten minutes end', async () => {
+    const place = {stanza: 2, leftAt: new Date().toISOString()};
+    await launch({history: [{...historyOf(1)[0], place}]});
+    await wait(598000);
+    expect(card(1)).toHaveTextContent(/Stanza 2$/);
+    expect(card(1)).toHaveAccessibleName(/Stanza 2$/);
+    await wait(2000);
+    expect(card(1)).not.toHaveTextContent(/Stanza/);
+    expect(card(1)).not.toHaveAccessibleName(/Stanza/);
+  });
+
   test('a screen reader hears number, title and position, and can remove', async () => {
     await launchWith(1, 2, 3);
     expect(card(2)).toHaveAccessibleName(

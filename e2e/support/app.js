@@ -6,14 +6,32 @@ import {fingerOn, mouseOn} from './pointers.js';
 
 export {expect};
 
-function driverFor(page, url) {
+/** Runs in the page: resolves once nothing has changed for a moment. */
+const untilUnchanged = () =>
+  new Promise(resolve => {
+    let timer = setTimeout(resolve, 300);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, 300);
+    }).observe(document, {childList: true, subtree: true});
+  });
+
+export async function driverFor(page, url) {
+  await page.route(`${url}blank`, route =>
+    route.fulfill({contentType: 'text/html', body: ''}),
+  );
   // Covered screens stay in the page, so only what shows counts.
   const byId = testID => page.getByTestId(testID).filter({visible: true});
 
+  async function gapAbove(stanza) {
+    const part = await byId(`hymn.stanza.${stanza}`).boundingBox();
+    return Math.abs(part.y - (await byId('hymn.lyrics').boundingBox()).y);
+  }
   const tapDeliberately = deliberateTapper(page);
 
   const app = {
     page,
+    url,
     byId,
     text: text => page.getByText(text, {exact: true}).filter({visible: true}),
     card: number => byId(`home.recent.card.${number}`),
@@ -57,6 +75,19 @@ function driverFor(page, url) {
       }
       await app.tap('tab.home');
     },
+    settle: () => page.evaluate(untilUnchanged),
+    /** Scrolls a stanza as high as it goes, and tells whether that is the top. */
+    async scrollToStanza(stanza) {
+      await byId(`hymn.stanza.${stanza}`).evaluate(async part => {
+        const nextFrame = () => new Promise(requestAnimationFrame);
+        await nextFrame().then(nextFrame);
+        part.scrollIntoView();
+        await nextFrame();
+      });
+      return (await gapAbove(stanza)) <= 1;
+    },
+    expectAtTop: stanza =>
+      expect.poll(() => gapAbove(stanza)).toBeLessThanOrEqual(17),
     setHidden: isHidden =>
       page.evaluate(hidden => {
         Object.defineProperty(document, 'visibilityState', {
@@ -97,10 +128,7 @@ export const test = base.extend({
         faults.push(`asked for ${request.url()}`);
       }
     });
-    await page.route(`${url}blank`, route =>
-      route.fulfill({contentType: 'text/html', body: ''}),
-    );
-    await provide(driverFor(page, url));
+    await provide(await driverFor(page, url));
     expect(faults).toEqual([]);
   },
 });

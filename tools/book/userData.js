@@ -8,6 +8,10 @@ export const historyOf = (...numbers) =>
 export const favoritesOf = (...numbers) =>
   numbers.map(hymnNumber => ({hymnNumber, addedAt: WHEN}));
 
+export const textSize = fontSize => ({
+  settings: {fontSize, notifyEnabled: false, notifyTime: '08:00'},
+});
+
 export const noteOn = (number, body) => ({
   [`notes.${number}`]: {body, updatedAt: WHEN},
 });
