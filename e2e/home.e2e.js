@@ -121,7 +121,8 @@ test.describe('with twelve hymns in history', () => {
         const cards = await app.byId(/^home\.recent\.card\./).evaluateAll(all =>
           all.map(card => ({
             shown:
-              (innerWidth - card.getBoundingClientRect().left) /
+              (card.parentNode.parentNode.getBoundingClientRect().right -
+                card.getBoundingClientRect().left) /
               card.offsetWidth,
             overflows:
               card.scrollHeight > card.offsetHeight ||
@@ -225,5 +226,5 @@ test('damaged history leaves no holes in the strip', async ({app}) => {
     history: [...historyOf(1, 9999, 1), 'junk', ...historyOf(...TEN, 11)],
   });
   await app.expectRecent(TEN);
-  await expect(app.byId('notice')).toContainText('dañada');
+  await expect(app.byId('notice')).toContainText('dañados en: Recientes');
 });

@@ -8,7 +8,7 @@ test.skip(!hasRealBooks, 'needs the real hymnbooks');
 test.use({book: 'real'});
 
 // FULL_SWEEP=1 tries every hymn.
-const SAMPLE = {seed: 205, numRuns: 25};
+const SAMPLE = {seed: 205, numRuns: 40};
 
 test('each stanza that can be scrolled to the top is the one that comes back', async ({
   app,

@@ -19,9 +19,12 @@ const isAtFoot = ({offset, height, pageHeight}) =>
 /** The place that `view` shows. A chorus belongs to the stanza before it. */
 export function placeAt(tops, view, opensWithChorus) {
   const {offset, height} = view;
-  const passed = tops.filter(top => top < offset - SLACK).length;
-  // At the foot of the page, the next stanza has come as high as it can.
-  const zone = isAtFoot(view) ? height : height * READING_ZONE;
+  // At the foot of the page the next stanza has come as high as it can, so it
+  // counts wherever it starts.
+  const [slack, zone] = isAtFoot(view)
+    ? [ROUNDING, height]
+    : [SLACK, height * READING_ZONE];
+  const passed = tops.filter(top => top < offset - slack).length;
   const stanza = tops[passed] <= offset + zone ? passed + 1 : passed;
   const isAtTop = offset <= SLACK || stanza < (opensWithChorus ? 1 : 2);
   return isAtTop ? null : stanza;

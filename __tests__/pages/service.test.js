@@ -9,7 +9,6 @@ import {
   recent,
   relaunch,
   tap,
-  type,
   wait,
 } from '../../jest/app';
 import {audioFiles, player} from '../../jest/device';

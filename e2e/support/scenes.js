@@ -56,7 +56,7 @@ const WAYS = {
   Search: [
     'tab.search',
     fill('search.input', '45'),
-    app => app.expectShown('search.row', [45, 450]),
+    app => app.expectShown('search.row', [45, 450, 451, 452]),
   ],
   'a search with no results': [
     'tab.search',
