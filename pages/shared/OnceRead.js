@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ActionButton} from '../../components/buttons/ActionButton';
@@ -27,14 +28,20 @@ export function OnceRead({records, children}) {
   useFocusEffect(load);
 
   return problem ? (
-    <EmptyState glyph="error-outline" message={say(problem)}>
-      <ActionButton
-        label={say('actions.retry')}
-        onPress={load}
-        testID="unread.retry"
-      />
-    </EmptyState>
+    <View style={styles.fill}>
+      <EmptyState glyph="error-outline" message={say(problem)}>
+        <ActionButton
+          label={say('actions.retry')}
+          onPress={load}
+          testID="unread.retry"
+        />
+      </EmptyState>
+    </View>
   ) : (
     isLoaded && children
   );
 }
+
+const styles = StyleSheet.create({
+  fill: {flexGrow: 1},
+});
