@@ -8,12 +8,12 @@ import {launch, relaunch, tap, tapText} from '../../jest/app';
 import {disk} from '../../jest/disk';
 import {noteOn} from '../../tools/book/userData';
 
-const soundLeaves = [...book.leaves];
-afterEach(() => book.leaves.splice(0, Infinity, ...soundLeaves));
+const soundGroups = [...book.textGroups];
+afterEach(() => book.textGroups.splice(0, Infinity, ...soundGroups));
 
 const rewriteTexts = rewrite =>
-  soundLeaves.forEach((leaf, index) => {
-    book.leaves[index] = () => leaf().map(rewrite);
+  soundGroups.forEach((group, index) => {
+    book.textGroups[index] = () => group().map(rewrite);
   });
 
 /** Empties the stanzas of one hymn, or of all of them. */

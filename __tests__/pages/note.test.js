@@ -13,6 +13,7 @@ import {
 } from '../../jest/app';
 import {disk} from '../../jest/disk';
 import {phone} from '../../jest/phone';
+import {NotePage} from '../../pages/NotePage';
 
 const listen = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -78,6 +79,16 @@ test.each([
   await tap(...taps, 'hymn.note');
   expect(input()).toHaveDisplayValue(text);
   expect(disk.get('drafts.4')).toBeUndefined();
+});
+
+test('a reset of the stack, as by a notification, asks nothing and keeps the draft', async () => {
+  const {navigation} = screen.UNSAFE_getByType(NotePage).props;
+  const routes = navigation.getState().routes.slice(0, -1);
+  fireEvent.changeText(input(), 'En Re');
+  act(() => navigation.reset({index: 1, routes}));
+  await wait();
+  await tap('hymn.note');
+  expect(input()).toHaveDisplayValue('En Re');
 });
 
 test('a paste that is cut says so', async () => {
