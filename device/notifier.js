@@ -113,14 +113,8 @@ export const notifier = {
 
   /** Resolves to the `dayOf` each notification that has yet to be shown. */
   scheduledDays: () => notifee.getTriggerNotificationIds(),
-  async cancel(days) {
-    if (days.length > 0) {
-      await notifee.cancelTriggerNotifications(days);
-    }
-  },
-  // Given no ids, Android empties its table some time after it has answered,
-  // and erases whatever was scheduled meanwhile.
-  cancelAll: async () => notifier.cancel(await notifier.scheduledDays()),
+  cancel: days => notifee.cancelTriggerNotifications(days),
+  cancelAll: () => notifee.cancelTriggerNotifications(),
 
   /** Calls `handler({hymnNumber})` once for each tap. Gives a way to stop. */
   onOpen(handler) {

@@ -109,7 +109,7 @@ test('a browser with no room says so, and plays once there is some', async ({
   const browser = await context.newCDPSession(page);
   await browser.send('Storage.overrideQuotaForOrigin', {origin, quotaSize: 1});
   await app.tap('hymn.listen');
-  await expect(app.text('No hay espacio libre para el audio')).toBeVisible();
+  await expect(app.text('No hay espacio para el audio')).toBeVisible();
   await browser.send('Storage.overrideQuotaForOrigin', {origin});
   await app.tap('hymn.listen');
   await expect(app.byId('hymn.listen')).toContainText('Pausa');
