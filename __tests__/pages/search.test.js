@@ -1,5 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {Keyboard, StyleSheet, TextInput} from 'react-native';
+import {Keyboard, Platform, StyleSheet, TextInput} from 'react-native';
 
 import {getHymn, hymnNumbers} from '../../data/hymnal/book';
 import {
@@ -73,23 +73,31 @@ test('dragging the list puts the keyboard away', async () => {
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
-test('focus selects the old query once, and never what is typed after it', async () => {
-  const render = TextInput.prototype.render;
-  const selections = [];
-  jest.spyOn(TextInput.prototype, 'render').mockImplementation(function () {
-    selections.push(this.props.selection);
-    return render.call(this);
-  });
-  await search('');
-  fireEvent(field(), 'focus');
-  await type('search.input', '45');
-  expect(selections.filter(Boolean)).toEqual([]);
+test.each(['android', 'ios'])(
+  'on %s, focus selects the old query once, and never what is typed after it',
+  async system => {
+    await search('');
+    const platform = jest.replaceProperty(Platform, 'OS', system);
+    const render = TextInput.prototype.render;
+    const selections = [];
+    const spy = jest
+      .spyOn(TextInput.prototype, 'render')
+      .mockImplementation(function () {
+        selections.push(this.props.selection);
+        return render.call(this);
+      });
+    fireEvent(field(), 'focus');
+    await type('search.input', '45');
+    expect(selections.filter(Boolean)).toEqual([]);
 
-  fireEvent(field(), 'focus');
-  await type('search.input', '3');
-  expect(selections.filter(Boolean)).toEqual([{start: 0, end: 2}]);
-  expect(field()).not.toHaveProp('selectTextOnFocus');
-});
+    fireEvent(field(), 'focus');
+    await type('search.input', '3');
+    expect(selections.filter(Boolean)).toEqual([{start: 0, end: 2}]);
+    expect('selectTextOnFocus' in field().props).toBe(system === 'ios');
+    spy.mockRestore();
+    platform.restore();
+  },
+);
 
 test('results change 150 ms after typing stops', async () => {
   await search('');

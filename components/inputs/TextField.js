@@ -28,12 +28,13 @@ export function TextField({label, ref, selectTextOnFocus, style, ...props}) {
     selectAll,
   }));
 
-  // Phones cannot be given `selectTextOnFocus`. Android selects at the next
-  // layout, which may follow the first key, and iOS skips it with `autoFocus`.
-  const selecting = Platform.select({
-    native: {onFocus: selectAll},
+  // `selectTextOnFocus` is not enough on a phone. iOS skips it with `autoFocus`.
+  // Android applies it at the next layout, so that it can select the first key.
+  const selecting = {
+    android: {onFocus: selectAll},
+    ios: {onFocus: selectAll, selectTextOnFocus},
     web: {selectTextOnFocus},
-  });
+  }[Platform.OS];
   return (
     <TextInput
       aria-label={label}

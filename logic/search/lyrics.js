@@ -1,7 +1,7 @@
 // The forgiving search of all of a hymn's words. docs/search.md has its rules.
+import {candidatesFor} from './candidates.js';
 import {bestPassage} from './passage.js';
 import {termsOf} from './terms.js';
-import {forEachUse} from './wordIndex.js';
 
 const WORDS_FOR_EACH_WRONG_ONE = 3;
 // The weight that a match needs, as a share of the query's and of the best match's.
@@ -11,41 +11,6 @@ const LEAST_OF_BEST = 0.72;
 const SCATTERED_SHARE = 0.45;
 
 const weightOf = items => items.reduce((sum, {weight}) => sum + weight, 0);
-
-/** For each hymn, how many of the terms it holds anywhere, and their weight. */
-function tally(index, terms) {
-  const zeros = () => new Array(index.hymnCount).fill(0);
-  const [counts, weights, lastSeen] = [zeros(), zeros(), zeros()];
-  for (const term of terms) {
-    const count = position => {
-      if (lastSeen[position] !== term) {
-        lastSeen[position] = term;
-        counts[position]++;
-        weights[position] += term.weight;
-      }
-    };
-    term.shares.forEach((_, sound) => forEachUse(index, sound, count));
-  }
-  return {counts, weights};
-}
-
-/** The hymns that hold enough to match, with their hits, heaviest first. */
-function candidatesFor(index, terms, least) {
-  const {counts, weights} = tally(index, terms);
-  const hymns = weights.map((weight, position) =>
-    counts[position] >= least.count && weight >= least.weight
-      ? {position, weight, hits: []}
-      : null,
-  );
-  terms.forEach(({shares, weight}, term) =>
-    shares.forEach((share, sound) =>
-      forEachUse(index, sound, (position, place) =>
-        hymns[position]?.hits.push({place, term, weight: weight * share}),
-      ),
-    ),
-  );
-  return hymns.filter(Boolean).sort((a, b) => b.weight - a.weight);
-}
 
 /** A match is a passage with nearly all the terms, or a hymn with every one. */
 function matchIn({position, hits}, terms, least) {
@@ -80,13 +45,14 @@ export function findInLyrics(index, words) {
     weight: weightOf(terms) * LEAST_OF_QUERY,
   };
   const matches = [];
-  for (const candidate of candidatesFor(index, terms, least)) {
-    const match =
-      candidate.weight >= least.weight && matchIn(candidate, terms, least);
-    if (match) {
-      matches.push(match);
-      least.weight = Math.max(least.weight, match.weight * LEAST_OF_BEST);
-    }
+  for (const hymns of candidatesFor(index, terms, least.count)) {
+    hymns.forEach(hymn => {
+      const match = hymn.weight >= least.weight && matchIn(hymn, terms, least);
+      if (match) {
+        matches.push(match);
+        least.weight = Math.max(least.weight, match.weight * LEAST_OF_BEST);
+      }
+    });
   }
   // An earlier place breaks a tie, which puts a chorus before a stanza.
   return matches

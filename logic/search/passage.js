@@ -23,15 +23,15 @@ const yieldsToNext = (hit, next, last) =>
 
 /** Gives `{score, run}` for the best run, in which no term or word counts twice. */
 export function bestPassage(hits) {
-  hits.sort((a, b) => a.place - b.place);
-  let best = {score: 0};
+  hits.sort((a, b) => a.place - b.place || a.term - b.term);
+  let best = {score: 0, run: [], length: 0};
   hits.forEach((first, start) => {
     const run = [first];
     let last = first;
     let score = first.weight + (first.place < FIRST_LYRIC_PLACE ? IN_TITLE : 0);
     for (let at = start + 1; ; at++) {
       if (score > best.score) {
-        best = {score, run: run.slice()};
+        best = {score, run, length: run.length};
       }
       const hit = hits[at];
       if (!hit || hit.place - last.place - 1 > MOST_WORDS_BETWEEN) {
@@ -48,5 +48,5 @@ export function bestPassage(hits) {
       }
     }
   });
-  return best;
+  return {score: best.score, run: best.run.slice(0, best.length)};
 }

@@ -11,7 +11,7 @@ import {foldedWords} from './words.js';
 export function readQuery(query) {
   const folded = fold(query);
   // Folding makes one word of "santo,santo", so the parted form is tried too.
-  const parted = foldedWords(query).join(' ').trim();
+  const parted = foldedWords(query).join(' ');
   const readings = [leadingNumber(folded), leadingNumber(parted)];
   const {number, rest} = readings.find(Boolean) ?? {rest: parted};
   return {

@@ -77,12 +77,19 @@ export const soundsStartingWith = ({sounds}, start) =>
 
 export const countUses = ({uses}, sound) => uses.get(sound).length / 2;
 
-/** Calls `visit(position, place)` for each use of a sound that the book has. */
-export function forEachUse({uses}, sound, visit) {
+/**
+ * Makes `readUpTo(end, visit)`, which calls `visit(position, place)` for each use
+ * of `sound` in the hymns before position `end`, going on from the last call.
+ */
+export function readerOfUses({hymnCount, uses}, sound) {
   const text = uses.get(sound);
-  let position = 0;
-  for (let at = 0; at < text.length; at += 2) {
-    position += text.charCodeAt(at) - ZERO;
-    visit(position, text.charCodeAt(at + 1) - ZERO);
-  }
+  let at = 0;
+  let position = text.charCodeAt(0) - ZERO;
+  return function readUpTo(end, visit) {
+    while (position < end) {
+      visit(position, text.charCodeAt(at + 1) - ZERO);
+      at += 2;
+      position += at < text.length ? text.charCodeAt(at) - ZERO : hymnCount;
+    }
+  };
 }

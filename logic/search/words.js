@@ -1,10 +1,14 @@
 import {fold} from '../fold.js';
 
-// Plain ranges, as in fold.js. Punctuation parts words, but an apostrophe
-// between letters does not.
-const WORD = /([0-9A-Za-zÀ-\u1fff]+(?:['’´`][0-9A-Za-zÀ-\u1fff]+)*)/g;
+// Latin letters and digits, in plain ranges as in fold.js. Punctuation parts
+// words, but a combining accent or an apostrophe between letters does not.
+const LETTER = '[0-9A-Za-zÀ-\\u02af]';
+const WORD = new RegExp(
+  `(${LETTER}+(?:[\\u0300-\\u036f]${LETTER}*|['’´\`]${LETTER}+)*)`,
+  'g',
+);
 
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 // In order, since a rule may read what an earlier one wrote.
 const SOUND_RULES = [
@@ -22,7 +26,10 @@ const SOUND_RULES = [
 /** A text in pieces: those at odd indexes are its words, as they are written. */
 export const splitAtWords = text => text.split(WORD);
 
-export const foldedWords = text => (text.match(WORD) ?? []).map(fold);
+export function foldedWords(text) {
+  const words = text.match(WORD);
+  return words ? fold(words.join(' ')).split(' ') : [];
+}
 
 /** Respells folded text so that what sounds alike in Spanish is equal. */
 export const soundOf = folded =>
@@ -43,8 +50,8 @@ export function soundsOfSlips(word) {
     slips.push(
       head + rest,
       head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
-      head + LETTERS.join(`${tail} ${head}`) + tail,
-      head + LETTERS.join(`${rest} ${head}`) + rest,
+      head + ALPHABET.join(`${tail} ${head}`) + tail,
+      head + ALPHABET.join(`${rest} ${head}`) + rest,
     );
   }
   // There are hundreds, so they are respelt together as one text.
