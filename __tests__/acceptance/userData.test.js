@@ -31,7 +31,7 @@ beforeEach(launch);
 test('check 6: a collection is built, reordered and kept', async () => {
   await tap('tab.collections', 'collections.new');
   await type('name.input', 'Domingo');
-  await tap('name.save');
+  await tap('name.save', 'nav.back');
   for (const number of [1, 2, 3]) {
     await openHymn(number);
     await tap('hymn.addToCollection', 'addTo.row.1', 'nav.back');
@@ -93,10 +93,11 @@ test('check 10: three hymns reach the share sheet as a PDF, or it says why not',
     'collections.theme.2',
     'theme.copy',
     'collection.share',
+    'share.pdf',
   );
   expect(screen.getByText('Could not create PDF')).toBeVisible();
   generatePDF.mockResolvedValueOnce({filePath: '/cache/draft.pdf'});
-  await tap('collection.share');
+  await tap('collection.share', 'share.pdf');
   expect(generatePDF.mock.lastCall[0].html.match(/<section>/g)).toHaveLength(3);
   expect(shared()).toEqual({
     url: 'file:///cache/pdf/bautismo.pdf',
