@@ -1,51 +1,94 @@
-import {useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {useMemo, useRef, useState} from 'react';
+import {Animated, Platform, StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
+import {isDeliberateSwipe} from '../../logic/gestures';
+import {say} from '../../logic/localization';
 import {SPACE} from '../../styles/metrics';
-import {themed, usePalette} from '../../styles/theme';
+import {usePalette} from '../../styles/theme';
 import {Glyph} from '../text/Glyph';
+import {Prose} from '../text/Prose';
 
-const SWIPE_DISTANCE = 80;
+// Whichever of these a finger travels first decides between swipe and scroll.
+const SWIPE_START = 16;
+const SCROLL_START = 12;
 
-function Underside() {
+const CLOSING = {
+  duration: 150,
+  toValue: 0,
+  useNativeDriver: Platform.OS !== 'web',
+};
+
+/** It turns red once letting go would remove the row. */
+function Underside({willRemove}) {
+  const palette = usePalette();
+  const backgroundColor = willRemove ? palette.danger : palette.page;
+  const color = willRemove ? palette.onAccent : palette.ink;
   return (
-    <View style={useStyles().underside}>
-      <Glyph color={usePalette().onAccent} name="delete" />
+    <View aria-hidden style={[styles.underside, {backgroundColor}]}>
+      <Glyph color={color} name="delete" />
+      <Prose style={{color}}>{say('actions.remove')}</Prose>
     </View>
   );
 }
 
-const drawUnderside = () => <Underside />;
-
-/** `onRemove` resolves to `{ok}`. If the row is not removed, it slides back. */
+/**
+ * Calls `onRemove` after a deliberate swipe to the left. A row that is still
+ * there when that has resolved slides back. `children` is a function, which is
+ * told whether the row is being swiped.
+ *
+ * Gesture Handler's own Swipeable adds speed to distance, so a flick opens it.
+ */
 export function SwipeToRemove({onRemove, children}) {
-  const row = useRef();
-  async function remove() {
-    const {ok} = await onRemove();
-    if (!ok) {
-      row.current?.close();
-    }
-  }
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+  const [willRemove, setWillRemove] = useState(false);
+  const remove = useRef();
+  remove.current = onRemove;
+
+  const pan = useMemo(() => {
+    const close = () =>
+      Animated.timing(translateX, CLOSING).start(
+        ({finished}) => finished && setIsSwiping(false),
+      );
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX(-SWIPE_START)
+      .failOffsetY([-SCROLL_START, SCROLL_START])
+      .onUpdate(travel => {
+        translateX.setValue(Math.min(travel.translationX, 0));
+        setIsSwiping(true);
+        setWillRemove(isDeliberateSwipe(travel));
+      })
+      .onEnd((travel, wasLetGo) => {
+        if (wasLetGo && isDeliberateSwipe(travel)) {
+          remove.current().then(close);
+        } else {
+          close();
+        }
+      });
+  }, [translateX]);
+
   return (
-    <Swipeable
-      onSwipeableWillOpen={remove}
-      ref={row}
-      renderRightActions={drawUnderside}
-      rightThreshold={SWIPE_DISTANCE}>
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View>
+        {isSwiping && <Underside willRemove={willRemove} />}
+        <Animated.View style={{transform: [{translateX}]}}>
+          {children(isSwiping)}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
-const useStyles = themed(palette =>
-  StyleSheet.create({
-    underside: {
-      alignItems: 'flex-end',
-      backgroundColor: palette.danger,
-      flex: 1,
-      justifyContent: 'center',
-      paddingRight: SPACE.xl,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  underside: {
+    alignItems: 'center',
+    columnGap: SPACE.xs,
+    flexDirection: 'row',
+    inset: 0,
+    justifyContent: 'flex-end',
+    paddingRight: SPACE.l,
+    position: 'absolute',
+  },
+});

@@ -2,6 +2,9 @@ import {SwipeToRemove} from '../../components/lists/SwipeToRemove';
 import {say} from '../../logic/localization';
 import {OpeningRow} from './HymnList';
 
+// A browser ends a mouse's swipe with a click on the row.
+const NO_OPENING = {onPress() {}};
+
 /**
  * A hymn's row that a swipe removes. A screen reader gets that as an action,
  * with any others in `actions`, which maps names to functions.
@@ -10,14 +13,17 @@ export function RemovableRow({onRemove, actions, ...row}) {
   const all = {...actions, remove: onRemove};
   return (
     <SwipeToRemove onRemove={onRemove}>
-      <OpeningRow
-        accessibilityActions={Object.keys(all).map(name => ({
-          name,
-          label: say(`actions.${name}`),
-        }))}
-        onAccessibilityAction={event => all[event.nativeEvent.actionName]()}
-        {...row}
-      />
+      {isSwiping => (
+        <OpeningRow
+          accessibilityActions={Object.keys(all).map(name => ({
+            name,
+            label: say(`actions.${name}`),
+          }))}
+          onAccessibilityAction={event => all[event.nativeEvent.actionName]()}
+          {...row}
+          {...(isSwiping && NO_OPENING)}
+        />
+      )}
     </SwipeToRemove>
   );
 }

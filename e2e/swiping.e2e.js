@@ -1,0 +1,68 @@
+import {collectionsOf, favoritesOf} from '../tools/book/userData.js';
+import {expect, test} from './support/app.js';
+
+const NUMBERS = [1, 2, 3, 12, 45, 110, 111, 112, 118, 300];
+
+test.use({viewport: {width: 360, height: 640}});
+
+const LISTS = {
+  favorites: ['tab.favorites'],
+  collection: ['tab.collections', 'collections.collection.1'],
+};
+
+// prettier-ignore
+const SLIPS = {
+  flick: [[-20, 0], [-40, 0], [-60, 0]],
+  changeOfMind: [[-20, 0], [-140, 0], [-40, 0]],
+  curveFromSideways: [[-20, 0], [-80, -20], [-130, -90], [-140, -180]],
+};
+
+for (const [list, taps] of Object.entries(LISTS)) {
+  test.describe(list, () => {
+    const rows = `${list}.row`;
+    const expectClosed = row =>
+      expect.poll(async () => (await row.boundingBox()).x).toBe(0);
+
+    test.beforeEach(async ({app}) => {
+      await app.launch({
+        favorites: favoritesOf(...NUMBERS),
+        ...collectionsOf({Culto: NUMBERS}),
+      });
+      await app.tap(...taps);
+    });
+
+    for (const pointer of ['finger', 'mouse']) {
+      test(`by ${pointer}, only a deliberate swipe removes, and Undo brings the row back closed`, async ({
+        app,
+      }) => {
+        const row = app.byId(`${rows}.12`);
+        for (const path of Object.values(SLIPS)) {
+          await app[pointer].flick(row, ...path);
+          await expectClosed(row);
+          await app.expectShown(rows, NUMBERS);
+        }
+        await app[pointer].slide(row, {dx: -145});
+        await app.expectShown(
+          rows,
+          NUMBERS.filter(number => number !== 12),
+        );
+        await app.tap('notice.undo');
+        await app.expectShown(rows, NUMBERS);
+        await expectClosed(row);
+        await app.tap(`${rows}.12`);
+        await app.expectHymn(12);
+      });
+    }
+
+    test('a scroll that curves to the left scrolls', async ({app}) => {
+      const row = app.byId(`${rows}.45`);
+      const before = await row.boundingBox();
+      await app.finger.flick(row, [-10, -25], [-50, -90], [-145, -130]);
+      await expect
+        .poll(async () => (await row.boundingBox()).y)
+        .toBeLessThan(before.y - 80);
+      await expectClosed(row);
+      await app.expectShown(rows, NUMBERS);
+    });
+  });
+}
