@@ -1,9 +1,9 @@
 import {memo, useCallback, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {DragHandle} from '../../components/lists/DragHandle';
+import {DragList} from '../../components/lists/DragList';
 import {Prose} from '../../components/text/Prose';
 import {
   removeFromCollection,
@@ -12,43 +12,38 @@ import {
 import {withMove} from '../../logic/collections';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
+import {themed} from '../../styles/theme';
 import {LIST_WINDOW} from '../shared/HymnList';
 import {RemovableRow} from '../shared/RemovableRow';
 
 // The list joins keys with nothing between them, so 1, 11 would equal 11, 1.
 const keyOf = number => `hymn${number}`;
 
-// Leaves a sideways swipe to the row.
-const DRAG_DISTANCE = 12;
-
-// A drop is saved once the row has settled, which the list's own spring draws out.
-const QUICK_SETTLING = {
-  damping: 40,
-  energyThreshold: 1e-3,
-  mass: 0.4,
-  stiffness: 1000,
-};
-
-const Row = memo(function Item({id, number, drag, onMove}) {
+const Row = memo(function Item({id, number, drag, isLifted, onMove}) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   return (
-    <RemovableRow
-      actions={{
-        moveUp: () => onMove(number, -1),
-        moveDown: () => onMove(number, 1),
-      }}
-      handle={
-        <DragHandle onDrag={drag} testID={`collection.handle.${number}`} />
-      }
-      list={`collection:${id}`}
-      listID="collection"
-      number={number}
-      onRemove={() => dispatch(removeFromCollection(id, number))}
-    />
+    <>
+      <RemovableRow
+        actions={{
+          moveUp: () => onMove(number, -1),
+          moveDown: () => onMove(number, 1),
+        }}
+        handle={
+          <DragHandle onDrag={drag} testID={`collection.handle.${number}`} />
+        }
+        list={`collection:${id}`}
+        listID="collection"
+        number={number}
+        onRemove={() => dispatch(removeFromCollection(id, number))}
+      />
+      {isLifted && <View style={styles.lifted} testID="collection.lifted" />}
+    </>
   );
 });
 
 export function ReorderableHymns({collection: {id, hymnNumbers}}) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   // The list needs a dragged order at once. It is held until the write settles.
   const [unsaved, setUnsaved] = useState(null);
@@ -75,15 +70,21 @@ export function ReorderableHymns({collection: {id, hymnNumbers}}) {
     [move],
   );
   const drawRow = useCallback(
-    ({item, drag}) => <Row drag={drag} id={id} number={item} onMove={moveBy} />,
+    ({item, drag, isActive}) => (
+      <Row
+        drag={drag}
+        id={id}
+        isLifted={isActive}
+        number={item}
+        onMove={moveBy}
+      />
+    ),
     [id, moveBy],
   );
 
   return (
-    <DraggableFlatList
+    <DragList
       {...LIST_WINDOW}
-      activationDistance={DRAG_DISTANCE}
-      animationConfig={QUICK_SETTLING}
       containerStyle={styles.list}
       data={numbers}
       keyExtractor={keyOf}
@@ -99,7 +100,16 @@ export function ReorderableHymns({collection: {id, hymnNumbers}}) {
   );
 }
 
-const styles = StyleSheet.create({
-  list: {...COLUMN, flex: 1},
-  hint: {padding: SPACE.l, textAlign: 'center'},
-});
+const useStyles = themed(palette =>
+  StyleSheet.create({
+    list: {...COLUMN, flex: 1},
+    hint: {padding: SPACE.l, textAlign: 'center'},
+    lifted: {
+      borderColor: palette.accent,
+      borderWidth: 2,
+      boxShadow: `0 4px 12px ${palette.scrim}`,
+      inset: 0,
+      position: 'absolute',
+    },
+  }),
+);

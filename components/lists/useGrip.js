@@ -1,0 +1,2 @@
+/** Props for a Pressable that calls `onGrip` once the user has taken hold of it. */
+export const useGrip = onGrip => ({onLongPress: onGrip});

@@ -1,0 +1,220 @@
+import fc from 'fast-check';
+
+import {collectionsOf} from '../tools/book/userData.js';
+import {expect, test} from './support/app.js';
+import {hasRealBooks} from './support/books.js';
+
+// Narrow, so that titles wrap and rows differ in height.
+test.use({
+  book: hasRealBooks ? 'real' : 'generated',
+  viewport: {width: 360, height: 640},
+});
+
+const DRAGS_PER_LIST = 9;
+// A row that is this far from the list's edges does not make it scroll.
+const CLEAR_OF_EDGE = 36;
+
+/** Opens a collection of `length` hymns, and gives their numbers. */
+async function openCollection(app, length) {
+  const numbers = Array.from({length}, (_, index) => 3 * index + 1);
+  await app.launch(collectionsOf({Culto: numbers}));
+  await app.tap('tab.collections', 'collections.collection.1');
+  await app.byId('collection.handle.1').hover();
+  return numbers;
+}
+
+const storedOrder = async app => (await app.stored('items'))[0].hymnNumbers;
+
+const scrollTop = app =>
+  app.byId('collection.list').evaluate(list => list.scrollTop);
+
+/** The rows whose handles can be reached, as they lie on screen from the top. */
+const rowsInView = app =>
+  app.byId('collection.list').evaluate(list => {
+    const frame = list.getBoundingClientRect();
+    return [...list.querySelectorAll('[data-testid^="collection.handle."]')]
+      .map(handle => {
+        const {top, height} = handle.getBoundingClientRect();
+        const number = Number(handle.dataset.testid.split('.').pop());
+        return {number, height, middle: top + height / 2 - frame.top};
+      })
+      .filter(({middle}) => middle > 8 && middle < frame.height - 8)
+      .sort((a, b) => a.middle - b.middle);
+  });
+
+/** The same, once they have been drawn and have stopped moving. */
+async function restingRows(app) {
+  let rows;
+  await expect(async () => {
+    rows = await rowsInView(app);
+    await app.page.waitForTimeout(150);
+    expect(rows.length).toBeGreaterThan(2);
+    expect(await rowsInView(app)).toEqual(rows);
+  }).toPass({intervals: [0], timeout: 15000});
+  return rows;
+}
+
+async function scrollTo(app, share) {
+  await app.byId('collection.list').evaluate((list, part) => {
+    list.scrollTop = part * (list.scrollHeight - list.clientHeight);
+  }, share);
+}
+
+/** The list grows as it is scrolled, so this takes several goes. */
+const scrollToLast = (app, numbers) =>
+  expect(async () => {
+    await scrollTo(app, 1);
+    expect((await rowsInView(app)).at(-1)?.number).toBe(numbers.at(-1));
+  }).toPass({intervals: [50], timeout: 60000});
+
+async function lift(app, pointer, number) {
+  await pointer.down(app.byId(`collection.handle.${number}`));
+  await app.byId('collection.lifted').waitFor();
+}
+
+async function drop(app, pointer) {
+  await pointer.up();
+  await expect(app.byId('collection.lifted')).toHaveCount(0);
+}
+
+/** `order` with `number` in the place that `target` has. */
+function moved(order, number, target) {
+  const others = order.filter(other => other !== number);
+  return others.toSpliced(order.indexOf(target), 0, number);
+}
+
+/** Each row paired with each that it can be put on without scrolling the list. */
+const possibleDrags = (rows, listHeight) =>
+  rows
+    .flatMap(from => rows.map(to => ({from, to})))
+    .filter(
+      ({from, to}) =>
+        from !== to &&
+        Math.min(to.middle, listHeight - to.middle) - from.height / 2 >
+          CLEAR_OF_EDGE,
+    );
+
+for (const [pointerIndex, name] of ['finger', 'mouse'].entries()) {
+  for (const length of [5, 43, 200]) {
+    test(`by ${name}, hymns land where they are dropped in a list of ${length}`, async ({
+      app,
+    }) => {
+      test.slow();
+      let order = await openCollection(app, length);
+      await scrollToLast(app, order);
+      const {height} = await app.byId('collection.list').boundingBox();
+      const percent = fc.noBias(fc.nat(100));
+      const trials = fc.sample(fc.tuple(percent, percent, percent), {
+        numRuns: DRAGS_PER_LIST,
+        seed: length + pointerIndex,
+      });
+
+      for (const [scrolled, choice, pace] of trials) {
+        await scrollTo(app, scrolled / 100);
+        const rows = await restingRows(app);
+        const drags = possibleDrags(rows, height);
+        const {from, to} = drags[choice % drags.length];
+        await lift(app, app[name], from.number);
+        await app[name].moveBy({
+          dy: to.middle - from.middle,
+          steps: 1 + (pace % 6),
+        });
+        await drop(app, app[name]);
+
+        order = moved(order, from.number, to.number);
+        await expect.poll(() => storedOrder(app)).toEqual(order);
+        // The screen agrees, and has not jumped.
+        const after = await restingRows(app);
+        const shown = after.map(row => row.number);
+        const first = order.indexOf(shown[0]);
+        expect(shown).toEqual(order.slice(first, first + shown.length));
+        const landed = after.find(row => row.number === from.number);
+        expect(Math.abs(landed.middle - to.middle)).toBeLessThan(
+          Math.abs(from.height - to.height) / 2 + 2,
+        );
+      }
+    });
+  }
+
+  test(`by ${name}, a hymn held at an edge travels the whole list, and back`, async ({
+    app,
+  }) => {
+    test.slow();
+    const numbers = await openCollection(app, 43);
+    const {height} = await app.byId('collection.list').boundingBox();
+    for (const [dy, end, order] of [
+      [height, -1, moved(numbers, 1, numbers.at(-1))],
+      [-height + 60, 0, numbers],
+    ]) {
+      await lift(app, app[name], 1);
+      await app[name].moveBy({dy});
+      const endOf = all => (end ? all.slice(-2) : all.slice(0, 2));
+      await expect
+        .poll(async () => endOf(await rowsInView(app)).map(row => row.number), {
+          timeout: 60000,
+        })
+        .toEqual(endOf(order));
+      await restingRows(app);
+      await drop(app, app[name]);
+      await expect.poll(() => storedOrder(app)).toEqual(order);
+      await restingRows(app);
+    }
+  });
+}
+
+test('a thumb that brushes a handle scrolls, and reorders nothing', async ({
+  app,
+}) => {
+  const numbers = await openCollection(app, 43);
+  for (let brush = 0; brush < 3; brush++) {
+    const {number} = (await restingRows(app)).at(-1);
+    const before = await scrollTop(app);
+    await app.finger.flick(
+      app.byId(`collection.handle.${number}`),
+      ...[30, 90, 150, 170, 175].map(distance => [0, -distance]),
+    );
+    await expect.poll(() => scrollTop(app)).toBeGreaterThan(before + 100);
+  }
+  await restingRows(app);
+  await expect(app.byId('collection.lifted')).toHaveCount(0);
+  expect(await storedOrder(app)).toEqual(numbers);
+});
+
+test('a half-hidden row that is lifted and let go moves nothing', async ({
+  app,
+}) => {
+  const numbers = await openCollection(app, 43);
+  const {middle} = (await restingRows(app))[2];
+  await app.byId('collection.list').evaluate((list, top) => {
+    list.scrollTop = top;
+  }, middle - 12);
+  const rows = await restingRows(app);
+  await lift(app, app.finger, rows[0].number);
+  expect(await restingRows(app)).toEqual(rows);
+  await drop(app, app.finger);
+  expect(await restingRows(app)).toEqual(rows);
+  expect(await storedOrder(app)).toEqual(numbers);
+});
+
+test('an interrupted drag is put back, and the list then scrolls and drags', async ({
+  app,
+}) => {
+  const numbers = await openCollection(app, 43);
+  const rows = await restingRows(app);
+  await lift(app, app.finger, 1);
+  await app.finger.moveBy({dy: 200});
+  await app.finger.cancel();
+  await expect.poll(() => rowsInView(app)).toEqual(rows);
+
+  await app.finger.slide(app.byId('collection.row.10'), {dy: -250});
+  await expect.poll(() => scrollTop(app)).toBeGreaterThan(200);
+  expect(await storedOrder(app)).toEqual(numbers);
+
+  const [, from, to] = await restingRows(app);
+  await lift(app, app.finger, from.number);
+  await app.finger.moveBy({dy: to.middle - from.middle});
+  await drop(app, app.finger);
+  await expect
+    .poll(() => storedOrder(app))
+    .toEqual(moved(numbers, from.number, to.number));
+});
