@@ -1,6 +1,12 @@
+import fs from 'node:fs';
+
 import Metro from 'metro';
 
 import {metroConfig} from '../metro.js';
+import {ROOT} from '../paths.cjs';
+
+// Metro's cache does not notice a change in Babel's settings.
+const cacheVersion = fs.readFileSync(`${ROOT}/babel.config.js`, 'utf8');
 
 /**
  * Bundles `entry` for browsers. Gives its `code`, and `modules`, which maps the
@@ -21,7 +27,7 @@ export async function bundleForBrowser(entry, bookPath) {
     },
   };
   const {code} = await Metro.runBuild(
-    {...config, serializer, reporter: {update() {}}},
+    {...config, cacheVersion, serializer, reporter: {update() {}}},
     {entry, platform: 'web', dev: false, minify: true},
   );
   return {code, modules};
