@@ -13,8 +13,6 @@ import {cutFont, FONTS} from './fonts.js';
 import {ICON_PIXELS, MANIFEST_FILE, webManifest} from './manifest.js';
 import {previewPage} from './page.js';
 
-export {ICON_FONT} from './fonts.js';
-
 const PAGE_FILE = 'index.html';
 
 const codeOutsideLibraries = ({modules}) =>
