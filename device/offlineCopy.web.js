@@ -1,7 +1,5 @@
 // The page's side of tools/preview/worker.js, which keeps the app on the device.
 
-const TAKEOVER_LIMIT_MS = 3000;
-
 // Absent on plain HTTP, and in some private windows and in-app browsers.
 const workers = navigator.serviceWorker;
 
@@ -45,10 +43,18 @@ function follow(registration) {
   change({status: statusOf(registration)});
 }
 
+// Another page of the same site can erase every cache. A worker fills its cache
+// only as it installs, and a new address makes it install again.
+async function workerAddress() {
+  const isErased =
+    workers.controller && !(await caches.match('./', {ignoreSearch: true}));
+  return isErased ? `sw.js?${Date.now()}` : 'sw.js';
+}
+
 async function refresh() {
   let registration;
   try {
-    registration = await workers.register('sw.js');
+    registration = await workers.register(await workerAddress());
     follow(registration);
     if (registration.active) {
       await registration.update();
@@ -70,28 +76,6 @@ export function keepOfflineCopy() {
         refresh();
       }
     });
-  }
-}
-
-/**
- * Reloads into an update that is waiting, unless another window is open, and
- * otherwise resolves. A browser alone would wait until the tab is closed, which
- * on a phone may be never.
- */
-export async function takeWaitingUpdate() {
-  const registration = workers?.controller && (await workers.getRegistration());
-  if (registration?.waiting) {
-    await new Promise(carryOn => {
-      const timer = setTimeout(carryOn, TAKEOVER_LIMIT_MS);
-      const {port1, port2} = new MessageChannel();
-      port1.onmessage = ({data: isTakingOver}) => isTakingOver || carryOn();
-      workers.oncontrollerchange = () => {
-        clearTimeout(timer);
-        location.reload();
-      };
-      registration.waiting.postMessage('takeOver', [port2]);
-    });
-    workers.oncontrollerchange = null;
   }
 }
 

@@ -1,6 +1,7 @@
 // The service worker, which keeps a whole build on the device. A new build's
 // worker installs only if every file arrives intact, and then waits until no
-// window is using the old one.
+// window is using the old one. It never skips that wait: Chromium can put a skip
+// off until a hymn is open, and the old build's files would then be deleted.
 /* eslint-env serviceworker */
 import {addPlugins, matchPrecache, precacheAndRoute} from 'workbox-precaching';
 
@@ -29,6 +30,8 @@ addPlugins([
       new Request(request, {
         cache: (await isInHttpCache(request)) ? 'force-cache' : 'reload',
       }),
+    // A key with headers would not match on a host that sends Vary.
+    cacheKeyWillBeUsed: ({request}) => request.url,
     cacheWillUpdate: async ({request, response}) =>
       (await isOfThisBuild(request, response)) ? response : null,
   },
@@ -49,22 +52,9 @@ precacheAndRoute(entries, {
 // The first visit may lose its signal before it has asked for every file.
 self.addEventListener('activate', event => event.waitUntil(clients.claim()));
 
-async function openWindows() {
-  const windows = await clients.matchAll({includeUncontrolled: true});
-  return windows.filter(({url}) => isPage(url));
-}
-
-// The only message is from a window that is starting and finds this worker waiting.
-self.addEventListener('message', async ({ports: [reply]}) => {
-  const isAlone = (await openWindows()).length === 1;
-  reply.postMessage(isAlone);
-  if (isAlone) {
-    self.skipWaiting();
-  }
-});
-
 async function showTappedHymn(data) {
-  const [open] = await openWindows();
+  const windows = await clients.matchAll({includeUncontrolled: true});
+  const open = windows.find(({url}) => isPage(url));
   open?.postMessage({tappedNotification: data});
   await (open?.focus() ?? clients.openWindow(`./#/himno/${data.hymnNumber}`));
 }
