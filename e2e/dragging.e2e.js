@@ -13,6 +13,7 @@ test.use({
 const DRAGS_PER_LIST = 9;
 // A row that is this far from the list's edges does not make it scroll.
 const CLEAR_OF_EDGE = 36;
+const WORST_AIM = 20;
 
 /** Opens a collection of `length` hymns, and gives their numbers. */
 async function openCollection(app, length) {
@@ -83,15 +84,20 @@ function moved(order, number, target) {
   return others.toSpliced(order.indexOf(target), 0, number);
 }
 
-/** Each row paired with each that it can be put on without scrolling the list. */
+/** Where the middle of row `from` rests once it has the place of row `to`. */
+const restingPlace = (from, to) =>
+  to.middle +
+  (Math.sign(to.middle - from.middle) * (to.height - from.height)) / 2;
+
+/** Each row paired with each whose place it can take without scrolling the list. */
 const possibleDrags = (rows, listHeight) =>
   rows
-    .flatMap(from => rows.map(to => ({from, to})))
+    .flatMap(from => rows.map(to => ({from, to, goal: restingPlace(from, to)})))
     .filter(
-      ({from, to}) =>
+      ({from, to, goal}) =>
         from !== to &&
-        Math.min(to.middle, listHeight - to.middle) - from.height / 2 >
-          CLEAR_OF_EDGE,
+        Math.min(goal, listHeight - goal) - from.height / 2 >
+          CLEAR_OF_EDGE + WORST_AIM,
     );
 
 for (const [pointerIndex, name] of ['finger', 'mouse'].entries()) {
@@ -103,22 +109,24 @@ for (const [pointerIndex, name] of ['finger', 'mouse'].entries()) {
       let order = await openCollection(app, length);
       await scrollToLast(app, order);
       const {height} = await app.byId('collection.list').boundingBox();
-      const percent = fc.noBias(fc.nat(100));
-      const trials = fc.sample(fc.tuple(percent, percent, percent), {
+      const trial = fc.record({
+        scrolled: fc.nat(100),
+        choice: fc.nat(),
+        miss: fc.integer({min: -WORST_AIM, max: WORST_AIM}),
+        steps: fc.integer({min: 1, max: 6}),
+      });
+      const trials = fc.sample(fc.noBias(trial), {
         numRuns: DRAGS_PER_LIST,
         seed: length + pointerIndex,
       });
 
-      for (const [scrolled, choice, pace] of trials) {
+      for (const {scrolled, choice, miss, steps} of trials) {
         await scrollTo(app, scrolled / 100);
         const rows = await restingRows(app);
         const drags = possibleDrags(rows, height);
-        const {from, to} = drags[choice % drags.length];
+        const {from, to, goal} = drags[choice % drags.length];
         await lift(app, app[name], from.number);
-        await app[name].moveBy({
-          dy: to.middle - from.middle,
-          steps: 1 + (pace % 6),
-        });
+        await app[name].moveBy({dy: goal + miss - from.middle, steps});
         await drop(app, app[name]);
 
         order = moved(order, from.number, to.number);
@@ -129,9 +137,7 @@ for (const [pointerIndex, name] of ['finger', 'mouse'].entries()) {
         const first = order.indexOf(shown[0]);
         expect(shown).toEqual(order.slice(first, first + shown.length));
         const landed = after.find(row => row.number === from.number);
-        expect(Math.abs(landed.middle - to.middle)).toBeLessThan(
-          Math.abs(from.height - to.height) / 2 + 2,
-        );
+        expect(landed.middle).toBeCloseTo(goal, 0);
       }
     });
   }
