@@ -69,6 +69,7 @@ test('both configurations have the identifier and version of the Android app', (
     PRODUCT_BUNDLE_IDENTIFIER: onAndroid('applicationId'),
   };
   expect(targetSettings).toMatchObject([expected, expected]);
+  expect(onAndroid('versionName')).toBe(readJson('package.json').version);
 });
 
 test('the scene manifest names the scene delegate', () => {

@@ -2,7 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 
 import {createQueue} from '../../logic/queue';
 import {audioSlice} from './audio';
-import {permissionSlice} from './dailyNotification';
+import {notificationSlice} from './dailyNotification';
 import {launchSlice} from './launch';
 import {noticeSlice} from './notice';
 import {savedSlice} from './saved';
@@ -10,7 +10,7 @@ import {savedSlice} from './saved';
 const SLICES = [
   audioSlice,
   launchSlice,
-  permissionSlice,
+  notificationSlice,
   noticeSlice,
   savedSlice,
 ];

@@ -23,13 +23,13 @@ const FAILURE = {
 };
 
 // `obstacle` is what keeps it off: 'denied', 'unsupported' or 'failed'.
-export const permissionSlice = createSlice({
+export const notificationSlice = createSlice({
   name: 'notification',
   initialState: {obstacle: null, mayBeLate: false},
   reducers: {statusFound: (state, {payload}) => Object.assign(state, payload)},
 });
 
-const {statusFound} = permissionSlice.actions;
+const {statusFound} = notificationSlice.actions;
 
 export const selectNotificationStatus = state => state.notification;
 
