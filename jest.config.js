@@ -30,10 +30,6 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
       moduleNameMapper: {
         '^bundled-book$': bookModule(sampleBook()),
-        '^react-native-draggable-flatlist$':
-          '<rootDir>/node_modules/react-native-draggable-flatlist/src',
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },
       transformIgnorePatterns: [
         '/build/books/',

@@ -29,7 +29,11 @@ function recordExits() {
   window.print = note('print');
   window.alert = note('alert');
   HTMLAnchorElement.prototype.click = note('download');
-  HTMLInputElement.prototype.click = note('file picker');
+  window.onclick = ({target}) => {
+    if (target.type === 'file') {
+      window.exits.push('file picker');
+    }
+  };
 }
 
 /** Runs in the page: what is shown, stored and sent, without dates and new ids. */

@@ -1,5 +1,5 @@
-import {disk} from './disk';
 import {resetDevice} from './device';
+import {disk} from './disk';
 import {phone} from './phone';
 
 jest.mock(
@@ -34,8 +34,8 @@ jest.mock('react-native-fs', () => ({
   writeFile: jest.fn(),
 }));
 
-// The stack navigator and the draggable list use InteractionManager, and React
-// Native says once that it is deprecated. Get that out of the way.
+// The stack navigator uses InteractionManager, and React Native says once that
+// it is deprecated. Get that out of the way.
 const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
 require('react-native').InteractionManager;
 warn.mockRestore();

@@ -2,12 +2,12 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {useDebouncedCallback} from 'use-debounce';
 
 import {ActionButton} from '../components/buttons/ActionButton';
 import {TextField} from '../components/inputs/TextField';
 import {ConfirmSheet} from '../components/popups/ConfirmSheet';
 import {Prose} from '../components/text/Prose';
+import {useThrottled} from '../components/useDelayed';
 import {draftRecord, noteRecord} from '../data/storage/records';
 import {
   keepDraft,
@@ -30,13 +30,11 @@ function useNoteDraft(number, saved) {
   const dispatch = useDispatch();
   const stored = useSelector(state => selectDraft(state, number));
   const [typed, setTyped] = useState(stored);
-  const keep = useDebouncedCallback(
+  const keep = useThrottled(
     body => dispatch(keepDraft(number, body)),
     DRAFT_EVERY_MS,
-    {maxWait: DRAFT_EVERY_MS},
   );
   useEffect(() => onAppLeave(keep.flush), [keep]);
-  useEffect(() => keep.flush, [keep]);
 
   function change(text) {
     const draft = text === saved ? null : text;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {useDebouncedCallback} from 'use-debounce';
+
+import {useDebounced} from '../useDelayed';
 
 const REST_MS = 600;
 
@@ -10,14 +11,10 @@ const REST_MS = 600;
  */
 export function usePickerValue(saved, save) {
   const [unsaved, setUnsaved] = useState(null);
-  const saveAtRest = useDebouncedCallback(
-    async value => {
-      await save(value);
-      setUnsaved(latest => (latest === value ? null : latest));
-    },
-    REST_MS,
-    {flushOnExit: true},
-  );
+  const saveAtRest = useDebounced(async value => {
+    await save(value);
+    setUnsaved(latest => (latest === value ? null : latest));
+  }, REST_MS);
 
   function change(value) {
     setUnsaved(value);

@@ -1,11 +1,14 @@
 // Every screen and sheet, with the way to it from launch. The tests of double
 // taps, accessibility and Back each visit them all.
+import path from 'node:path';
+
 import {
   collectionsOf,
   favoritesOf,
   historyOf,
   noteOn,
 } from '../../tools/book/userData.js';
+import {ROOT} from '../../tools/paths.cjs';
 import {setPermission} from './permission.js';
 
 const SAVED = {
@@ -22,6 +25,14 @@ const denyNotifications = app => setPermission(app.page, 'denied');
 async function readOn(app) {
   await app.byId('hymn.stanza.3').evaluate(part => part.scrollIntoView());
   await app.page.waitForFunction(() => localStorage.history.includes('stanza'));
+}
+
+async function pickCopy(app) {
+  const picker = app.page.waitForEvent('filechooser');
+  await app.tap('settings.restore');
+  await (
+    await picker
+  ).setFiles(path.join(ROOT, '__tests__/data/copyVersion1.json'));
 }
 
 const HYMN = ['home.recent.card.45'];
@@ -83,6 +94,8 @@ const WAYS = {
     'tab.settings',
     'settings.notify',
   ],
+  'saving a copy': ['tab.settings', 'settings.backup', until('backup')],
+  'restoring a copy': ['tab.settings', pickCopy, until('restore')],
   'clearing history': ['tab.settings', 'settings.clearHistory'],
   About: ['tab.settings', 'settings.about'],
 };

@@ -1,10 +1,10 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useDebounce} from 'use-debounce';
 
 import {GlyphButton} from '../../components/buttons/GlyphButton';
 import {TextField} from '../../components/inputs/TextField';
+import {useDebounced} from '../../components/useDelayed';
 import {searchHymns} from '../../data/hymnal/search';
 import {selectTextSize} from '../../data/store/settings';
 import {say} from '../../logic/localization';
@@ -26,7 +26,9 @@ const LONGEST_QUERY = 200;
  */
 export function HymnSearch({listID, onChoose, choosesMany, checked}) {
   const [query, setQuery] = useState('');
-  const [settledQuery] = useDebounce(query, TYPING_PAUSE_MS);
+  const [settledQuery, setSettledQuery] = useState('');
+  const settle = useDebounced(setSettledQuery, TYPING_PAUSE_MS);
+  useEffect(() => settle(query), [query, settle]);
   const wordIndex = useWordIndex(query);
   const textSize = useSelector(selectTextSize);
   const field = useFieldOnArrival(query);
