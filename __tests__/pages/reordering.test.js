@@ -11,6 +11,7 @@ import {
   wait,
 } from '../../jest/app';
 import {disk} from '../../jest/disk';
+import {ReorderableHymns} from '../../pages/Collections/ReorderableHymns';
 import {collectionsOf} from '../../tools/book/userData';
 
 const NUMBERS = [1, 2, 3, 12, 45];
@@ -37,7 +38,8 @@ function layOutRows() {
   });
 }
 
-const listDetector = () => screen.UNSAFE_getAllByType(GestureDetector)[0];
+const listDetector = () =>
+  screen.UNSAFE_getByType(ReorderableHymns).findAllByType(GestureDetector)[0];
 
 async function pan(callback, state, translationY = 0) {
   const event = {state, translationY, absoluteY: 200 + translationY};

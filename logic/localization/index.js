@@ -5,11 +5,6 @@ export const language = getLocales()[0]?.languageCode === 'en' ? 'en' : 'es';
 
 const phrases = language === 'en' ? require('./en.json') : require('./es.json');
 const i18n = new I18n({[language]: phrases}, {locale: language});
-i18n.store(require('./areas/search.json'));
-i18n.store(require('./areas/storage.json'));
-i18n.store(require('./areas/lists.json'));
-i18n.store(require('./areas/phone.json'));
-i18n.store(require('./areas/web.json'));
 
 /** The phrase for `key` in the phone's language. */
 export const say = (key, values) => i18n.t(key, values);

@@ -2,7 +2,6 @@
 // worker installs only if every file arrives intact, and then waits until no
 // window is using the old one. It never skips that wait: Chromium can put a skip
 // off until a hymn is open, and the old build's files would then be deleted.
-/* eslint-env serviceworker */
 import {addPlugins, matchPrecache, precacheAndRoute} from 'workbox-precaching';
 
 // build.js writes this above the worker's code.
