@@ -6,11 +6,13 @@ import {MANIFEST_FILE} from './manifest.js';
 
 const {light, dark} = PALETTES;
 
-const fontPreload = ({name}) =>
-  `<link rel="preload" as="font" type="font/woff2" crossorigin href="${name}">`;
-
 const fontFace = ({family, style, name}) =>
   `@font-face{font-family:"${family}";font-style:${style};src:url("${name}")}`;
+
+// A font that is only preloaded is not decoded until text needs it, and that text
+// is then laid out twice.
+const FONT_LOADER =
+  'document.fonts.forEach(font => font.load().catch(() => {}))';
 
 // A browser gathers a blob off the thread that loads the app. One of another size
 // is a host's error page or half an upload, and must not pass for a damaged book.
@@ -43,7 +45,6 @@ export function previewPage({book, buildID, fonts, icon, script}) {
 <link rel="apple-touch-icon" href="${icon}">
 <link rel="manifest" href="${MANIFEST_FILE}" crossorigin="use-credentials">
 <script>${bookLoader(book)}</script>
-${fonts.map(fontPreload).join('\n')}
 <style>
 ${fonts.map(fontFace).join('\n')}
 html,body,#root{height:100%;margin:0}
@@ -54,6 +55,7 @@ body{overflow:hidden;background:${light.page}}
 #cut-off button{min-height:56px;padding:8px 24px;font:inherit}
 .cut-off #cut-off{display:block}
 </style>
+<script>${FONT_LOADER}</script>
 <script defer src="${script}" onerror="showCutOff()"></script>
 </head>
 <body>
