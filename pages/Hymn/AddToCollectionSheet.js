@@ -12,7 +12,7 @@ import {
 import {say} from '../../logic/localization';
 import {LIST_WINDOW} from '../shared/HymnList';
 import {OnceRead} from '../shared/OnceRead';
-import {useDrawnCount} from '../shared/useDrawnCount';
+import {useDrawnCount} from './useDrawnCount';
 
 // The sheet covers the page's messages, so it shows refusals itself.
 const QUIET = {quiet: true};

@@ -1,13 +1,12 @@
 import {useImperativeHandle, useMemo} from 'react';
-import {Dimensions, ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectTextSize} from '../../data/store/settings';
 import {sungOrder} from '../../logic/hymnLayout';
 import {COLUMN, SPACE} from '../../styles/metrics';
-import {useDrawnCount} from '../shared/useDrawnCount';
 import {Credits} from './Credits';
-import {partsToFill, SungPart} from './SungPart';
+import {SungPart} from './SungPart';
 import {usePageKeys} from './usePageKeys';
 import {useReadingPlace} from './useReadingPlace';
 import {useSavedPlace} from './useSavedPlace';
@@ -45,10 +44,6 @@ export function Lyrics({hymn, firstPlace, list, onReachTop, ref, children}) {
     view.scrollBy(0, KEY_SCROLLS[key] * view.offsetHeight);
   });
 
-  const drawn = useDrawnCount(() =>
-    firstPlace ? Infinity : partsToFill(parts, size, Dimensions.get('window')),
-  );
-
   return (
     <ScrollView
       contentContainerStyle={[styles.page, {minHeight}]}
@@ -56,7 +51,7 @@ export function Lyrics({hymn, firstPlace, list, onReachTop, ref, children}) {
       testID="hymn.lyrics"
       {...scrollProps}>
       {children}
-      {parts.slice(0, drawn).map((part, position) => (
+      {parts.map((part, position) => (
         <SungPart
           key={position}
           part={part}
@@ -64,7 +59,7 @@ export function Lyrics({hymn, firstPlace, list, onReachTop, ref, children}) {
           stanzaViews={stanzaViews}
         />
       ))}
-      {drawn > parts.length && <Credits hymn={hymn} />}
+      <Credits hymn={hymn} />
     </ScrollView>
   );
 }

@@ -6,7 +6,7 @@ import {Prose} from '../../components/text/Prose';
 import {say} from '../../logic/localization';
 import {COLUMN, CORNER, SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
-import {useNote} from '../shared/useNote';
+import {useNote} from './useNote';
 
 // A little more than two lines' worth. Laying out more would slow the hymn.
 const previewLength = width => Math.min(width, COLUMN.maxWidth) / 3;

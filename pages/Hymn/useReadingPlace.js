@@ -6,7 +6,7 @@ import {afterPaint} from '../shared/afterPaint';
 
 function layoutOf(scrollView, stanzaViews) {
   const frame = scrollView?.getNativeScrollRef();
-  if (!frame?.offsetHeight || !stanzaViews.every(Boolean)) {
+  if (!frame?.offsetHeight) {
     return null;
   }
   return {
@@ -22,7 +22,7 @@ function layoutOf(scrollView, stanzaViews) {
  */
 export function useReadingPlace({hymn, firstPlace, size, onMove}) {
   const scrollView = useRef();
-  const [stanzaViews] = useState(() => hymn.stanzas.map(() => null));
+  const [stanzaViews] = useState([]);
   const [pin, setPin] = useState(null);
   const [reader] = useState(() =>
     followReader({

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {afterPaint} from './afterPaint';
+import {afterPaint} from '../shared/afterPaint';
 
 /** How many items to draw: `firstCount` in the first frame, and then all. */
 export function useDrawnCount(firstCount) {
