@@ -5,6 +5,8 @@ const PLAIN_NODE = ['logic', 'tools', 'native'].map(
   folder => `<rootDir>/__tests__/${folder}/`,
 );
 
+const PROPERTIES = '<rootDir>/jest/properties.js';
+
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   testRegex: '/__tests__/.*\\.test\\.js$',
@@ -18,6 +20,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       roots: PLAIN_NODE,
+      setupFiles: [PROPERTIES],
       transformIgnorePatterns: ['node_modules/(?!@exodus/bytes)'],
     },
     {
@@ -26,7 +29,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testPathIgnorePatterns: [...PLAIN_NODE, '/node_modules/'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [PROPERTIES, 'react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
       moduleNameMapper: {
         '^bundled-book$': bookModule(sampleBook()),

@@ -12,10 +12,3 @@ export const raisedCard = palette => ({
   borderRadius: CORNER,
   boxShadow: `0 2px 6px ${palette.shadow}`,
 });
-
-/** A row of controls between the lyrics and the toolbar. */
-export const ruledAbove = palette => ({
-  backgroundColor: palette.card,
-  borderTopColor: palette.rule,
-  borderTopWidth: 1,
-});

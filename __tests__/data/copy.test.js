@@ -155,7 +155,7 @@ test('any data reaches a new device and a used one whole, and twice equals once'
         expect(disk.contents()).toEqual(once);
       },
     ),
-    {seed: 12, numRuns: 100, endOnFailure: true},
+    {seed: 12, numRuns: 100},
   );
 });
 

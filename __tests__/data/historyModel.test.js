@@ -120,6 +120,6 @@ test('history matches the reference after every step of 1,000 sequences', async 
         }
       },
     ),
-    {seed: 645, numRuns: 1000, endOnFailure: true},
+    {seed: 645, numRuns: 1000},
   );
 });

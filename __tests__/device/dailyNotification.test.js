@@ -347,7 +347,7 @@ test('whatever fails, the toggle is on exactly when a notification will arrive',
         screen.unmount();
       },
     ),
-    {seed: 11, numRuns: 20, endOnFailure: true},
+    {seed: 11, numRuns: 20},
   );
 });
 

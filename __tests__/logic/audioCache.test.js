@@ -8,7 +8,7 @@ import {
 } from '../../logic/audioCache.js';
 
 const LIMIT = 200e6;
-const RUNS = {seed: 5, numRuns: 300, endOnFailure: true};
+const RUNS = {seed: 5, numRuns: 300};
 
 const bytesIn = files => files.reduce((sum, {size}) => sum + size, 0);
 

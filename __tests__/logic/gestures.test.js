@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {edgeScrollSpeed, isDeliberateSwipe} from '../../logic/gestures.js';
 
-const SEEDED = {seed: 12, endOnFailure: true};
+const SEEDED = {seed: 12};
 const listHeight = 500;
 const pixels = (min, max) => fc.integer({min, max});
 const anyRow = fc.record({

@@ -17,6 +17,6 @@ test('a long paste anywhere fills the note, and costs none of what was there', (
         ).toBe(start + pasted.repeat(room) + end);
       },
     ),
-    {seed: 5, numRuns: 100, endOnFailure: true},
+    {seed: 5, numRuns: 100},
   );
 });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {pdfMarkup} from '../../logic/pdfMarkup.js';
 import {pdfPages} from '../../logic/pdfPages.js';
 
-const RUNS = {seed: 10, numRuns: 200, endOnFailure: true};
+const RUNS = {seed: 10, numRuns: 200};
 
 const sizes = max => fc.integer({min: 1, max});
 

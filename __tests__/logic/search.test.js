@@ -218,7 +218,7 @@ test('every match by number, title or first line is there, above all others', ()
       const expected = required(fold(text));
       expect(find(text).slice(0, expected.length).join()).toBe(expected.join());
     }),
-    {seed: 45, numRuns: 600, endOnFailure: true},
+    {seed: 45, numRuns: 600},
   );
 });
 

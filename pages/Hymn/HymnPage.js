@@ -2,11 +2,11 @@ import {useMemo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {ControlPanel} from '../../components/bars/ControlPanel';
+import {ControlRow} from '../../components/bars/ControlRow';
 import {ActionButton} from '../../components/buttons/ActionButton';
 import {canListenTo} from '../../data/audio/cache';
 import {getHymn} from '../../data/hymnal/book';
 import {say} from '../../logic/localization';
-import {ruledAbove} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {useIsScreenLow} from '../../styles/useIsScreenLow';
 import {Page} from '../shared/Page';
@@ -31,13 +31,15 @@ export function HymnPage({navigation, route}) {
   const controls = (
     <ControlPanel isAtSide={isLow}>
       {stanza > 1 && (
-        <ActionButton
-          kind="quiet"
-          label={say('recent.backToStart')}
-          onPress={() => lyrics.current.goToTop()}
-          style={styles.backToStart}
-          testID="hymn.backToStart"
-        />
+        <ControlRow>
+          <ActionButton
+            kind="quiet"
+            label={say('recent.backToStart')}
+            onPress={() => lyrics.current.goToTop()}
+            style={styles.backToStart}
+            testID="hymn.backToStart"
+          />
+        </ControlRow>
       )}
       {canListenTo(hymn) && <ListenBar hymn={hymn} key={number} />}
       {list && <StepBar isAtSide={isLow} list={list} number={number} />}
@@ -69,6 +71,6 @@ export function HymnPage({navigation, route}) {
 const useStyles = themed(palette =>
   StyleSheet.create({
     page: {backgroundColor: palette.card},
-    backToStart: {...ruledAbove(palette), borderRadius: 0},
+    backToStart: {flex: 1},
   }),
 );

@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {ControlRow} from '../../components/bars/ControlRow';
 import {GlyphButton} from '../../components/buttons/GlyphButton';
 import {Tappable} from '../../components/buttons/Tappable';
 import {Glyph} from '../../components/text/Glyph';
@@ -13,7 +14,7 @@ import {
   toggleAudio,
 } from '../../data/store/audio';
 import {say} from '../../logic/localization';
-import {COLUMN, ruledAbove, SPACE, TOUCH_TARGET} from '../../styles/metrics';
+import {SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
 import {BAR_TEXT_GROWTH} from '../../styles/type';
 import {useOnLeaving} from './useOnLeaving';
@@ -57,43 +58,39 @@ export function ListenBar({hymn}) {
   const isUnderWay = status === 'playing' || status === 'paused';
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.row}>
-        <Tappable
-          onPress={() => dispatch(toggleAudio(hymn))}
-          style={styles.button}
-          testID="hymn.listen">
-          <Glyph color={palette.accent} name={GLYPHS[status]} size={36} />
-          <Prose
-            kind={status === 'error' ? 'error' : 'body'}
-            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-            style={styles.label}>
-            {say(status === 'error' ? problem : `audio.${status}`)}
-          </Prose>
-        </Tappable>
-        {isUnderWay && (
-          <>
-            <Progress share={durationMs && positionMs / durationMs} />
-            <GlyphButton
-              glyph="replay-10"
-              isRepeatable
-              label={say('audio.replay')}
-              onPress={() =>
-                dispatch(seekAudio(Math.max(positionMs - REPLAY_MS, 0)))
-              }
-              testID="hymn.replay"
-            />
-          </>
-        )}
-      </View>
-    </View>
+    <ControlRow>
+      <Tappable
+        onPress={() => dispatch(toggleAudio(hymn))}
+        style={styles.button}
+        testID="hymn.listen">
+        <Glyph color={palette.accent} name={GLYPHS[status]} size={36} />
+        <Prose
+          kind={status === 'error' ? 'error' : 'body'}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          style={styles.label}>
+          {say(status === 'error' ? problem : `audio.${status}`)}
+        </Prose>
+      </Tappable>
+      {isUnderWay && (
+        <>
+          <Progress share={durationMs && positionMs / durationMs} />
+          <GlyphButton
+            glyph="replay-10"
+            isRepeatable
+            label={say('audio.replay')}
+            onPress={() =>
+              dispatch(seekAudio(Math.max(positionMs - REPLAY_MS, 0)))
+            }
+            testID="hymn.replay"
+          />
+        </>
+      )}
+    </ControlRow>
   );
 }
 
 const useStyles = themed(palette =>
   StyleSheet.create({
-    bar: ruledAbove(palette),
-    row: {...COLUMN, alignItems: 'center', flexDirection: 'row'},
     button: {
       alignItems: 'center',
       columnGap: SPACE.s,

@@ -1,13 +1,14 @@
 import {useMemo, useState} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {ControlRow} from '../../components/bars/ControlRow';
 import {Tappable} from '../../components/buttons/Tappable';
 import {Glyph} from '../../components/text/Glyph';
 import {listSelector} from '../../data/store/lists';
 import {positionIn} from '../../logic/listPosition';
 import {say} from '../../logic/localization';
-import {COLUMN, ruledAbove, SPACE, TOUCH_TARGET} from '../../styles/metrics';
+import {SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
 import {BAR_TEXT_GROWTH} from '../../styles/type';
 import {useOpenHymn} from '../shared/useOpenHymn';
@@ -62,29 +63,25 @@ export function StepBar({list, number, isAtSide}) {
   );
   return (
     canStep && (
-      <View style={styles.bar}>
-        <View style={styles.row}>
-          {buttonTo(previous, 'previous')}
-          <Text
-            aria-live="polite"
-            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-            style={styles.position}
-            testID="hymn.position">
-            {position
-              ? say('steps.position', {position, total: numbers.length})
-              : say('steps.removed')}
-          </Text>
-          {buttonTo(next, 'next')}
-        </View>
-      </View>
+      <ControlRow>
+        {buttonTo(previous, 'previous')}
+        <Text
+          aria-live="polite"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          style={styles.position}
+          testID="hymn.position">
+          {position
+            ? say('steps.position', {position, total: numbers.length})
+            : say('steps.removed')}
+        </Text>
+        {buttonTo(next, 'next')}
+      </ControlRow>
     )
   );
 }
 
 const useStyles = themed(palette =>
   StyleSheet.create({
-    bar: ruledAbove(palette),
-    row: {...COLUMN, alignItems: 'center', flexDirection: 'row'},
     button: {
       alignItems: 'center',
       flexDirection: 'row',

@@ -77,8 +77,7 @@ const books = fc.tuple(fc.nat(9999), shapes).map(([seed, list]) => {
   };
 });
 
-const check = (property, numRuns) =>
-  fc.assert(property, {seed: 645, numRuns, endOnFailure: true});
+const check = (property, numRuns) => fc.assert(property, {seed: 645, numRuns});
 
 test('from one text file', () => {
   const headings = fc.constantFrom(
