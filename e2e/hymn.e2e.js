@@ -138,6 +138,7 @@ test.describe('a hymn left at stanza 3', () => {
   });
 
   test('can be scrolled and left at once', async ({app, page}) => {
+    await app.settle();
     await app.byId('hymn.stanza.4').evaluate(async part => {
       part.scrollIntoView();
       await new Promise(requestAnimationFrame);
