@@ -1,9 +1,9 @@
 // Runs before each npm command, so that any of them works from a fresh clone.
 import {execSync} from 'node:child_process';
-import {statSync} from 'node:fs';
+import {existsSync, statSync} from 'node:fs';
 import path from 'node:path';
 
-import {ROOT} from './paths.cjs';
+import {A_DEV_PACKAGE, ROOT} from './paths.cjs';
 
 const modifiedAt = file =>
   statSync(path.join(ROOT, file), {throwIfNoEntry: false})?.mtimeMs ?? 0;
@@ -12,8 +12,7 @@ const modifiedAt = file =>
 const installedAt = modifiedAt('node_modules/.package-lock.json');
 const GRACE_MS = 5000;
 
-// `npm ci --omit=dev` installs the app's libraries, but not the tools.
-const lacksTools = !modifiedAt('node_modules/prettier');
+const lacksTools = !existsSync(A_DEV_PACKAGE);
 
 if (lacksTools || installedAt + GRACE_MS < modifiedAt('package-lock.json')) {
   // `npm pack --dry-run` hands its flag down, and still needs the packages.
