@@ -29,6 +29,8 @@ for (const [list, taps] of Object.entries(LISTS)) {
         ...collectionsOf({Culto: NUMBERS}),
       });
       await app.tap(...taps);
+      // A touch cannot scroll a list that the browser has yet to paint.
+      await app.settle();
     });
 
     for (const pointer of ['finger', 'mouse']) {
