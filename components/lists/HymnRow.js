@@ -10,7 +10,7 @@ import {Glyph} from '../text/Glyph';
 import {Marked} from '../text/Marked';
 
 const labelOf = ({kind, index}) =>
-  kind === 'chorus' ? CHORUS_LABEL : say('search.stanza', {index});
+  kind === 'chorus' ? CHORUS_LABEL : say('hymn.stanza', {stanza: index});
 
 /**
  * A hymn in a list, by its `number` and an `excerpt` from excerptOf. `handle`

@@ -51,7 +51,7 @@ export function RecentCard({
   const styles = useStyles();
   const {title} = useMemo(() => getHymn(number), [number]);
   const stanza = useHeldStanza(number);
-  const place = stanza && say('recent.place', {stanza});
+  const place = stanza && say('hymn.stanza', {stanza});
   const name = say('recent.card', {number, title, position, total});
   const shownTitle = hyphenateLongWords(
     title,
