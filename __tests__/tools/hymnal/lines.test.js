@@ -76,8 +76,23 @@ describe.each([
     ['Letra: Anónimo~1.~LA~Ven~Repetir estrofa 1', 'Ven+[Repetir estrofa 1]'],
     ['a|CORO x2~Z', 'a <[x2]+Z>'],
     ['Mujeres:~a~Todos:~b|Se repite|c', '[Mujeres]+a+[Todos]+b+[Se repite] c'],
+    ['[G]Can[D7/F#]ta [La] ya~[C] [G]~[Em]Ven[A]', 'Canta ya+Ven'],
   ])('%s is sung %s', (text, expected) => {
     expect(sung(text)).toBe(expected);
+  });
+
+  test.each([
+    ['Página 12', "a page's footer"],
+    ['www.himnos.example/alba', "a page's footer"],
+    ['CCLI 12345', "a page's footer"],
+    ['Anónimo, 1820', 'a credit that needs a label'],
+    ['Anónimo (1820-1915)', 'a credit that needs a label'],
+  ])('%s is left out as %s', (line, what) => {
+    const {book, warnings} = read(`Canta la aurora~${line}~Ven hoy`);
+    expect(book.hymns[0].stanzas).toEqual(['Canta la aurora\nVen hoy']);
+    expect(causesOf(warnings)).toEqual([
+      expect.stringContaining(`"${line}" is left out as ${what}`),
+    ]);
   });
 
   test.each([
@@ -105,4 +120,16 @@ test('proofreading lists a first line that many hymns share', () => {
       cause: '3 hymns have the same first line, "Con brío"',
     })),
   );
+});
+
+test('an echo that is also the name of a note stays, in a hymn with no chords', () => {
+  const {book} = importBook(save('libro.txt', '## 1. Alba\n\nMi sol [Sol]'));
+  expect(book.hymns[0].stanzas).toEqual(['Mi sol [Sol]']);
+});
+
+test('a title under its number may have a reference under it', () => {
+  const text = 'Himno 2\nLa barca\n(Salmo 107:29)\n\nSe mece\nen el mar';
+  expect(importBook(save('libro.txt', text)).book.hymns).toMatchObject([
+    {number: 2, title: 'La barca', stanzas: ['Se mece\nen el mar']},
+  ]);
 });

@@ -12,6 +12,7 @@ test.each([
     'Sopla, Espíritu Santo, en tu pueblo santo',
   ],
   ['40 DÍAS DE CAMINO', '40 días de camino'],
+  ['SI ANDAMOS (ROMANOS 14:8)', 'Si andamos (Romanos 14:8)'],
   ['Tal Como se Escribió', 'Tal Como se Escribió'],
 ])('%s reads %s', (typed, shown) => {
   expect(readableTitle(typed, properNames([]))).toBe(shown);

@@ -1,4 +1,6 @@
 // Keys and chords, in letters or in solfège: "G D7/F#", "RE m", "Si bemol mayor".
+import {cleanLine} from '../cleanText.js';
+
 const SOLFEGE = 'do|re|mi|fa|sol|la|si';
 const SUFFIX =
   '[#b♯♭+°º\\d]|bemol|sostenido|ma[yj]or|m[ei]nor|maj|min|dim|aug|sus|add|m';
@@ -6,6 +8,7 @@ const SUFFIX =
 const NOTE = new RegExp(`^(${SOLFEGE}|[a-g])(?:${SUFFIX}){0,8}$`, 'i');
 const LOOSE_SUFFIX = new RegExp(`^(?:${SUFFIX}|x\\d){1,8}$`, 'i');
 const SEPARATORS = /, |[ |/()[\]\-–—]+/;
+const BRACKETED = /\[[^[\] ]+\]/g;
 const ANNOUNCED = /^\(?(?:tono|tonalidad|nota|clave|key|intro)(?: de)?[ :]+/i;
 
 // "Mi sol", "La mayor" and "A MI" are Spanish too. "DO" and "FA" are not, unless
@@ -44,6 +47,13 @@ export function chordsIn(line) {
     isSure: isSpelledOut || (ONLY_A_NOTE.test(text) && !SUNG_NOTES.test(text)),
   };
 }
+
+/** Whether a line has a sure chord in brackets, as "[G]Canta" has. */
+export const hasInlineChord = line =>
+  line.match(BRACKETED)?.some(typed => chordsIn(typed)?.isSure);
+
+export const withoutInlineChords = line =>
+  cleanLine(line.replace(BRACKETED, typed => (chordsIn(typed) ? '' : typed)));
 
 /**
  * The Set of a hymn's lines that are its key or its chords. A line such as "LA"

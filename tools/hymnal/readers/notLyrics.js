@@ -1,5 +1,5 @@
 // What people type among a hymn's lines that nobody sings.
-import {chordLines} from './chords.js';
+import {chordLines, hasInlineChord, withoutInlineChords} from './chords.js';
 import {creditsIn} from './credits.js';
 import {isDirection} from './directions.js';
 import {labelOf} from './labels.js';
@@ -8,17 +8,24 @@ const COPYRIGHT = /^(©|copyright |\(c\) \d{4})/i;
 const SCRIPTURE = /^\(?([123] ?|I+ )?\p{L}+\.? \d+:\d[\d,;:\-– ]*\)?\.?$/u;
 const FOR_PLAYERS =
   /^(tono|tonalidad|comp[aá]s|acordes) ?:|^(capo|cejilla)\b.*\d|^(sin tono|indefinido)$/i;
+const FOOTER = /^(p[aá]g(ina|\.)? ?\d+( de \d+)?$|https?:\/\/|www\.|ccli\b)/i;
+// A name and its years do not say who wrote the words, and who the tune.
+const NAME_AND_YEARS = /^\p{Lu}\D{3,60}[,(] ?\d{4}( ?[-–] ?\d{0,4})?\)?\.?$/u;
 
 const LEFT_OUT = [
   [SCRIPTURE, 'a Scripture reference'],
   [FOR_PLAYERS, 'a note for players'],
+  [FOOTER, "a page's footer"],
+  [NAME_AND_YEARS, 'a credit that needs a label, such as Letra: or Música:'],
 ];
+
+/** What a line is, if its form alone shows that it is to be left out. */
+export const leftOutAs = text =>
+  LEFT_OUT.find(([form]) => form.test(text))?.[1];
 
 // A key may stand below these, and still above the lyrics.
 const isHeadnote = text =>
-  /^(\d+|I)\W*$/.test(text) ||
-  SCRIPTURE.test(text) ||
-  creditsIn(text).length > 0;
+  /^(\d+|I)\W*$/.test(text) || leftOutAs(text) || creditsIn(text).length > 0;
 
 const LIKE_CREDIT =
   /^(letra|m[uú]sica|tonada|autora?|trad|arr)( ?:$|\.? (de )?(?=\S))/i;
@@ -42,8 +49,23 @@ export const isHymnLine = comment =>
   isDirection(comment) ||
   Boolean(labelOf(comment) ?? creditsIn(comment)[0]);
 
+// "[Sol]" may be an echo, so it is a chord only in a hymn that has a sure one.
+function withoutChordsAmongWords(lines, report) {
+  const first = lines.find(({text}) => text && hasInlineChord(text));
+  if (!first) {
+    return lines;
+  }
+  report.warn(first.place, "this hymn's chords in brackets are left out");
+  return lines.flatMap(line => {
+    const text = line.text && withoutInlineChords(line.text);
+    // A line of chords alone is not a blank line: it parts no stanzas.
+    return line.text && !text ? [] : {...line, text};
+  });
+}
+
 /** A hymn's lines as those that are `sung`, `creditPairs` and a `copyright`. */
-export function sortOutLyrics(lines, report) {
+export function sortOutLyrics(typed, report) {
+  const lines = withoutChordsAmongWords(typed, report);
   const sung = [];
   const creditPairs = [];
   const notices = [];
@@ -53,7 +75,7 @@ export function sortOutLyrics(lines, report) {
   for (const line of lines) {
     const {text = '', place} = line;
     const pairs = creditsIn(text);
-    const [, what] = LEFT_OUT.find(([form]) => form.test(text)) ?? [];
+    const what = leftOutAs(text);
     if (pairs.length > 0) {
       creditPairs.push(...pairs);
     } else if (COPYRIGHT.test(text)) {

@@ -1,6 +1,7 @@
 // The lines of a typed book that could head a hymn, and how each is typed.
 import {creditsIn} from './credits.js';
 import {labelOf} from './labels.js';
+import {leftOutAs} from './notLyrics.js';
 import {numberedTitle} from './numberedTitle.js';
 
 const HASHES = /^(#+) ?(.*?)(?: #+)?$/;
@@ -53,15 +54,18 @@ function blocksIn(lines) {
 }
 
 // A number on its own may have its title below: one line, or one in capitals.
-function titleBelow({index, size, isLabel}, [next], lines) {
+// Under "Himno 45", a title may also have a line beneath it that is not sung.
+function titleBelow({index, size, isLabel, saysHymn}, [next], lines) {
   const block = size > 1 ? {index: index + 1, size: size - 1} : next;
   if (isLabel || !block || (size === 1 && next.kind !== 'plain')) {
     return undefined;
   }
   const {text} = lines[block.index];
+  const beneath = lines[block.index + 1]?.text;
   const isTitle =
     block.size === 1 ||
-    (isUpperCase(text) && !isUpperCase(lines[block.index + 1].text));
+    (isUpperCase(text) && !isUpperCase(beneath)) ||
+    (saysHymn && leftOutAs(beneath));
   return isTitle ? {text, ...block} : undefined;
 }
 
