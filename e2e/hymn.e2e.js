@@ -11,7 +11,8 @@ const expectPlace = (app, stanza) =>
 
 /** Leaves the five-stanza hymn 7 at stanza 3, at XL, and stays on its page. */
 async function readToStanza3(app) {
-  await app.page.clock.setFixedTime(START);
+  // The clock must run: scroll views throttle their events by it.
+  await app.page.clock.setSystemTime(START);
   await app.launch({...textSize('XL'), history: historyOf(7, 300)});
   await app.card(7).click();
   await app.scrollToStanza(3);
@@ -75,19 +76,19 @@ test.describe('a hymn left at stanza 3', () => {
   });
 
   test('counts its ten minutes from when it was left', async ({app, page}) => {
-    await page.clock.setFixedTime(minutesLater(30));
+    await page.clock.setSystemTime(minutesLater(30));
     await app.tap('nav.back');
-    await page.clock.setFixedTime(minutesLater(39.9));
+    await page.clock.setSystemTime(minutesLater(39.5));
     await app.card(7).click();
     await app.expectAtTop(3);
     await app.tap('nav.back');
-    await page.clock.setFixedTime(minutesLater(50));
+    await page.clock.setSystemTime(minutesLater(50));
     await app.card(7).click();
     await app.expectAtTop(1);
   });
 
   test('counts switching to another app as leaving', async ({app, page}) => {
-    await page.clock.setFixedTime(minutesLater(30));
+    await page.clock.setSystemTime(minutesLater(30));
     await app.setHidden(true);
     await app.launch();
     await app.card(7).click();
@@ -115,7 +116,7 @@ test.describe('a hymn left at stanza 3', () => {
     await expect(app.card(7)).toHaveAccessibleName(/Estrofa 3$/);
     const box = await app.card(7).boundingBox();
     await app.setHidden(true);
-    await page.clock.setFixedTime(minutesLater(11));
+    await page.clock.setSystemTime(minutesLater(11));
     await app.setHidden(false);
     await expect(app.card(7)).not.toContainText('Estrofa');
     expect(await app.card(7).boundingBox()).toEqual(box);

@@ -59,7 +59,13 @@ for (const [list, taps] of Object.entries(LISTS)) {
     test('a scroll that curves to the left scrolls', async ({app}) => {
       const row = app.byId(`${rows}.45`);
       const before = await row.boundingBox();
-      await app.finger.flick(row, [-10, -25], [-50, -90], [-145, -130]);
+      // Chromium may fling a list backwards after a flick of only three points.
+      await app.finger.down(row);
+      await app.finger.moveBy({dx: -10, dy: -25, steps: 2});
+      await app.finger.moveBy({dx: -40, dy: -65, steps: 5});
+      await app.finger.moveBy({dx: -95, dy: -40, steps: 5});
+      await app.page.waitForTimeout(150);
+      await app.finger.up();
       await expect
         .poll(async () => (await row.boundingBox()).y)
         .toBeLessThan(before.y - 80);

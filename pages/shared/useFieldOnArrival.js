@@ -1,7 +1,7 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
 
-import {afterPaint} from '../shared/afterPaint';
+import {afterPaint} from './afterPaint';
 
 /**
  * Arriving readies the field, with any old query selected so that the next
