@@ -1,5 +1,7 @@
 // The same files as on a phone, kept in the browser's Cache Storage.
-const openCache = () => caches.open('audio');
+import {STORAGE_PREFIX} from './storagePrefix.web';
+
+const openCache = () => caches.open(`${STORAGE_PREFIX}audio`);
 
 const addressOf = name => `/audio-cache/${name}`;
 

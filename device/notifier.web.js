@@ -1,4 +1,5 @@
 import {dayOf} from '../logic/notificationPlan';
+import {STORAGE_PREFIX} from './storagePrefix.web';
 
 /** A browser has no alarms, so the page's own timers stand in for them. */
 export const NOTIFIES_ONLY_WHILE_OPEN = true;
@@ -41,14 +42,14 @@ function setTimer(day, notification) {
     const next = () =>
       delay > LONGEST_TIMER_MS
         ? setTimer(day, notification)
-        : show(title, {...options, tag: day});
+        : show(title, {...options, tag: STORAGE_PREFIX + day});
     timers.set(day, setTimeout(next, Math.min(delay, LONGEST_TIMER_MS)));
   }
 }
 
 // Every open window keeps the same timers, so that turning it off in one stops
 // them all. Their notifications share a tag, and so show as one.
-const otherWindows = new BroadcastChannel('notifications');
+const otherWindows = new BroadcastChannel(`${STORAGE_PREFIX}notifications`);
 otherWindows.onmessage = ({data}) => setTimer(data.day, data.notification);
 
 function setTimerInEveryWindow(day, notification) {

@@ -1,4 +1,5 @@
 import {withTimeLimit} from '../logic/timeLimit';
+import {STORAGE_PREFIX} from './storagePrefix.web';
 
 // A browser can hand a lock to another window sooner than it tells that window
 // what was written, so the lock is kept a little past the last write.
@@ -34,6 +35,8 @@ export async function withStorageLock(task) {
   });
 }
 
-/** Calls `handler` with each key that another window writes. */
+/** Calls `handler` with each key that another window writes, or none if it erased all. */
 export const onStoredElsewhere = handler =>
-  window.addEventListener('storage', ({key}) => handler(key));
+  window.addEventListener('storage', ({key}) =>
+    handler(key?.replace(STORAGE_PREFIX, '')),
+  );

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {STORAGE_PREFIX} from '../../device/storagePrefix';
 import {Refusal} from '../../logic/refusal';
 import {unwrap, wrap} from './envelope';
 
@@ -9,11 +10,19 @@ const refusing = phrase => cause => {
 const failRead = refusing('storage.readFailed');
 const failWrite = refusing('storage.writeFailed');
 
-const readText = key => AsyncStorage.getItem(key).catch(failRead);
+const readText = key =>
+  AsyncStorage.getItem(STORAGE_PREFIX + key).catch(failRead);
+
+const writeText = (key, text) =>
+  text === null
+    ? AsyncStorage.removeItem(STORAGE_PREFIX + key)
+    : AsyncStorage.setItem(STORAGE_PREFIX + key, text);
 
 async function keysUnder(prefix) {
   const keys = await AsyncStorage.getAllKeys().catch(failRead);
-  return keys.filter(key => key.startsWith(prefix));
+  return keys
+    .filter(key => key.startsWith(STORAGE_PREFIX + prefix))
+    .map(key => key.slice(STORAGE_PREFIX.length));
 }
 
 /** The numbers of the hymns that have a note, in order. */
@@ -34,17 +43,14 @@ export async function readSetAside(prefix = 'damaged.') {
 async function setAside(record, text) {
   const prefix = `damaged.${record.key}.`;
   if (!Object.values(await readSetAside(prefix)).includes(text)) {
-    await AsyncStorage.setItem(prefix + Date.now(), text);
+    await writeText(prefix + Date.now(), text);
   }
 }
 
 /** Stores a record's value. Null removes it. */
 export async function writeRecord(record, data) {
-  const writing =
-    data === null
-      ? AsyncStorage.removeItem(record.key)
-      : AsyncStorage.setItem(record.key, wrap(record, data));
-  await writing.catch(failWrite);
+  const text = data === null ? null : wrap(record, data);
+  await writeText(record.key, text).catch(failWrite);
 }
 
 /**
