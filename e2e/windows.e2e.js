@@ -1,5 +1,7 @@
-import {historyOf} from '../tools/book/userData.js';
-import {expect, test} from './support/app.js';
+import fs from 'node:fs';
+
+import {historyOf, noteOn} from '../tools/book/userData.js';
+import {driverFor, expect, test} from './support/app.js';
 
 /** Leaves hymn 12 open in the app's window, and gives another with hymn 45. */
 async function openTwo(app) {
@@ -41,5 +43,55 @@ test('changes made in two windows at the same instant are both kept', async ({
     await expect
       .poll(() => app.stored('favorites'))
       .toHaveLength(round % 2 ? 0 : 2);
+  }
+});
+
+test('a note that another window has saved meanwhile is replaced only if asked', async ({
+  app,
+}) => {
+  const other = await openTwo(app);
+  await app.tap('nav.back', 'home.recent.card.45', 'hymn.note');
+  await app.byId('note.input').fill('En Re');
+  await other.getByTestId('hymn.note').click();
+  await other.getByTestId('note.input').fill('Ofrenda: $& %{saved}');
+  await other.getByTestId('note.save').click();
+  await expect.poll(() => app.stored('notes.45')).toBeTruthy();
+
+  await app.tap('note.save');
+  await expect(app.byId('confirm')).toContainText('Ofrenda: $& %{saved}');
+  await app.tap('confirm.yes');
+  await expect(app.byId('hymn.notePreview')).toContainText('En Re');
+});
+
+test('two books in two folders of one host each keep their own data', async ({
+  app,
+  context,
+}) => {
+  await app.launch({history: historyOf(12), ...noteOn(12, 'En Sol')});
+  const [chorusBook, secondWindow] = [
+    await driverFor(await context.newPage(), process.env.PREVIEW_URL_generated),
+    await driverFor(await context.newPage(), process.env.PREVIEW_URL_generated),
+  ];
+  await secondWindow.launch();
+  await chorusBook.launch();
+  await chorusBook.visit(3);
+  await secondWindow.expectRecent([3]);
+  await chorusBook.openHymn(12);
+  await chorusBook.tap('hymn.note');
+  await expect(chorusBook.byId('note.input')).toHaveValue('');
+  await chorusBook.byId('note.input').fill('Con palmas');
+  await chorusBook.tap('note.save');
+  await expect(chorusBook.byId('hymn.notePreview')).toBeVisible();
+
+  for (const [book, note] of [
+    [app, 'En Sol'],
+    [chorusBook, 'Con palmas'],
+  ]) {
+    await book.launch();
+    await book.tap('tab.settings', 'settings.backup');
+    const download = book.page.waitForEvent('download');
+    await book.tap('backup.withNotes');
+    const copy = JSON.parse(fs.readFileSync(await (await download).path()));
+    expect(copy.notes).toMatchObject([{hymnNumber: 12, body: note}]);
   }
 });

@@ -6,7 +6,7 @@ import {ThemePage} from '../pages/Collections/ThemePage';
 import {FavoritesPage} from '../pages/FavoritesPage';
 import {HomePage} from '../pages/Home/HomePage';
 import {HymnPage} from '../pages/Hymn/HymnPage';
-import {NotePage} from '../pages/NotePage';
+import {NotePage} from '../pages/Note/NotePage';
 import {SearchPage} from '../pages/Search/SearchPage';
 import {SettingsPage} from '../pages/Settings/SettingsPage';
 import {BrowserHistory} from './BrowserHistory';

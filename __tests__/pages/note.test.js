@@ -13,7 +13,7 @@ import {
 } from '../../jest/app';
 import {disk} from '../../jest/disk';
 import {phone} from '../../jest/phone';
-import {NotePage} from '../../pages/NotePage';
+import {NotePage} from '../../pages/Note/NotePage';
 
 const listen = jest.spyOn(BackHandler, 'addEventListener');
 

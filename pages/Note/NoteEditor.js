@@ -1,57 +1,27 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {ActionButton} from '../components/buttons/ActionButton';
-import {TextField} from '../components/inputs/TextField';
-import {ConfirmSheet} from '../components/popups/ConfirmSheet';
-import {Prose} from '../components/text/Prose';
-import {useThrottled} from '../components/useDelayed';
-import {draftRecord, noteRecord} from '../data/storage/records';
-import {
-  keepDraft,
-  saveNote,
-  selectDraft,
-  selectNote,
-} from '../data/store/notes';
-import {onAppLeave} from '../device/appState';
-import {say} from '../logic/localization';
-import {LONGEST_NOTE, withinNoteLimit} from '../logic/noteLimit';
-import {COLUMN, SPACE} from '../styles/metrics';
-import {BAR_TEXT_GROWTH} from '../styles/type';
-import {OnceRead} from './shared/OnceRead';
-import {Page} from './shared/Page';
+import {ActionButton} from '../../components/buttons/ActionButton';
+import {TextField} from '../../components/inputs/TextField';
+import {ConfirmSheet} from '../../components/popups/ConfirmSheet';
+import {Prose} from '../../components/text/Prose';
+import {saveNote, selectNote} from '../../data/store/notes';
+import {say} from '../../logic/localization';
+import {LONGEST_NOTE, withinNoteLimit} from '../../logic/noteLimit';
+import {COLUMN, SPACE} from '../../styles/metrics';
+import {BAR_TEXT_GROWTH} from '../../styles/type';
+import {useNoteDraft} from './useNoteDraft';
 
-const DRAFT_EVERY_MS = 500;
-
-/** What has been typed, or null if nothing has. Storage keeps it as a draft. */
-function useNoteDraft(number, saved) {
-  const dispatch = useDispatch();
-  const stored = useSelector(state => selectDraft(state, number));
-  const [typed, setTyped] = useState(stored);
-  const keep = useThrottled(
-    body => dispatch(keepDraft(number, body)),
-    DRAFT_EVERY_MS,
-  );
-  useEffect(() => onAppLeave(keep.flush), [keep]);
-
-  function change(text) {
-    const draft = text === saved ? null : text;
-    setTyped(draft);
-    keep(draft);
-  }
-  return {typed, change, flush: keep.flush};
-}
-
-function Editor({number, navigation}) {
+export function NoteEditor({number, navigation}) {
   const dispatch = useDispatch();
   const saved = useSelector(state => selectNote(state, number));
   const draft = useNoteDraft(number, saved);
   const text = draft.typed ?? saved;
   const [remark, setRemark] = useState(text !== saved && 'note.draft');
   const [isFinished, setIsFinished] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [sheet, setSheet] = useState(null);
   const [blockedExit, setBlockedExit] = useState(null);
 
   // This catches every way out: the header, Android's back and iOS's swipe.
@@ -116,23 +86,35 @@ function Editor({number, navigation}) {
           <ActionButton
             kind="quiet"
             label={say('actions.delete')}
-            onPress={() => setIsDeleting(true)}
+            onPress={() => setSheet('delete')}
             testID="note.delete"
           />
         )}
         <ActionButton
           label={say('actions.save')}
-          onPress={() => finishWith(text)}
+          onPress={() =>
+            draft.isStale ? setSheet('replace') : finishWith(text)
+          }
           testID="note.save"
         />
       </View>
-      {isDeleting && (
+      {sheet === 'delete' && (
         <ConfirmSheet
           confirmLabel={say('actions.delete')}
           message={say('cannotUndo')}
-          onClose={() => setIsDeleting(false)}
+          onClose={() => setSheet(null)}
           onConfirm={() => finishWith('')}
           title={say('note.deleteQuestion')}
+        />
+      )}
+      {sheet === 'replace' && (
+        <ConfirmSheet
+          cancelLabel={say('note.keepEditing')}
+          confirmLabel={say('note.replace')}
+          message={say('note.savedElsewhere', {saved})}
+          onClose={() => setSheet(null)}
+          onConfirm={() => finishWith(text)}
+          title={say('note.replaceQuestion')}
         />
       )}
       {blockedExit && (
@@ -146,25 +128,6 @@ function Editor({number, navigation}) {
         />
       )}
     </View>
-  );
-}
-
-export function NotePage({navigation, route}) {
-  const {number} = route.params;
-  const records = useMemo(
-    () => [noteRecord(number), draftRecord(number)],
-    [number],
-  );
-  // A blank editor over a note that could not be read would overwrite it unseen.
-  return (
-    <Page
-      hasKeyboard
-      onBack={navigation.goBack}
-      title={say('note.title', {number})}>
-      <OnceRead records={records}>
-        <Editor navigation={navigation} number={number} />
-      </OnceRead>
-    </Page>
   );
 }
 

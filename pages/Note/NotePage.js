@@ -1,0 +1,26 @@
+import {useMemo} from 'react';
+
+import {draftRecord, noteRecord} from '../../data/storage/records';
+import {say} from '../../logic/localization';
+import {OnceRead} from '../shared/OnceRead';
+import {Page} from '../shared/Page';
+import {NoteEditor} from './NoteEditor';
+
+export function NotePage({navigation, route}) {
+  const {number} = route.params;
+  const records = useMemo(
+    () => [noteRecord(number), draftRecord(number)],
+    [number],
+  );
+  // A blank editor over a note that could not be read would overwrite it unseen.
+  return (
+    <Page
+      hasKeyboard
+      onBack={navigation.goBack}
+      title={say('note.title', {number})}>
+      <OnceRead records={records}>
+        <NoteEditor navigation={navigation} number={number} />
+      </OnceRead>
+    </Page>
+  );
+}
