@@ -1,7 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 
 import {storeInBrowser} from '../../tools/book/userData.js';
-import {deliberateTapper} from '../../tools/deliberateTap.js';
+import {deliberateTapper} from './deliberateTap.js';
 import {fingerOn, mouseOn} from './pointers.js';
 
 export {expect};

@@ -1,7 +1,7 @@
 // These tests go without app.js, whose page.route turns the HTTP cache off.
 import {test as base, expect} from '@playwright/test';
 
-import {deliberateTapper} from '../../tools/deliberateTap.js';
+import {deliberateTapper} from './deliberateTap.js';
 import {startHost} from './staticHost.js';
 
 export {expect};

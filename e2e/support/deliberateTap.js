@@ -1,4 +1,4 @@
-import {DOUBLE_TAP_MS, FINGER_WIDTH} from '../logic/secondTap.js';
+import {DOUBLE_TAP_MS, FINGER_WIDTH} from '../../logic/secondTap.js';
 
 /**
  * Gives a function that clicks a Playwright locator. It first waits if the app
@@ -7,7 +7,8 @@ import {DOUBLE_TAP_MS, FINGER_WIDTH} from '../logic/secondTap.js';
 export function deliberateTapper(page) {
   let last = null;
   return async locator => {
-    await locator.scrollIntoViewIfNeeded();
+    // Unlike a plain scroll into view, this tries again if the element is redrawn.
+    await locator.click({trial: true});
     const box = await locator.boundingBox();
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     if (last && Math.hypot(x - last.x, y - last.y) <= FINGER_WIDTH + 2) {
