@@ -68,7 +68,7 @@ test('two books in two folders of one host each keep their own data', async ({
   context,
 }) => {
   await app.launch({history: historyOf(12), ...noteOn(12, 'En Sol')});
-  const [chorusBook, secondWindow] = [
+  const [secondWindow, chorusBook] = [
     await driverFor(await context.newPage(), process.env.PREVIEW_URL_generated),
     await driverFor(await context.newPage(), process.env.PREVIEW_URL_generated),
   ];
@@ -87,6 +87,7 @@ test('two books in two folders of one host each keep their own data', async ({
     [app, 'En Sol'],
     [chorusBook, 'Con palmas'],
   ]) {
+    await book.page.bringToFront();
     await book.launch();
     await book.tap('tab.settings', 'settings.backup');
     const download = book.page.waitForEvent('download');
