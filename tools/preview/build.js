@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -12,23 +11,13 @@ import {writeBuild} from './folder.js';
 import {cutFont, FONTS} from './fonts.js';
 import {ICON_PIXELS, MANIFEST_FILE, webManifest} from './manifest.js';
 import {previewPage} from './page.js';
-
-const PAGE_FILE = 'index.html';
+import {PAGE_FILE, workerScript} from './workerScript.js';
 
 const codeOutsideLibraries = ({modules}) =>
   [...modules]
     .filter(([file]) => !path.relative(ROOT, file).includes('node_modules'))
     .map(([, code]) => code)
     .join('\n');
-
-function precacheEntry([name, contents]) {
-  const hash = shortHash(contents);
-  const revision = name.includes(hash) ? null : hash;
-  const digest = createHash('sha256').update(contents).digest('base64');
-  return name === PAGE_FILE
-    ? {url: './', revision}
-    : {url: name, revision, integrity: `sha256-${digest}`};
-}
 
 function sampleTunes() {
   const folder = path.join(SAMPLE, 'audio');
@@ -88,10 +77,9 @@ export async function buildPreview({
     icon: icons[0].name,
     script,
   });
-  const entries = Object.entries(files).map(precacheEntry);
   writeBuild(out, {
     ...(book.about?.sample && sampleTunes()),
     ...files,
-    'sw.js': `self.build = ${JSON.stringify({buildID, entries, isLocal})};\n${worker.code}`,
+    'sw.js': workerScript(worker.code, {buildID, files, isLocal}),
   });
 }
