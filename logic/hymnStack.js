@@ -1,4 +1,5 @@
 // `routes` is the stack of pages, the tabs first, each as `{name, params}`.
+import {hymnAddress} from './addresses.js';
 
 const isHymn = route => route.name === 'hymn';
 
@@ -18,4 +19,22 @@ export function beneathDialled(routes, {number, list}) {
     .slice(-1)
     .filter(({params}) => params.list !== list || params.number !== number);
   return [...beneathHymns(routes), ...interrupted];
+}
+
+/**
+ * An address for Home, and one for each thing over it that Back would close:
+ * another tab, each page and a sheet. What covers a hymn has that hymn's.
+ */
+export function addressesOf({routes: [tabs, ...pages]}, hasSheet) {
+  const layers = [
+    {},
+    ...(tabs.state?.index > 0 ? [tabs] : []),
+    ...pages,
+    ...(hasSheet ? [{}] : []),
+  ];
+  let address = '';
+  return layers.map(({name, params}) => {
+    address = name === 'hymn' ? hymnAddress(params.number) : address;
+    return address;
+  });
 }

@@ -10,7 +10,8 @@ import {
 import {hasHymn} from '../data/hymnal/book';
 import {noticeShown} from '../data/store/notice';
 import {mirrorInHistory} from '../device/historyMirror.web';
-import {addressesOf, hymnInAddress} from '../logic/addresses';
+import {hymnInAddress} from '../logic/addresses';
+import {addressesOf} from '../logic/hymnStack';
 import {useOpenHymn} from '../pages/shared/useOpenHymn';
 
 export function BrowserHistory() {

@@ -1,0 +1,1 @@
+export const WEB_ADDRESS = new URL('.', location.href).href;
