@@ -1,7 +1,5 @@
+import {delay, Mutex, withTimeout} from 'es-toolkit/promise';
 import {NativeModules} from 'react-native';
-
-import {createQueue} from '../logic/queue';
-import {withTimeLimit} from '../logic/timeLimit';
 
 // The library's other states are ignored, because they would mislead the button:
 // every seek reports buffering, and one tune's stop arrives as the next one loads.
@@ -15,8 +13,7 @@ const STATUSES = {
 const SET_UP_RETRY_MS = 400;
 const LONGEST_SET_UP_MS = 15000;
 
-// Calls go one at a time, because if two set-ups overlap, one never settles.
-const enqueue = createQueue();
+const turns = new Mutex();
 let library = null;
 let isSetUp = false;
 let wantedUri = null;
@@ -75,7 +72,7 @@ async function setUp(retries = 2) {
     // A module that has just been loaded believes the app to be in the
     // background, until Android's main thread tells it otherwise.
     if (error.code === 'android_cannot_setup_player_in_background' && retries) {
-      await new Promise(resolve => setTimeout(resolve, SET_UP_RETRY_MS));
+      await delay(SET_UP_RETRY_MS);
       return setUp(retries - 1);
     }
     if (error.code !== 'player_already_initialized') {
@@ -94,17 +91,27 @@ async function setUp(retries = 2) {
   isSetUp = true;
 }
 
-const onceSetUp = command => enqueue(() => (isSetUp ? command() : undefined));
+/** Calls go one at a time, because if two set-ups overlap, one never settles. */
+async function inTurn(call) {
+  await turns.acquire();
+  try {
+    return await call();
+  } finally {
+    turns.release();
+  }
+}
+
+const onceSetUp = command => inTurn(() => (isSetUp ? command() : undefined));
 
 export const player = {
   /** Plays `uri`, going on from where it was paused if it is already loaded. */
   play(uri, title) {
     wantedUri = uri;
-    return enqueue(async () => {
+    return inTurn(async () => {
       library ??= loadLibrary();
       if (!isSetUp) {
         // Android's promise waits for a service, which may never connect.
-        await withTimeLimit(LONGEST_SET_UP_MS, setUp());
+        await withTimeout(setUp, LONGEST_SET_UP_MS);
       }
       if (uri === wantedUri && uri !== loadedUri) {
         loadedUri = uri;
