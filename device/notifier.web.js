@@ -39,22 +39,32 @@ function setTimer(day, notification) {
   if (notification) {
     const {date, title, ...options} = notification;
     const delay = date - Date.now();
-    const next = () =>
-      delay > LONGEST_TIMER_MS
-        ? setTimer(day, notification)
-        : show(title, {...options, tag: STORAGE_PREFIX + day});
+    const next = () => {
+      // A device that has slept for days fires all of their timers as it wakes.
+      const isToday = day === dayOf(new Date());
+      if (delay > LONGEST_TIMER_MS) {
+        setTimer(day, notification);
+      } else if (isToday) {
+        show(title, {...options, tag: STORAGE_PREFIX + day});
+      }
+    };
     timers.set(day, setTimeout(next, Math.min(delay, LONGEST_TIMER_MS)));
   }
 }
 
 // Every open window keeps the same timers, so that turning it off in one stops
-// them all. Their notifications share a tag, and so show as one.
-const otherWindows = new BroadcastChannel(`${STORAGE_PREFIX}notifications`);
-otherWindows.onmessage = ({data}) => setTimer(data.day, data.notification);
+// them all. Their notifications share a tag, and so show as one. Safari has no
+// channel before 15.4, and there a window catches up when it is returned to.
+const otherWindows =
+  window.BroadcastChannel &&
+  new window.BroadcastChannel(`${STORAGE_PREFIX}notifications`);
+otherWindows?.addEventListener('message', ({data}) =>
+  setTimer(data.day, data.notification),
+);
 
 function setTimerInEveryWindow(day, notification) {
   setTimer(day, notification);
-  otherWindows.postMessage({day, notification});
+  otherWindows?.postMessage({day, notification});
 }
 
 export const notifier = {

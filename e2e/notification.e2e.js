@@ -141,10 +141,19 @@ test.describe('with permission granted', () => {
     await expect(app.byId('settings.notifyTime')).toHaveValue('21:15');
     // The schedule is refilled just after the first paint.
     await page.clock.runFor(1000);
+    await page.clock.fastForward('15:00:00');
     for (let day = 1; day <= 31; day++) {
-      await page.clock.fastForward('24:00:00');
       expect(await notificationsIn(page)).toHaveLength(Math.min(day, 30));
+      await page.clock.fastForward('24:00:00');
     }
+  });
+
+  test('after three days asleep, only today’s arrives', async ({app, page}) => {
+    await page.clock.fastForward((3 * 24 + 2) * 60 * 60 * 1000);
+    const [{body}, ...others] = await notificationsIn(page);
+    expect(others).toEqual([]);
+    await app.tap('tab.home');
+    await expect(app.byId('home.daily')).toContainText(body.split(' · ')[1]);
   });
 
   test('turned off, nothing arrives in this window or another', async ({
