@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {TitleBar} from '../../components/bars/TitleBar';
@@ -5,11 +6,15 @@ import {ActionButton} from '../../components/buttons/ActionButton';
 import {EmptyState} from '../../components/lists/EmptyState';
 import {Prose} from '../../components/text/Prose';
 import {openAppSettings} from '../../device/appSettings';
+import {takeOverPlainView} from '../../device/plainView';
 import {say} from '../../logic/localization';
 import {COLUMN} from '../../styles/metrics';
 import {BackupRow} from '../shared/BackupRow';
 
 export function DamagedBookPage() {
+  useEffect(() => {
+    takeOverPlainView();
+  }, []);
   return (
     <>
       <TitleBar title={say('damagedBook.title')} />

@@ -9,6 +9,7 @@ import {ROOT, SAMPLE} from '../paths.cjs';
 import {bundleForBrowser} from './bundle.js';
 import {writeBuild} from './folder.js';
 import {cutFont, FONTS} from './fonts.js';
+import {lyricPieces} from './lyricPieces.js';
 import {ICON_PIXELS, MANIFEST_FILE, webManifest} from './manifest.js';
 import {previewPage} from './page.js';
 import {PAGE_FILE, workerScript} from './workerScript.js';
@@ -70,15 +71,19 @@ export async function buildPreview({
   files[MANIFEST_FILE] = webManifest(icons);
 
   const buildID = shortHash(Object.keys(files).join());
-  files[PAGE_FILE] = previewPage({
+  const lyrics = lyricPieces(book);
+  files[PAGE_FILE] = await previewPage({
+    about: book.about,
     book: {name: packed.launchFile, size: files[packed.launchFile].length},
     buildID,
     fonts: faces,
     icon: icons[0].name,
+    lyrics,
     script,
   });
   writeBuild(out, {
     ...(book.about?.sample && sampleTunes()),
+    ...lyrics.files,
     ...files,
     'sw.js': workerScript(worker.code, {buildID, files, isLocal}),
   });
