@@ -226,5 +226,5 @@ test('damaged history leaves no holes in the strip', async ({app}) => {
     history: [...historyOf(1, 9999, 1), 'junk', ...historyOf(...TEN, 11)],
   });
   await app.expectRecent(TEN);
-  await expect(app.byId('notice')).toContainText('dañados en: Recientes');
+  await expect(app.byId('notice')).toContainText('«Recientes» estaba dañado');
 });

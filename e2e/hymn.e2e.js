@@ -153,7 +153,7 @@ test.describe('a hymn left at stanza 3', () => {
   test('keeps that stanza in view through every text size', async ({app}) => {
     for (const size of ['S', 'M', 'L', 'XL']) {
       await app.tap('hymn.fontSize');
-      await expect(app.byId('hymn.fontSize')).toContainText(`Letra ${size}`);
+      await expect(app.byId('hymn.fontSize')).toContainText(`Tamaño ${size}`);
       await app.expectAtTop(3);
     }
   });

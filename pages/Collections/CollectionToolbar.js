@@ -27,9 +27,8 @@ export function CollectionToolbar({
         testID="collection.add"
       />
       <BarButton
-        aria-label={say('collections.rename')}
         glyph="edit"
-        label={say('collections.renameShort')}
+        label={say('collections.rename')}
         onPress={() => setSheet('rename')}
         testID="collection.rename"
       />
