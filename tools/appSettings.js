@@ -6,8 +6,20 @@ import {ROOT} from './paths.cjs';
 const HTTPS = /^https:\/\/\S+$/;
 const LOOPBACK = /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/\S*)?$/;
 
-export const appSettings = () =>
-  JSON.parse(fs.readFileSync(path.join(ROOT, 'app.json')));
+/** Links are this address with a fragment added, so it may have none itself. */
+function checkWebAddress(address = null) {
+  if (address !== null && (!HTTPS.test(address) || address.includes('#'))) {
+    throw new Error(
+      `app.json: webAddress must be null, or an https:// address with no "#", such as "https://example.org/himnario/", not "${address}".`,
+    );
+  }
+}
+
+export function appSettings() {
+  const settings = JSON.parse(fs.readFileSync(path.join(ROOT, 'app.json')));
+  checkWebAddress(settings.webAddress);
+  return settings;
+}
 
 /**
  * Phones refuse plain HTTP, and browsers allow it only on loopback. To a reader,
