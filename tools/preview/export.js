@@ -14,7 +14,9 @@ runCommand(OPTIONS, async ({out, hymnal}) => {
   const book = chosenBook(userPath(hymnal));
   const [problem] = bookProblems(book);
   if (problem) {
-    console.warn(`The app will refuse this book: ${problem}.`);
+    throw new Error(
+      `Nothing was written, since the app would refuse this book: ${problem}. Import it again with "npm run hymnal".`,
+    );
   }
   await buildPreview({out: userPath(out), book});
   console.log(`Wrote the preview to ${userPath(out)}`);
