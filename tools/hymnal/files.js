@@ -51,8 +51,8 @@ export function nameInWords(file) {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-/** Gives the place of an offset. Rising offsets cost one pass over the text. */
-export function placeFinder(file, text) {
+/** Gives the origin of an offset. Rising offsets cost one pass over the text. */
+export function originFinder(file, text) {
   let line = 1;
   let lineEnd = text.indexOf('\n');
   return offset => {
@@ -76,7 +76,7 @@ export function readText(file, encoding = 'utf-8') {
     const offset = text.search(sign);
     if (offset >= 0) {
       refuse(
-        placeFinder(file, text)(offset),
+        originFinder(file, text)(offset),
         `this does not read as ${name} text: ${advice}`,
       );
     }
@@ -84,15 +84,15 @@ export function readText(file, encoding = 'utf-8') {
   return text;
 }
 
-/** The cleaned lines of a file's `whole` text, as `{text, place}`. */
+/** The cleaned lines of a file's `whole` text, as `{text, origin}`. */
 export function linesOf(file, whole) {
-  checkLimit('lines', placeFinder(file, whole)(whole.length).line, {file});
+  checkLimit('lines', originFinder(file, whole)(whole.length).line, {file});
   return whole.split('\n').flatMap((typed, index) => {
-    const place = {file, line: index + 1};
+    const origin = {file, line: index + 1};
     // Word processors have line breaks of their own, which editors do not count.
     return typed.split(/[\v\u2028\u2029]/).map(piece => {
-      checkLimit('lineLength', piece.length, place);
-      return {text: cleanLine(piece), place};
+      checkLimit('lineLength', piece.length, origin);
+      return {text: cleanLine(piece), origin};
     });
   });
 }

@@ -36,11 +36,11 @@ const foldIfText = value => (isString(value) ? fold(value) : '');
 
 const blankToNull = value => (value === '' ? null : (value ?? null));
 
-function checkSizes({stanzas, chorus, chorusAfter, place}) {
+function checkSizes({stanzas, chorus, chorusAfter, origin}) {
   const texts = [stanzas, chorus, Object.values(chorusAfter ?? {})].flat();
   for (const text of texts.filter(isString)) {
-    checkLimit('blockLength', text.length, place);
-    checkLimit('blockLines', text.split('\n').length, place);
+    checkLimit('blockLength', text.length, origin);
+    checkLimit('blockLines', text.split('\n').length, origin);
   }
 }
 
@@ -48,7 +48,7 @@ function checkSizes({stanzas, chorus, chorusAfter, place}) {
 export function hymnRecord(draft, names) {
   checkSizes(draft);
   const typedTitle = cleanLine(draft.title);
-  checkLimit('lineLength', typedTitle?.length, draft.place);
+  checkLimit('lineLength', typedTitle?.length, draft.origin);
   const title = isString(typedTitle)
     ? readableTitle(typedTitle, names)
     : typedTitle;

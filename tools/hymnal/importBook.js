@@ -61,8 +61,8 @@ export function importBook(source, options = {}) {
     book.hymns = report.attempt(() => withAudio(book.hymns, audio, report));
   }
   report.failOnProblems();
-  const places = new Map(hymns.map(hymn => [hymn.number, hymn.place]));
-  proofread(book.hymns, places, report);
+  const origins = new Map(hymns.map(hymn => [hymn.number, hymn.origin]));
+  proofread(book.hymns, origins, report);
   return {
     book,
     warnings: report.warnings,

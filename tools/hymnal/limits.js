@@ -11,10 +11,10 @@ const LIMITS = {
   blockLength: [10000, '10,000 characters in a stanza or in front matter'],
 };
 
-export function checkLimit(name, amount, place) {
+export function checkLimit(name, amount, origin) {
   const [most, inWords] = LIMITS[name];
   if (amount > most) {
-    refuse(place, `this is past the limit of ${inWords}`);
+    refuse(origin, `this is past the limit of ${inWords}`);
   }
 }
 

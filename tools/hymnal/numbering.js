@@ -27,7 +27,7 @@ const LIKENESSES = [
 const isEntry = entry =>
   isHymnNumber(entry?.number) && TRAITS.every(name => isString(entry[name]));
 
-/** Where a source's numbers are kept, unless another place is named. */
+/** Where a source's numbers are kept, unless another file is named. */
 export const numbersBeside = source => `${path.resolve(source)}.numbers.json`;
 
 function readEntries(file) {
@@ -47,7 +47,7 @@ function readEntries(file) {
 const traitsOf = (hymn, source) => ({
   title: `${hymn.title ?? ''}`,
   firstLine: `${hymn.stanzas?.[0] ?? ''}`.split('\n')[0],
-  file: path.relative(source, hymn.place.file).replaceAll(path.sep, '/'),
+  file: path.relative(source, hymn.origin.file).replaceAll(path.sep, '/'),
 });
 
 // A Map from each song that is known again to its entry.
@@ -71,7 +71,7 @@ function recognise(songs, entries, report) {
         taken.add(entry);
         if (isLoose) {
           report.warn(
-            song.hymn.place,
+            song.hymn.origin,
             `taken for hymn ${entry.number}, "${entry.title}", by its ${TRAIT_NAMES[traits[0]]} alone`,
           );
         }
@@ -133,7 +133,7 @@ export function giveNumbers(hymns, {source, file, renumber}, report) {
     }
     if (stated.size > 0) {
       report.warn(
-        hymn.place,
+        hymn.origin,
         `"${traits.title}" has no number, unlike other songs, and is given ${number}`,
       );
     }

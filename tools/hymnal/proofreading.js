@@ -62,21 +62,21 @@ function stanzaDoubts({stanzas, titleFolded}) {
   ].filter(Boolean);
 }
 
-/** Lists the doubts about sound Hymn records. `places` maps a number to its place. */
-export function proofread(hymns, places, report) {
+/** Lists the doubts about sound Hymn records. `origins` maps a number to its origin. */
+export function proofread(hymns, origins, report) {
   const byFirstLine = groupBy(hymns, hymn => hymn.firstLineFolded);
   for (const hymn of hymns) {
-    const place = places.get(hymn.number);
+    const origin = origins.get(hymn.number);
     for (const doubt of [...stanzaDoubts(hymn), ...lineDoubts(hymn)]) {
-      report.warn(place, `hymn ${hymn.number}: ${doubt}`);
+      report.warn(origin, `hymn ${hymn.number}: ${doubt}`);
     }
     if (MARKUP.test(hymn.title)) {
-      report.warn(place, `hymn ${hymn.number}: its title holds markup`);
+      report.warn(origin, `hymn ${hymn.number}: its title holds markup`);
     }
     const alike = byFirstLine.get(hymn.firstLineFolded);
     if (alike.length > MOST_ALIKE) {
       report.warn(
-        place,
+        origin,
         `${alike.length} hymns have the same first line, "${alike[0].firstLine}"`,
       );
     }

@@ -1,16 +1,16 @@
 import {groupBy} from './groupBy.js';
 
 const MOST_OF_A_KIND = 10;
-const MOST_PLACES = 5;
+const MOST_ORIGINS = 5;
 
-const placeOf = ({file, line}) => (line ? `${file}:${line}` : file);
+const inWords = ({file, line}) => (line ? `${file}:${line}` : file);
 
 // Findings are of one kind if they differ only in numbers and in what they quote.
 const kindOf = ({cause}) => cause.replace(/".*"|\d+\w*/g, '');
 
 function describe(alike) {
-  const [first, ...others] = alike.slice(0, MOST_PLACES).map(placeOf);
-  const more = alike.length > MOST_PLACES ? ' and others' : '';
+  const [first, ...others] = alike.slice(0, MOST_ORIGINS).map(inWords);
+  const more = alike.length > MOST_ORIGINS ? ' and others' : '';
   const repeats = `\n  ${alike.length} like this: also ${others.join(', ')}${more}`;
   return `${first}: ${alike[0].cause}${others.length > 0 ? repeats : ''}`;
 }
@@ -26,7 +26,7 @@ export const describeAll = findings =>
     .map(describe)
     .join('\n');
 
-const byPlace = (a, b) =>
+const byOrigin = (a, b) =>
   a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0);
 
 /** Something the user can put right. `problems` holds `{file, line, cause}`. */
@@ -39,21 +39,21 @@ export class ImportFailure extends Error {
 }
 
 /** Gives up on a file that cannot be read any further. */
-export function refuse(place, cause) {
-  throw new ImportFailure([{...place, cause}]);
+export function refuse(origin, cause) {
+  throw new ImportFailure([{...origin, cause}]);
 }
 
 /**
  * Collects what is wrong with a source, so that one run can tell it all.
- * A problem fails the import and a warning does not. A place is `{file, line}`.
+ * A problem fails the import and a warning does not. An origin is `{file, line}`.
  */
 export function createReport() {
   const problems = [];
   const warnings = [];
   return {
     warnings,
-    problem: (place, cause) => problems.push({...place, cause}),
-    warn: (place, cause) => warnings.push({...place, cause}),
+    problem: (origin, cause) => problems.push({...origin, cause}),
+    warn: (origin, cause) => warnings.push({...origin, cause}),
     /** Gives what `read` gives, or notes its failure and gives `fallback`. */
     attempt(read, fallback) {
       try {
@@ -68,7 +68,7 @@ export function createReport() {
     },
     failOnProblems() {
       if (problems.length > 0) {
-        throw new ImportFailure(problems.sort(byPlace));
+        throw new ImportFailure(problems.sort(byOrigin));
       }
     },
   };

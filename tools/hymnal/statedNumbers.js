@@ -90,7 +90,7 @@ export function withStatedNumbers(hymns, report) {
     const rival = others.find(({number}) => number !== chosen.number);
     if (rival) {
       report.warn(
-        hymn.place,
+        hymn.origin,
         `numbered ${chosen.number} by ${chosen.source}, though ${rival.source} says ${rival.number}`,
       );
     }

@@ -6,9 +6,9 @@ import {groupBy} from './groupBy.js';
 // Names that differ only in case or accents are one theme, named as first typed.
 const themeId = name => fold(name).replace(/ /g, '-');
 
-function listedTheme({place, id, name, hymnNumbers}) {
+function listedTheme({origin, id, name, hymnNumbers}) {
   return {
-    place,
+    origin,
     id: id ?? (isString(name) ? themeId(name) : undefined),
     name: cleanLine(name),
     hymnNumbers,
@@ -16,8 +16,8 @@ function listedTheme({place, id, name, hymnNumbers}) {
 }
 
 function taggedThemes(hymns) {
-  const tags = hymns.flatMap(({place, number, tags: names = []}) =>
-    names.filter(fold).map(name => ({place, name, number})),
+  const tags = hymns.flatMap(({origin, number, tags: names = []}) =>
+    names.filter(fold).map(name => ({origin, name, number})),
   );
   return [...groupBy(tags, tag => themeId(tag.name)).values()].map(group => ({
     ...group[0],
@@ -26,7 +26,7 @@ function taggedThemes(hymns) {
 }
 
 /**
- * A draft's ThemeCollection records, each still with its `place`: its own
+ * A draft's ThemeCollection records, each still with its `origin`: its own
  * `themes`, joined by name with its `addedThemes` and its hymns' tags.
  */
 export function collectThemes({themes = [], addedThemes = [], hymns}) {

@@ -101,7 +101,7 @@ test('the options reach the book, and the summary tells all', () => {
   ]);
 });
 
-test('a repeated problem is told once, with its count and first places', () => {
+test('a repeated problem is told once, with its count and first lines', () => {
   const headings = Array.from({length: 40}, (_, at) => `## ${at + 1}. Vacío`);
   const source = save('libro.txt', headings.join('\n'));
   const {stderr} = hymnal('libro.txt', '--out', 'book.json');
@@ -174,7 +174,7 @@ describe('unnumbered songs', () => {
     ['beside the source', [], 'in/cantos.numbers.json', () => {}],
     ['where asked', ['--numbers', 'n/n.json'], 'n/n.json', lock],
     [
-      'beside the book, from a read-only place',
+      'beside the book, from a read-only folder',
       [],
       'out/cantos.numbers.json',
       lock,

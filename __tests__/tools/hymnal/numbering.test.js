@@ -6,7 +6,7 @@ import {causesOf, failureOf, scratchFolder} from './scratch.js';
 const {pathOf, save} = scratchFolder();
 
 // Each song is "file, title, first line".
-function place(...songs) {
+function folderOf(...songs) {
   fs.rmSync(pathOf('libro'), {recursive: true, force: true});
   for (const [file, title, line] of songs.map(song => song.split(', '))) {
     save(`libro/${file}.cho`, `{title: ${title}}\n${line}`);
@@ -15,7 +15,7 @@ function place(...songs) {
 }
 
 function numbered(...songs) {
-  const {book, numbersToSave} = importBook(place(...songs));
+  const {book, numbersToSave} = importBook(folderOf(...songs));
   if (numbersToSave) {
     save('libro.numbers.json', JSON.stringify(numbersToSave));
   }
@@ -29,7 +29,7 @@ test('songs are numbered in title order, after any that have a number', () => {
 });
 
 test('the function writes nothing, and asks to save only what is new', () => {
-  importBook(place('a, Río, r'));
+  importBook(folderOf('a, Río, r'));
   expect(fs.readdirSync(pathOf())).toEqual(['libro']);
   numbered('a, Río, r');
   expect(importBook(pathOf('libro')).numbersToSave).toBeUndefined();
@@ -65,7 +65,7 @@ test('a song that comes back has its old number', () => {
 
 test('a given number that another song claims moves only when asked', () => {
   numbered('a, Río, r');
-  const source = place('a, Río, r', 'b, 1. Sol, s');
+  const source = folderOf('a, Río, r', 'b, 1. Sol, s');
   expect(causesOf(failureOf(source))).toEqual([
     expect.stringContaining('1 was "Río", and would be "Sol"'),
   ]);
@@ -91,7 +91,9 @@ describe('the number that a source gives', () => {
     [['40-dias, 40 días', 'salmo-23, Salmo 23'], '1 40 días; 2 Salmo 23'],
     [['007, 100 Ovejas', '008, Río'], '7 100 Ovejas; 8 Río'],
   ])('in %j makes %s', (songs, expected) => {
-    const {hymns} = importBook(place(...songs.map(song => `${song}, a`))).book;
+    const {hymns} = importBook(
+      folderOf(...songs.map(song => `${song}, a`)),
+    ).book;
     expect(hymns.map(hymn => `${hymn.number} ${hymn.title}`).join('; ')).toBe(
       expected,
     );
@@ -99,7 +101,7 @@ describe('the number that a source gives', () => {
 
   test('is listed where two sources disagree, or where it alone is missing', () => {
     const {warnings, madeUp} = importBook(
-      place('008, 007 Sol, Sale el sol', 'rio, Río, Baja el río'),
+      folderOf('008, 007 Sol, Sale el sol', 'rio, Río, Baja el río'),
     );
     expect(madeUp).toBe(1);
     expect(causesOf(warnings)).toEqual([
@@ -113,7 +115,7 @@ test.each(['[{', '{}', '[{"number": 1}]'])(
   'the numbers file %s is refused',
   text => {
     const file = save('libro.numbers.json', text);
-    expect(failureOf(place('a, Río, r'))).toEqual([
+    expect(failureOf(folderOf('a, Río, r'))).toEqual([
       {file, cause: expect.stringContaining('not a sound numbers file')},
     ]);
   },

@@ -34,7 +34,7 @@ export function arrangeParts(parts, isExact) {
   const final = choruses.get('final');
   choruses.delete('final');
   const [usual = null] = choruses.values();
-  // The final chorus takes the usual one's place, unless that would lose text.
+  // The final chorus replaces the usual one, unless that would lose text.
   const last = choruses.get(stanzas.length);
   if (final) {
     const keepsLast =

@@ -36,7 +36,7 @@ function looseOpening(text, {run, next, startsBlock}) {
 }
 
 // What a line opens, if anything, and the text that is left on it.
-function openingOf({text, place}, report) {
+function openingOf({text, origin}, report) {
   const [typed = '', number] = STANZA_NUMBER.exec(text) ?? [];
   const rest = text.slice(typed.length);
   // A marker outranks a number, which editors add to every block unasked.
@@ -48,7 +48,7 @@ function openingOf({text, place}, report) {
   }
   const opening = labelOf(marker) ?? {kind: MARKER_KINDS.get(fold(marker))};
   if (!opening.kind) {
-    report.warn(place, `the unknown marker "@${marker}" is left out`);
+    report.warn(origin, `the unknown marker "@${marker}" is left out`);
   }
   return {...opening, rest: afterMarker};
 }
@@ -64,9 +64,9 @@ export const withDirection = ({direction, ...block}) =>
     : block;
 
 /**
- * Groups a hymn's lines as `{kind, number, direction, place, verse, lines}`, with
+ * Groups a hymn's lines as `{kind, number, direction, origin, verse, lines}`, with
  * no `kind` where nothing announces one. A line has a `text`, or else `opens` or
- * `closes` a block. A block has the `place` and `verse` of its first line.
+ * `closes` a block. A block has the `origin` and `verse` of its first line.
  */
 export function blocksOf(lines, report) {
   const blocks = [];
@@ -98,7 +98,7 @@ export function blocksOf(lines, report) {
   }
 
   for (const line of lines) {
-    const {text, place, verse} = line;
+    const {text, origin, verse} = line;
     if (!text && !line.opens) {
       open = !line.closes && awaitsText() ? open : null;
       continue;
@@ -116,7 +116,7 @@ export function blocksOf(lines, report) {
     if (isEmpty && !open.number && (!open.kind || open.kind === opening.kind)) {
       Object.assign(open, opening, {isFinal: open.isFinal || opening.isFinal});
     } else if (opening.kind || !open) {
-      open = {...opening, place, verse, lines: []};
+      open = {...opening, origin, verse, lines: []};
       blocks.push(open);
     }
     if (rest) {

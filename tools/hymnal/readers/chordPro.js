@@ -23,12 +23,12 @@ function withoutNotation(lines, report) {
     }
     start = NOTATION.test(line.text) ? line : null;
     if (start) {
-      report.warn(line.place, 'this tablature or notation is left out');
+      report.warn(line.origin, 'this tablature or notation is left out');
     }
     return !start;
   });
   if (start) {
-    report.problem(start.place, `${start.text} is never ended`);
+    report.problem(start.origin, `${start.text} is never ended`);
   }
   return kept;
 }
@@ -40,14 +40,14 @@ function sortLines(items, report) {
   let section = null;
   const checkEnded = () =>
     section &&
-    report.problem(section.place, `{${section.name}} is never ended`);
-  const opening = (kind, {place, value}) => {
+    report.problem(section.origin, `{${section.name}} is never ended`);
+  const opening = (kind, {origin, value}) => {
     const {rest, ...label} = labelOf(value) ?? {};
-    return {place, opens: {...label, kind}};
+    return {origin, opens: {...label, kind}};
   };
 
   for (const item of items) {
-    const {place, name, value} = item;
+    const {origin, name, value} = item;
     const field = name && fieldNamed(name.replace(/^x_/, ''));
     if (name === undefined) {
       // Inside a section, a blank line is only spacing.
@@ -66,9 +66,9 @@ function sortLines(items, report) {
     } else if (field) {
       fields.push({field, value});
     } else if (REMARK.test(name) && isHymnLine(value)) {
-      body.push({place, text: value});
+      body.push({origin, text: value});
     } else if (!FOR_PLAYERS_OR_PRINT.test(name)) {
-      report.warn(place, `{${name}${value && `: ${value}`}} is left out`);
+      report.warn(origin, `{${name}${value && `: ${value}`}} is left out`);
     }
   }
   checkEnded();
@@ -87,12 +87,12 @@ function readSong(lines, report) {
     .map(({value}) => value);
   if (second && second !== title) {
     report.warn(
-      lines[0].place,
+      lines[0].origin,
       `a second title, "${second}", is left out; part songs with {new_song}`,
     );
   }
   return songOf(
-    lines[0].place,
+    lines[0].origin,
     fields,
     readHymnBody(body, report, blocks => ({blocks, isExact})),
   );

@@ -19,32 +19,32 @@ function isChord(name) {
   return knownChords.has(name);
 }
 
-function lyricsOf(item, place, report) {
+function lyricsOf(item, origin, report) {
   const {ChordLyricsPair, Comment} = chordSheet();
   if (item instanceof Comment) {
     // Only a "#" that starts a line starts a comment.
     return `#${item.content}`;
   }
   if (!(item instanceof ChordLyricsPair)) {
-    report.warn(place, 'a %{…} expression is left out');
+    report.warn(origin, 'a %{…} expression is left out');
     return '';
   }
   if (isDirection(item.chords)) {
     return `[${item.chords}]${item.lyrics ?? ''}`;
   }
   if (!isChord(item.chords.replace(/[()]/g, ''))) {
-    report.warn(place, `"[${item.chords}]" is left out as if it were a chord`);
+    report.warn(origin, `"[${item.chords}]" is left out as if it were a chord`);
   }
   return item.lyrics ?? '';
 }
 
 /**
- * What one line of ChordPro holds: directives as `{place, name, value}`, and
- * lyrics without chords as `{place, text}`. The parser is given a line at a
+ * What one line of ChordPro holds: directives as `{origin, name, value}`, and
+ * lyrics without chords as `{origin, text}`. The parser is given a line at a
  * time, since it stops at the first mistake and slows down on long files.
  */
 export function parseChordProLine(line, report) {
-  const {text, place} = line;
+  const {text, origin} = line;
   if (text.startsWith('#')) {
     return [];
   }
@@ -59,7 +59,7 @@ export function parseChordProLine(line, report) {
   } catch (error) {
     const column = error.location?.start.column ?? 1;
     report.problem(
-      place,
+      origin,
       `this is not valid ChordPro at column ${column}; is a [ or a { left open?`,
     );
     return [];
@@ -67,13 +67,13 @@ export function parseChordProLine(line, report) {
   const lyrics = cleanLine(
     items
       .filter(item => !(item instanceof Tag))
-      .map(item => lyricsOf(item, place, report))
+      .map(item => lyricsOf(item, origin, report))
       .join(''),
   );
   const directives = items
     .filter(item => item instanceof Tag)
     .map(tag => ({
-      place,
+      origin,
       // A tag knows its short names, such as "soc", in lower case only.
       name: new Tag(tag.name.toLowerCase()).name,
       value: cleanLine(tag.attributes.label ?? tag.value),
@@ -82,7 +82,7 @@ export function parseChordProLine(line, report) {
   return [
     ...directives.filter(directive => !ends(directive)),
     // A line of chords alone is not a blank line: it parts no stanzas.
-    ...(/[\p{L}\d]/u.test(lyrics) ? [{place, text: lyrics}] : []),
+    ...(/[\p{L}\d]/u.test(lyrics) ? [{origin, text: lyrics}] : []),
     ...directives.filter(ends),
   ];
 }

@@ -35,17 +35,17 @@ export function findHeadings(lines, report) {
   const {headings, doubts} = likeliestHeadings(candidates.slice(start));
   const chosen = new Set(headings);
   for (const {line, lead} of doubts) {
-    const {text, place} = lines[line.index];
+    const {text, origin} = lines[line.index];
     const advice = `write "HIMNO ${line.number} -" for a hymn, or "Estrofa ${line.number}:" for a stanza`;
     if (lead === 0) {
       report.problem(
-        place,
+        origin,
         `"${text}" may start a hymn or a stanza; ${advice}`,
       );
     } else {
       const readAs = chosen.has(line) ? 'a hymn' : 'a stanza';
       report.warn(
-        place,
+        origin,
         `"${text}" is read as ${readAs}, but could be either; ${advice}`,
       );
     }

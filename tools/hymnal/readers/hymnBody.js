@@ -40,7 +40,7 @@ function withChorusesRecalled(blocks, report) {
     }
     const meant = (block.number && byName.get(block.number)) || latest;
     if (!meant) {
-      report.warn(block.place, 'this chorus is empty, and is left out');
+      report.warn(block.origin, 'this chorus is empty, and is left out');
     }
     return meant ? {...block, lines: meant.lines} : [];
   });
@@ -48,24 +48,24 @@ function withChorusesRecalled(blocks, report) {
 
 // The app numbers stanzas itself, so a skipped number may hide a missing stanza.
 function checkStanzas(stanzas, report) {
-  for (const {lines, place} of stanzas) {
+  for (const {lines, origin} of stanzas) {
     if (lines.length === 0) {
-      report.warn(place, 'this stanza is empty, and is left out');
+      report.warn(origin, 'this stanza is empty, and is left out');
     }
   }
   const position = stanzas.findIndex(
     ({number}, index) => number !== undefined && number !== index + 1,
   );
   if (position >= 0) {
-    const {place, number} = stanzas[position];
-    report.warn(place, `stanza ${number} will be shown as ${position + 1}`);
+    const {origin, number} = stanzas[position];
+    report.warn(origin, `stanza ${number} will be shown as ${position + 1}`);
   }
   // An optional verse, a section's name or a page's footer ends up here.
   const lastNumbered = stanzas.findLastIndex(({number}) => number);
   const extra = lastNumbered >= 0 && stanzas[lastNumbered + 1];
   if (extra && isUnannounced(extra)) {
     report.warn(
-      extra.place,
+      extra.origin,
       `"${extra.lines[0]}" is an unnumbered block after numbered ones, and will be shown as stanza ${lastNumbered + 2}`,
     );
   }
@@ -80,7 +80,7 @@ function checkStanzas(stanzas, report) {
 export function readHymnBody(lines, report, inOrder = blocks => ({blocks})) {
   const {sung, creditPairs, copyright} = sortOutLyrics(lines, report);
   const written = blocksOf(sung, report);
-  checkLimit('parts', written.length, written[0]?.place);
+  checkLimit('parts', written.length, written[0]?.origin);
   const linesUnder = kind =>
     written.filter(block => block.kind === kind).flatMap(block => block.lines);
 

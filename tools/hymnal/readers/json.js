@@ -1,5 +1,5 @@
 import {isListOf, isObject, isString, isText} from '../../../logic/shapes.js';
-import {placeFinder, readText} from '../files.js';
+import {originFinder, readText} from '../files.js';
 import {jsonParser} from '../libraries.cjs';
 import {checkLimit, withinDepth} from '../limits.js';
 import {refuse} from '../report.js';
@@ -41,26 +41,26 @@ function parseWithOffsets(file, text) {
     const [{error, offset}] = errors;
     const reason = printParseErrorCode(error).replace(/\B[A-Z]/g, ' $&');
     const cause = `this is not valid JSON: ${reason.toLowerCase()}`;
-    refuse(placeFinder(file, text)(offset), cause);
+    refuse(originFinder(file, text)(offset), cause);
   }
   return tree;
 }
 
 // Only the last of two equal keys is kept, which would lose hymns.
-function checkKeys(tree, placeOf) {
+function checkKeys(tree, originOf) {
   const seen = new Set();
   for (const [key] of tree.children.map(property => property.children)) {
     if (seen.has(key.value)) {
-      refuse(placeOf(key), `"${key.value}" is given twice`);
+      refuse(originOf(key), `"${key.value}" is given twice`);
     }
     seen.add(key.value);
   }
 }
 
-function knownFields({place, value}, fields, report) {
+function knownFields({origin, value}, fields, report) {
   const known = Object.entries(value).filter(([name]) => {
     if (!fields.has(name)) {
-      report.warn(place, `the unknown field "${name}" is left out`);
+      report.warn(origin, `the unknown field "${name}" is left out`);
     }
     return fields.has(name);
   });
@@ -68,12 +68,12 @@ function knownFields({place, value}, fields, report) {
 }
 
 // Another program's JSON would fail in the same ways at every hymn.
-function refuseForeign(place, values, known) {
+function refuseForeign(origin, values, known) {
   const found = [...new Set(values.flatMap(Object.keys))];
   if (found.some(name => !known.has(name))) {
     const names = found.slice(0, MOST_NAMED).map(name => `"${name}"`);
     refuse(
-      place,
+      origin,
       `this JSON has the fields ${names.join(', ')}; the importer wants a list of hymns, bare or under "hymns", each with "number", "title" and "stanzas" (a list of texts), and perhaps "chorus"`,
     );
   }
@@ -84,12 +84,12 @@ const isOurs = ({number, title, stanzas}) =>
   isListOf(stanzas, isString) &&
   (number !== undefined || numberedTitle(title));
 
-function draftOf({place, value}, report) {
+function draftOf({origin, value}, report) {
   const hymn = {
-    ...knownFields({place, value}, HYMN_FIELDS, report),
+    ...knownFields({origin, value}, HYMN_FIELDS, report),
     // A record states its number: a missing one is a mistake, not a request.
     number: unquoted(value.number) ?? null,
-    place,
+    origin,
   };
   const {number, stanzas, chorus, firstLine, firstLineFolded} = hymn;
   const credits = hymn.credits ?? {};
@@ -99,9 +99,9 @@ function draftOf({place, value}, report) {
   if (!isSound || (firstLine && isString(firstLineFolded))) {
     return hymn;
   }
-  const verses = stanzas.map(text => ({name: 'v', place, text}));
+  const verses = stanzas.map(text => ({name: 'v', origin, text}));
   const body = readVerses(
-    [...verses, {name: 'c', place, text: chorus ?? ''}],
+    [...verses, {name: 'c', origin, text: chorus ?? ''}],
     report,
   );
   return {
@@ -121,13 +121,13 @@ export function readJson(file, {encoding}, report) {
   const json = jsonParser().parse(text);
   const book = isBareList ? {hymns: json} : json;
   const nodeOf = key => jsonParser().findNodeAtLocation(tree, [key]);
-  const placeOf = node => placeFinder(file, text)(node?.offset ?? 0);
+  const originOf = node => originFinder(file, text)(node?.offset ?? 0);
   if (tree.type === 'object') {
-    checkKeys(tree, placeOf);
+    checkKeys(tree, originOf);
     if (!nodeOf('hymns')) {
-      refuseForeign(placeOf(tree), [json], BOOK_FIELDS);
+      refuseForeign(originOf(tree), [json], BOOK_FIELDS);
     }
-    knownFields({place: placeOf(tree), value: json}, BOOK_FIELDS, report);
+    knownFields({origin: originOf(tree), value: json}, BOOK_FIELDS, report);
   }
 
   const objectsIn = (key, node) => {
@@ -135,40 +135,40 @@ export function readJson(file, {encoding}, report) {
       return [];
     }
     if (node.type !== 'array') {
-      report.problem(placeOf(node), `${key} must be a list`);
+      report.problem(originOf(node), `${key} must be a list`);
       return [];
     }
     checkLimit('hymns', node.children.length, {file});
-    const placeAt = placeFinder(file, text);
+    const originAt = originFinder(file, text);
     return node.children.flatMap((child, index) => {
-      const item = {place: placeAt(child.offset), value: book[key][index]};
+      const item = {origin: originAt(child.offset), value: book[key][index]};
       if (!isObject(item.value)) {
-        report.problem(item.place, `each of the ${key} must be an object`);
+        report.problem(item.origin, `each of the ${key} must be an object`);
         return [];
       }
-      checkKeys(child, placeOf);
+      checkKeys(child, originOf);
       return [item];
     });
   };
 
   const about = book?.about ?? {};
-  const place = placeOf(nodeOf('about'));
+  const origin = originOf(nodeOf('about'));
   if (!isObject(about)) {
-    report.problem(place, 'about must be an object');
+    report.problem(origin, 'about must be an object');
   }
   const items = objectsIn('hymns', isBareList ? tree : nodeOf('hymns'));
   const values = items.map(item => item.value);
   if (!values.some(isOurs)) {
-    refuseForeign(items[0]?.place, values, HYMN_FIELDS);
+    refuseForeign(items[0]?.origin, values, HYMN_FIELDS);
   }
   return {
-    place,
+    origin,
     about: isObject(about) ? about : {},
     hymns: items.map(item => draftOf(item, report)),
     themes: objectsIn('themes', nodeOf('themes')).map(item => ({
       ...item.value,
       hymnNumbers: item.value.hymnNumbers?.map?.(unquoted),
-      place: item.place,
+      origin: item.origin,
     })),
   };
 }

@@ -16,15 +16,15 @@ const BOLD = /^(#+ )?\*\*([^*]+)\*\*/;
 const ITALIC = /^(\*{1,3}|_{1,3})([^*_ ][^*_]*)\1$/;
 const HEADING = /^(#+) ?(.*)/;
 
-function fieldsIn(frontMatter, place) {
-  checkLimit('blockLength', frontMatter.length, place);
+function fieldsIn(frontMatter, origin) {
+  checkLimit('blockLength', frontMatter.length, origin);
   let values;
   try {
     // This schema leaves every value as typed, such as the title "No".
     values = yaml().parse(frontMatter, {schema: 'failsafe', logLevel: 'error'});
   } catch (error) {
     const [cause] = error.message.split(' at line');
-    refuse(place, `its front matter is not valid YAML: ${cause}`);
+    refuse(origin, `its front matter is not valid YAML: ${cause}`);
   }
   return Object.entries(isObject(values) ? values : {}).flatMap(
     ([name, value]) =>

@@ -30,11 +30,11 @@ const isHeadnote = text =>
 const LIKE_CREDIT =
   /^(letra|m[uú]sica|tonada|autora?|trad|arr)( ?:$|\.? (de )?(?=\S))/i;
 
-function checkForCredit({text, place}, report) {
+function checkForCredit({text, origin}, report) {
   const [label] = LIKE_CREDIT.exec(text) ?? [];
   if (label && /^(\p{Lu}|$)/u.test(text.slice(label.length))) {
     report.warn(
-      place,
+      origin,
       `"${text}" is kept as lyrics; write a credit like "Música: Nombre"`,
     );
   }
@@ -55,7 +55,7 @@ function withoutChordsAmongWords(lines, report) {
   if (!first) {
     return lines;
   }
-  report.warn(first.place, "this hymn's chords in brackets are left out");
+  report.warn(first.origin, "this hymn's chords in brackets are left out");
   return lines.flatMap(line => {
     const text = line.text && withoutInlineChords(line.text);
     // A line of chords alone is not a blank line: it parts no stanzas.
@@ -73,7 +73,7 @@ export function sortOutLyrics(typed, report) {
     lines.filter(({text}) => text && !isHeadnote(text)),
   );
   for (const line of lines) {
-    const {text = '', place} = line;
+    const {text = '', origin} = line;
     const pairs = creditsIn(text);
     const what = leftOutAs(text);
     if (pairs.length > 0) {
@@ -82,7 +82,7 @@ export function sortOutLyrics(typed, report) {
       notices.push(text);
     } else if (what || chords.has(line)) {
       report.warn(
-        place,
+        origin,
         `"${text}" is left out as ${what ?? 'a key or chords'}`,
       );
     } else {

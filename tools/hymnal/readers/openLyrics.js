@@ -87,12 +87,12 @@ function languageChoice(root, verses, warn) {
 
 /** An OpenLyrics file as a list of one draft hymn, or null for any other XML. */
 export function readOpenLyrics(file, {encoding}, report) {
-  const {root, placeOf} = readXml(file, encoding);
+  const {root, originOf} = readXml(file, encoding);
   if (nameOf(root) !== 'song') {
     return null;
   }
-  const place = placeOf(root);
-  const warn = (cause, node = root) => report.warn(placeOf(node), cause);
+  const origin = originOf(root);
+  const warn = (cause, node = root) => report.warn(originOf(node), cause);
   const property = (...names) => elementsAt(root, 'properties', ...names);
 
   const written = elementsAt(root, 'lyrics')
@@ -100,12 +100,12 @@ export function readOpenLyrics(file, {encoding}, report) {
     .filter(node => node.text?.trim());
   const [order] = property('verseOrder');
   const names = order?.text.toLowerCase().match(/[^\s,]+/g) ?? [];
-  checkLimit('parts', Math.max(written.length, names.length), place);
+  checkLimit('parts', Math.max(written.length, names.length), origin);
   const elements = written.filter(node => nameOf(node) === 'verse');
   const comments = written.filter(node => nameOf(node) === 'comment');
   comments.forEach(node => warn(leftOut(node), node));
   if (elements.length + comments.length < written.length) {
-    report.problem(place, 'its <lyrics> has text outside any <verse>');
+    report.problem(origin, 'its <lyrics> has text outside any <verse>');
   }
 
   const {verses, preferred} = languageChoice(root, elements, warn);
@@ -113,11 +113,11 @@ export function readOpenLyrics(file, {encoding}, report) {
   const body = readVerses(
     verses.map(verse => ({
       name: verse.attributes.name?.trim().toLowerCase() ?? 'v',
-      place: placeOf(verse),
+      origin: originOf(verse),
       text: lyricsOf(verse, context),
     })),
     report,
-    names.length > 0 && {names, place: placeOf(order)},
+    names.length > 0 && {names, origin: originOf(order)},
   );
   const fields = [
     {field: 'title', value: preferred(property('titles', 'title'))[0]},
@@ -129,7 +129,7 @@ export function readOpenLyrics(file, {encoding}, report) {
   ];
   return [
     {
-      ...songOf(place, fields, body),
+      ...songOf(origin, fields, body),
       songbooks: property('songbooks', 'songbook')
         .filter(({attributes}) => attributes.entry?.trim())
         .map(({attributes: {name, entry}}) => ({

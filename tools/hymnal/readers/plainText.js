@@ -19,10 +19,10 @@ const hasWords = line => !isSpacing(line);
 function readOpening(lines, report) {
   const [title, ...others] = lines.filter(hasWords);
   if (others.length >= MOST_OPENING_LINES) {
-    report.problem(others[0].place, NO_HYMN);
+    report.problem(others[0].origin, NO_HYMN);
   } else if (others.length > 0) {
     report.warn(
-      others[0].place,
+      others[0].origin,
       "the text under the book's title goes in About",
     );
   }
@@ -39,7 +39,7 @@ function untilRule(lines, report) {
   const end = lines.findIndex((line, at) => at > start && RULE.test(line.text));
   const stray = end >= 0 && lines.slice(end).find(hasWords);
   if (stray) {
-    report.problem(stray.place, NO_HYMN);
+    report.problem(stray.origin, NO_HYMN);
   }
   return lines.slice(0, end < 0 ? undefined : end);
 }
@@ -61,7 +61,7 @@ export function readPlainText(file, {encoding}, report) {
   const index = lines.find(({text}) => INDEX.test(text));
   if (index) {
     refuse(
-      index.place,
+      index.origin,
       'remove this index, which would be read as hymns or lyrics',
     );
   }
@@ -71,21 +71,21 @@ export function readPlainText(file, {encoding}, report) {
 
   const hymns = headings.flatMap((heading, position) => {
     const {number, title, titleIndex} = heading;
-    const {text, place} = lines[heading.index];
+    const {text, origin} = lines[heading.index];
     if (isNumbered && number === undefined) {
       report.problem(
-        place,
+        origin,
         `"${text}" needs a number, as the other hymns have`,
       );
       return [];
     }
     const end = headings[position + 1]?.index;
     const below = untilRule(lines.slice(titleIndex + 1, end), report);
-    return {place, number, title, ...readTypedBody(below, report)};
+    return {origin, number, title, ...readTypedBody(below, report)};
   });
   const title = titleIn(fields);
   return {
-    place: {file, line: 1},
+    origin: {file, line: 1},
     about: {
       ...readOpening(lines.slice(0, headings[0]?.index), report),
       ...(title && {title}),

@@ -24,7 +24,7 @@ export const titleIn = fields =>
   fields.find(({field, value}) => field === 'title' && value)?.value;
 
 /** A draft hymn, from its `{field, value}` pairs and what readHymnBody gave. */
-export function songOf(place, fields, body) {
+export function songOf(origin, fields, body) {
   const all = name =>
     fields
       .filter(({field, value}) => field === name && value)
@@ -38,7 +38,7 @@ export function songOf(place, fields, body) {
     ? []
     : all('artist').flatMap(name => creditsIn(name, 'lyricist'));
   return {
-    place,
+    origin,
     title: titleIn(fields) ?? '',
     songbooks: all('number').map(typed => ({number: hymnNumber(typed)})),
     ...body,

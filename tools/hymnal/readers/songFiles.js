@@ -55,17 +55,17 @@ function songsIn(file, options, report) {
 }
 
 // A Map from each of `files` that is meant as songs to those songs.
-function readAll(files, place, options, report) {
-  checkLimit('hymns', files.length, place);
+function readAll(files, origin, options, report) {
+  checkLimit('hymns', files.length, origin);
   const bytes = files.reduce((sum, file) => sum + statOf(file).size, 0);
-  checkLimit('bytes', bytes, place);
+  checkLimit('bytes', bytes, origin);
   const byFile = new Map();
   let count = 0;
   for (const file of files) {
     const songs = report.attempt(() => songsIn(file, options, report), []);
     if (songs) {
       byFile.set(file, songs);
-      checkLimit('hymns', (count += songs.length), place);
+      checkLimit('hymns', (count += songs.length), origin);
     }
   }
   return byFile;
@@ -80,17 +80,17 @@ function whyNoSongs(files) {
 
 /** Reads a song file, or those at any depth in a folder, into a draft. */
 export function readSongFiles(source, options, report) {
-  const place = {file: source};
+  const origin = {file: source};
   const files = statOf(source).isDirectory() ? filesIn(source) : [source];
-  const read = test => readAll(files.filter(test), place, options, report);
+  const read = test => readAll(files.filter(test), origin, options, report);
   // Beside OpenLyrics or ChordPro, a text file is a note about the songs.
   const formatted = read(isSongFile);
   const byFile = formatted.size > 0 ? formatted : read(isTextSong);
   if (byFile.size === 0) {
-    report.problem(place, whyNoSongs(files));
+    report.problem(origin, whyNoSongs(files));
   }
   return {
-    place,
+    origin,
     hymns: [...byFile.values()].flat(),
     skipped: files.filter(file => !byFile.has(file)),
   };

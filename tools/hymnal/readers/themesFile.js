@@ -28,7 +28,7 @@ function rangeReader(hymns, report) {
     .sort((a, b) => a - b);
   const positions = new Map(numbers.map((number, index) => [number, index]));
 
-  return (item, name, place) => {
+  return (item, name, origin) => {
     const [, first, last = first] = RANGE.exec(item) ?? [];
     const [from, to] = [Number(first), Number(last)];
     const causes =
@@ -38,12 +38,14 @@ function rangeReader(hymns, report) {
             .map(end => `there is no hymn ${end}`)
         : [`"${item}" is not a whole number or a rising range`];
     if (causes.length > 0) {
-      causes.forEach(cause => report.problem(place, `theme ${name}: ${cause}`));
+      causes.forEach(cause =>
+        report.problem(origin, `theme ${name}: ${cause}`),
+      );
       return [];
     }
     const found = numbers.slice(positions.get(from), positions.get(to) + 1);
     if (found.length <= to - from) {
-      report.warn(place, `theme ${name}: the book has gaps within ${item}`);
+      report.warn(origin, `theme ${name}: the book has gaps within ${item}`);
     }
     return found;
   };
@@ -53,35 +55,35 @@ function rangeReader(hymns, report) {
 export function readThemesFile(file, {encoding, hymns}, report) {
   const readRange = rangeReader(hymns, report);
   const entries = [];
-  const lines = readLines(file, encoding).flatMap(({text: typed, place}) =>
+  const lines = readLines(file, encoding).flatMap(({text: typed, origin}) =>
     typed
       .replace(/(^| )#(?!\d).*/, '')
       .replace(BULLET, '')
       .split(NEXT_THEME)
-      .map(text => ({text, place})),
+      .map(text => ({text, origin})),
   );
-  for (const {text, place} of lines) {
+  for (const {text, origin} of lines) {
     const [, name, list] =
       NAMED.map(form => form.exec(text)).find(Boolean) ?? [];
     if (/^#?\d[^:]*$/.test(text) && entries.length > 0) {
-      entries.at(-1).lists.push({place, list: text});
+      entries.at(-1).lists.push({origin, list: text});
     } else if (name) {
-      entries.push({place, name: name.trim(), lists: [{place, list}]});
+      entries.push({origin, name: name.trim(), lists: [{origin, list}]});
     } else if (text) {
-      report.problem(place, 'write a theme like "Navidad: 101-120, 305"');
+      report.problem(origin, 'write a theme like "Navidad: 101-120, 305"');
     }
   }
 
   if (entries.length === 0) {
     report.problem({file}, 'this file names no theme');
   }
-  return entries.map(({place, name, lists}) => {
+  return entries.map(({origin, name, lists}) => {
     if (lists.every(({list}) => itemsOf(list).length === 0)) {
-      report.problem(place, `theme ${name} names no hymns`);
+      report.problem(origin, `theme ${name} names no hymns`);
     }
     const hymnNumbers = lists.flatMap(line =>
-      itemsOf(line.list).flatMap(item => readRange(item, name, line.place)),
+      itemsOf(line.list).flatMap(item => readRange(item, name, line.origin)),
     );
-    return {place, name, hymnNumbers};
+    return {origin, name, hymnNumbers};
   });
 }

@@ -57,21 +57,21 @@ function withPiecesJoined(blocks) {
 }
 
 function linesOf(verse) {
-  const {name, place} = verse;
-  checkLimit('blockLength', verse.text.length, place);
+  const {name, origin} = verse;
+  checkLimit('blockLength', verse.text.length, origin);
   const texts = verse.text.split('\n').map(cleanLine).filter(Boolean);
   const opens = CHORUS.test(wholeOf(name)) && {kind: 'chorus'};
-  texts.forEach(text => checkLimit('lineLength', text.length, place));
+  texts.forEach(text => checkLimit('lineLength', text.length, origin));
   return [
-    ...(opens ? [{opens, place, verse}] : []),
-    ...texts.map(text => ({text, place, verse})),
+    ...(opens ? [{opens, origin, verse}] : []),
+    ...texts.map(text => ({text, origin, verse})),
     {closes: true},
   ];
 }
 
 /**
- * As readHymnBody, for a song that comes in `{name, place, text}` verses. Its
- * `order`, if it has one, is `{names, place}`.
+ * As readHymnBody, for a song that comes in `{name, origin, text}` verses. Its
+ * `order`, if it has one, is `{names, origin}`.
  */
 export function readVerses(verses, report, order) {
   return readHymnBody(verses.flatMap(linesOf), report, written => {
@@ -81,9 +81,9 @@ export function readVerses(verses, report, order) {
     }
     const byVerse = groupBy(blocks, block => block.verse);
     const sung = inVerseOrder([...byVerse.keys()], order.names, cause =>
-      report.warn(order.place, cause),
+      report.warn(order.origin, cause),
     );
-    // An order cannot place the stanzas and choruses typed inside one verse.
+    // An order cannot arrange the stanzas and choruses typed inside one verse.
     const isExact =
       byVerse.size === blocks.length &&
       written.every(({kind, lines}) => kind !== 'chorus' || lines.length > 0);

@@ -1,9 +1,9 @@
-import {placeFinder, readText} from '../files.js';
+import {originFinder, readText} from '../files.js';
 import {xml} from '../libraries.cjs';
 import {refuse} from '../report.js';
 
 /**
- * A file's `root` element, and `placeOf(element)`. The parser reads no DTD, so an
+ * A file's `root` element, and `originOf(element)`. The parser reads no DTD, so an
  * entity that would name a file or an address is a mistake like any other.
  */
 export function readXml(file, encoding) {
@@ -11,12 +11,12 @@ export function readXml(file, encoding) {
   // Editors let blank lines in above the declaration, where XML allows none.
   const body = text.trimStart();
   const above = text.slice(0, text.length - body.length).split('\n').length - 1;
-  const placeOf = ({start}) => ({
+  const originOf = ({start}) => ({
     file,
-    line: above + placeFinder(file, body)(start).line,
+    line: above + originFinder(file, body)(start).line,
   });
   try {
-    return {root: xml().parseXml(body, {includeOffsets: true}).root, placeOf};
+    return {root: xml().parseXml(body, {includeOffsets: true}).root, originOf};
   } catch (error) {
     if (!error.line) {
       throw error;
