@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import {pickBy} from 'es-toolkit';
 import subsetFont from 'subset-font';
 
 import {ROOT} from '../paths.cjs';
@@ -17,13 +18,13 @@ const FEATURES = ['calt', 'ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk'];
 const readPackaged = file =>
   fs.readFileSync(path.join(ROOT, 'node_modules', file));
 
-function iconsNamed({ownCode}) {
+/** The glyph map, cut down to the icons whose names are in `ownCode`. */
+export function iconsNamed({ownCode}) {
   const words = new Set(ownCode.match(/(?<=["'`])[\w-]+(?=["'`])/g));
   const icons = JSON.parse(
     readPackaged(`${ICONS}/glyphmaps/MaterialIcons.json`),
   );
-  const names = Object.keys(icons).filter(name => words.has(name));
-  return String.fromCodePoint(...names.map(name => icons[name]));
+  return pickBy(icons, (_, name) => words.has(name));
 }
 
 function lettersUsed({book}) {
@@ -36,7 +37,8 @@ export const ICON_FONT = {
   family: 'MaterialIcons-Regular',
   style: 'normal',
   source: `${ICONS}/fonts/MaterialIcons.ttf`,
-  characters: iconsNamed,
+  characters: content =>
+    String.fromCodePoint(...Object.values(iconsNamed(content))),
 };
 
 export const FONTS = [
