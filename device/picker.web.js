@@ -17,5 +17,7 @@ export async function pickText(checkSize) {
     return null;
   }
   checkSize(file.size);
-  return legacyHookDecode(new Uint8Array(await file.arrayBuffer()));
+  return legacyHookDecode(
+    new Uint8Array(await new Response(file).arrayBuffer()),
+  );
 }

@@ -1,4 +1,5 @@
-import {withTimeLimit} from '../logic/timeLimit';
+import {withTimeout} from 'es-toolkit/promise';
+
 import {STORAGE_PREFIX} from './storagePrefix.web';
 
 // A browser can hand a lock to another window sooner than it tells that window
@@ -29,7 +30,7 @@ export async function withStorageLock(task) {
   lock ??= new Promise(granted =>
     navigator.locks.request('storage', () => new Promise(granted)),
   );
-  await withTimeLimit(LONGEST_WAIT_MS, lock).catch(() => {});
+  await withTimeout(() => lock, LONGEST_WAIT_MS).catch(() => {});
   return task().finally(() => {
     timer = setTimeout(letGo, KEPT_FOR_MS);
   });

@@ -30,14 +30,11 @@ export function uniqueName(typed, takenNames) {
   return createNamer(takenNames)(typed.trim());
 }
 
-export function withHymnsAdded(numbers, added) {
-  if (added.some(number => numbers.includes(number))) {
+export function withHymnAdded(numbers, number) {
+  if (numbers.includes(number)) {
     throw new Refusal('collections.already');
   }
-  if (numbers.length + added.length > MOST_HYMNS) {
-    throw new Refusal('collections.full');
-  }
-  return [...numbers, ...added];
+  return [...numbers, number];
 }
 
 /** `numbers` in the given order. Any that it omits, being hidden, stay put. */

@@ -8,6 +8,7 @@ import {
   openHymn,
   setAppState,
   tap,
+  type,
   wait,
 } from '../../jest/app';
 import {getHymn} from '../../data/hymnal/book';
@@ -84,6 +85,24 @@ test('an error is cleared by its own retry, and by no other success', async () =
   expect(notice()).toHaveTextContent(/Could not save/);
   await tap('hymn.favorite');
   expect(notice()).toBeNull();
+});
+
+test("a rule's refusal stays with its page", async () => {
+  await launch();
+  await tap('tab.collections', 'collections.collection.1', 'collection.add');
+  await type('search.input', '2');
+  await tap('search.row.2');
+  expect(notice()).toHaveTextContent(/Already in this collection/);
+  await tap('add.done');
+  expect(notice()).toBeNull();
+});
+
+test('a write that fails as its page is left is told on the next', async () => {
+  await launch();
+  await openHymn(4);
+  disk.beforeWrite = key => key === 'favorites' && disk.fail();
+  await tap('hymn.favorite', 'nav.back');
+  expect(notice()).toHaveTextContent(/Could not save/);
 });
 
 test('a write that hangs is an error, until it lands after all', async () => {

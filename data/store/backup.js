@@ -27,6 +27,14 @@ export const findPrivateData = () =>
       Object.keys(await readSetAside()).length > 0,
   );
 
+/** Its result is whether there is any favorite, collection or note. */
+export const findOwnData = () =>
+  withUserData(async ({read}) =>
+    [read(FAVORITES), read(COLLECTIONS), await readNotedNumbers()].some(
+      list => list.length > 0,
+    ),
+  );
+
 async function readPrivateData(fetch) {
   const notes = [];
   for (const hymnNumber of await readNotedNumbers()) {

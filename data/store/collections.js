@@ -5,15 +5,15 @@ import uuid from 'react-native-uuid';
 
 import {
   joinCollections,
+  MOST_HYMNS,
   uniqueName,
-  withHymnsAdded,
-  withMove,
+  withHymnAdded,
   withOrder,
 } from '../../logic/collections';
 import {Refusal} from '../../logic/refusal';
 import {hasHymn} from '../hymnal/book';
 import {COLLECTIONS, ITEMS} from '../storage/records';
-import {removalShown} from './removal';
+import {removeWithUndo} from './removal';
 import {changeSaved, selectIsLoaded, selectSaved, updateSaved} from './saved';
 
 const now = () => new Date().toISOString();
@@ -46,7 +46,12 @@ export const selectCollection = (state, id) =>
 
 function withHymns(items, id, change) {
   const item = items.find(({collectionId}) => collectionId === id);
-  const hymnNumbers = change(item?.hymnNumbers ?? []);
+  const before = item?.hymnNumbers ?? [];
+  const hymnNumbers = change(before);
+  // One that is stored with too many can still be reordered and thinned.
+  if (hymnNumbers.length > Math.max(MOST_HYMNS, before.length)) {
+    throw new Refusal('collections.full');
+  }
   return [
     ...itemsApartFrom(items, id),
     {collectionId: id, hymnNumbers, updatedAt: now()},
@@ -60,8 +65,8 @@ export const createCollection = (typedName, hymnNumbers, options) =>
     async ({read, write}) => {
       const id = uuid.v4();
       const name = uniqueName(typedName, namesOf(read(COLLECTIONS)));
-      const fill = none => withHymnsAdded(none, hymnNumbers);
-      await write(ITEMS, withHymns(read(ITEMS), id, fill));
+      const items = withHymns(read(ITEMS), id, () => hymnNumbers);
+      await write(ITEMS, items);
       await write(COLLECTIONS, [
         ...read(COLLECTIONS),
         {id, name, createdAt: now(), updatedAt: now()},
@@ -109,29 +114,10 @@ const changeHymns = (id, change, options) =>
   );
 
 export const addToCollection = (id, number, options) =>
-  changeHymns(id, numbers => withHymnsAdded(numbers, [number]), options);
+  changeHymns(id, numbers => withHymnAdded(numbers, number), options);
 
-const putBack = (id, number, place) =>
-  changeHymns(id, numbers =>
-    numbers.includes(number)
-      ? numbers
-      : withMove(withHymnsAdded(numbers, [number]), numbers.length, place),
-  );
-
-/** Takes a hymn out, with an offer to put it back in its place. */
-export const removeFromCollection = (id, number) => async dispatch => {
-  let place;
-  const outcome = await dispatch(
-    changeHymns(id, numbers => {
-      place = numbers.indexOf(number);
-      return numbers.filter(other => other !== number);
-    }),
-  );
-  if (outcome.ok && place >= 0) {
-    dispatch(removalShown(number, putBack(id, number, place)));
-  }
-  return outcome;
-};
+export const removeFromCollection = (id, number) =>
+  removeWithUndo(number, update => changeHymns(id, update));
 
 export const reorderCollection = (id, order) =>
   changeHymns(id, numbers => withOrder(numbers, order));

@@ -1,6 +1,6 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {limitAsync} from 'es-toolkit/promise';
 
-import {createQueue} from '../../logic/queue';
 import {audioSlice} from './audio';
 import {notificationSlice} from './dailyNotification';
 import {launchSlice} from './launch';
@@ -14,6 +14,9 @@ const SLICES = [
   noticeSlice,
   savedSlice,
 ];
+
+/** Gives `enqueue(task)`, which runs tasks one at a time, in order. */
+const createQueue = () => limitAsync(task => task(), 1);
 
 export function createStore() {
   return configureStore({
@@ -30,6 +33,8 @@ export function createStore() {
             mirrored: new Map(),
             // The faults that the user has been told of since launch.
             reported: new Set(),
+            // The change that each notice's Undo button makes.
+            undos: new WeakMap(),
           },
         },
         // In development these walk every note and collection on each action.

@@ -1,29 +1,25 @@
 // What the user is told when storage fails, hangs or holds damaged data.
+import {withTimeout} from 'es-toolkit/promise';
+
 import {Refusal} from '../../logic/refusal';
-import {withTimeLimit} from '../../logic/timeLimit';
 import {noticeShown, withdrawNotice, selectNotice} from './notice';
 
 const LONGEST_ACCESS_MS = 5000;
 
 /**
- * Runs one read or write of a record, and refuses with `phrase` if it hangs.
- * A success, however late, takes that record's error off the screen.
+ * Runs one read or write of a record, and refuses with `phrase` if it fails or
+ * hangs. A success, however late, takes that record's error off the screen.
  */
-export async function watched(dispatch, phrase, {key}, access) {
+export function watched(dispatch, phrase, {key}, access) {
   const subject = `${phrase} ${key}`;
-  const accessing = access().then(result => {
+  async function attempt() {
+    const result = await access();
     dispatch(withdrawNotice(subject));
     return result;
-  });
-  try {
-    return await withTimeLimit(
-      LONGEST_ACCESS_MS,
-      accessing,
-      () => new Refusal(phrase),
-    );
-  } catch (error) {
-    throw Object.assign(error, {subject});
   }
+  return withTimeout(attempt, LONGEST_ACCESS_MS).catch(cause => {
+    throw Object.assign(new Refusal(cause.phrase ?? phrase, cause), {subject});
+  });
 }
 
 /**
@@ -40,27 +36,38 @@ export const outcomeOf =
         throw error;
       }
       const {phrase, subject} = error;
+      // Only storage's own faults have a subject. One may come as a page is left.
+      const notice = {
+        phrase,
+        subject,
+        isError: true,
+        follows: Boolean(subject),
+      };
       if (!quiet && !(once && reported.has(subject))) {
         reported.add(subject);
-        dispatch(noticeShown({phrase, subject, isError: true}));
+        dispatch(noticeShown(notice));
       }
       return {ok: false, phrase};
     }
   };
 
+const DAMAGE = {
+  phrase: 'storage.damaged',
+  isError: true,
+  follows: true,
+  staysOpen: true,
+};
+
 /** Names a damaged record, after any that the message on screen names. */
 export const reportDamage =
   record =>
   (dispatch, getState, {reported}) => {
-    const phrase = 'storage.damaged';
-    const subject = `${phrase} ${record.key}`;
+    const subject = `${DAMAGE.phrase} ${record.key}`;
     if (!reported.has(subject)) {
       reported.add(subject);
       const named = selectNotice(getState())?.titles ?? [];
       const titles = [...new Set([...named, record.title()])];
       const values = {what: titles.join(', ')};
-      dispatch(
-        noticeShown({phrase, values, titles, isError: true, staysOpen: true}),
-      );
+      dispatch(noticeShown({...DAMAGE, values, titles}));
     }
   };

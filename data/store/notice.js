@@ -2,9 +2,10 @@ import {createSlice, original} from '@reduxjs/toolkit';
 
 // The one message on screen, or null. All but `phrase` are optional:
 //   phrase, values  what it says
-//   isError         whether it follows the user from page to page
+//   isError         whether it is bad news
+//   follows         whether it goes with the user when its page is left
 //   staysOpen       whether it waits to be closed
-//   undo            the change (see changeSaved) that its Undo button makes
+//   canUndo         whether it has an Undo button: see `offerUndo`
 //   subject         a name by which it can be withdrawn
 export const noticeSlice = createSlice({
   name: 'notice',
@@ -31,16 +32,29 @@ export const withdrawNotice = subject => (dispatch, getState) => {
   }
 };
 
-/** Takes the offer on screen. If that fails, the error makes the offer again. */
-export const takeUndo = () => async (dispatch, getState) => {
-  const notice = selectNotice(getState());
-  if (!notice?.undo) {
-    return;
-  }
-  const {undo, subject} = notice;
-  dispatch(noticeClosed(notice));
-  const {ok, phrase} = await dispatch(undo);
-  if (!ok) {
-    dispatch(noticeShown({phrase, isError: true, undo, subject}));
-  }
-};
+/** Shows `message` with an Undo button that makes `change` (see changeSaved). */
+export const offerUndo =
+  (message, change) =>
+  (dispatch, _, {undos}) => {
+    const notice = {...message, canUndo: true, undo: change};
+    undos.set(notice, change);
+    dispatch(noticeShown(notice));
+  };
+
+/** Takes the offer on screen. If that fails, its error makes the offer again. */
+export const takeUndo =
+  () =>
+  async (dispatch, getState, {undos}) => {
+    const notice = selectNotice(getState());
+    const change = notice?.undo ?? undos.get(notice);
+    if (change) {
+      dispatch(noticeClosed(notice));
+      const {ok, phrase} = await dispatch(change);
+      if (!ok) {
+        const error = selectNotice(getState());
+        dispatch(
+          offerUndo({...error, phrase, subject: notice.subject}, change),
+        );
+      }
+    }
+  };

@@ -21,8 +21,7 @@ function NoticeIfFocused({notice}) {
       const timer = setTimeout(close, SHOWN_FOR_MS);
       return () => {
         clearTimeout(timer);
-        // An error follows the user. Good news belongs to its own page.
-        if (!notice.isError) {
+        if (!notice.follows) {
           close();
         }
       };
@@ -35,7 +34,7 @@ function NoticeIfFocused({notice}) {
         isError={notice.isError}
         message={say(notice.phrase, notice.values)}
         onClose={close}
-        onUndo={notice.undo && (() => dispatch(takeUndo()))}
+        onUndo={(notice.canUndo || notice.undo) && (() => dispatch(takeUndo()))}
       />
     )
   );
