@@ -1,23 +1,28 @@
 /**
- * Keeps one entry in the browser's history for each of `getAddresses()`.
+ * Keeps one entry in the browser's history for each of `getLayers()`, under that
+ * layer's `address`.
  *
- * Calls `goBack(steps)` for the browser's Back, and `open(address, {isReturn})`
- * for an address that arrives. A reload or Forward is a return to it. Gives
- * `update()`, to call when the addresses may have changed, and `stop()`.
+ * Calls `goBack(steps)` for the browser's Back, `reopen(layer)` for each layer that
+ * Forward passes, and `open(address)` for a link that arrives in this window. Gives
+ * `update()`, to call when the layers may have changed, and `stop()`.
  *
  * One spare entry, pushed again after each Back, would be simpler. But Chrome's
  * Back skips entries that were pushed with no tap, and so would leave the site.
  */
-export function mirrorInHistory({getAddresses, goBack, open}) {
-  let depth = -1;
+export function mirrorInHistory({getLayers, goBack, reopen, open}) {
+  // The layer of each entry, those that Back has left included.
+  let entries = [];
+  let depth = history.state?.depth ?? 0;
   let isRewinding = false;
   let timer;
 
   const urlOf = address => location.pathname + location.search + address;
 
   function mirror() {
-    const addresses = getAddresses();
-    const wanted = addresses.length - 1;
+    const layers = getLayers();
+    const addresses = layers.map(({address}) => address);
+    const wanted = layers.length - 1;
+    entries = [...layers, ...entries.slice(layers.length)];
     if (depth > wanted) {
       isRewinding = true;
       history.go(wanted - depth);
@@ -40,19 +45,21 @@ export function mirrorInHistory({getAddresses, goBack, open}) {
 
   function arrive() {
     const before = depth;
-    // An entry with no state is new: the first visit, or a link in this window.
+    // An entry with no state is new: a link in this window.
     depth = history.state?.depth ?? before + 1;
     if (isRewinding) {
       isRewinding = false;
     } else if (depth < before) {
       goBack(before - depth);
+    } else if (history.state && entries[depth]) {
+      entries.slice(before + 1, depth + 1).forEach(reopen);
     } else {
-      open(location.hash, {isReturn: history.state !== null});
+      open(location.hash);
     }
     update();
   }
 
-  arrive();
+  update();
   window.addEventListener('popstate', arrive);
   return {
     update,

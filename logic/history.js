@@ -1,10 +1,15 @@
 // History is a list of `{hymnNumber, openedAt, place?}`, newest first. Its order
 // is the order of opening: the dates are never compared, since clocks move. A
-// place is `{leftAt, stanza?, list?}`: what was on screen when the hymn was left.
+// place is `{leftAt, stanza?, chorus?, list?}`: what was on screen when the hymn
+// was left. A place in a chorus also has the stanza before it.
 
 export const HISTORY_LIMIT = 50;
 const RECENT_LIMIT = 10;
-const RESUME_WINDOW_MS = 10 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+// After this the hymn is being sung anew, and nobody should start on a late verse.
+const STANZA_HOLDS_MS = 10 * MINUTE_MS;
+// Longer than any service, sermon and all.
+const LIST_HOLDS_MS = 6 * 60 * MINUTE_MS;
 
 export const entryOf = (history, number) =>
   history.find(entry => entry.hymnNumber === number);
@@ -12,12 +17,12 @@ export const entryOf = (history, number) =>
 export const withoutHymn = (history, number) =>
   history.filter(entry => entry.hymnNumber !== number);
 
-const dated = ({stanza, list}, now) =>
+const dated = ({stanza, chorus, list}, now) =>
   stanza || list
-    ? {stanza: stanza ?? undefined, list, leftAt: now.toISOString()}
+    ? {stanza, chorus, list, leftAt: now.toISOString()}
     : undefined;
 
-/** `start` is the `{stanza, list}` with which the hymn opens. */
+/** `start` is the place at which the hymn opens. */
 export function withOpen(history, number, start, now) {
   const entry = {
     hymnNumber: number,
@@ -27,7 +32,7 @@ export function withOpen(history, number, start, now) {
   return [entry, ...withoutHymn(history, number)].slice(0, HISTORY_LIMIT);
 }
 
-/** Notes the `{stanza, list}` at which a hymn was left. With neither, forgets it. */
+/** Notes `where` a hymn was left. With no stanza and no list, forgets its place. */
 export function withPlace(history, number, where, now) {
   const left = entryOf(history, number);
   const place = dated(where, now);
@@ -43,15 +48,18 @@ export const withRestored = (history, {entry, position}) =>
     ? history
     : [...history.slice(0, position), entry, ...history.slice(position)];
 
-/** How much longer a place holds. One dated in the future does not hold at all. */
-export function msUntilExpiry(place, now) {
-  const age = now - new Date(place?.leftAt);
-  return age >= 0 && age < RESUME_WINDOW_MS ? RESUME_WINDOW_MS - age : 0;
+/**
+ * What still holds of a place, and `forMs`, how long until some of that lapses.
+ * One dated in the future does not hold at all.
+ */
+export function heldPlace({leftAt, stanza, chorus, list} = {}, now) {
+  const age = now - new Date(leftAt);
+  const holds = ms => age >= 0 && age < ms;
+  if (stanza && holds(STANZA_HOLDS_MS)) {
+    return {stanza, chorus, list, forMs: STANZA_HOLDS_MS - age};
+  }
+  return list && holds(LIST_HOLDS_MS) ? {list, forMs: LIST_HOLDS_MS - age} : {};
 }
-
-/** The `{stanza, list}` with which a card reopens its hymn. */
-export const placeToResume = (place, now) =>
-  msUntilExpiry(place, now) > 0 ? {stanza: place.stanza, list: place.list} : {};
 
 export function recentNumbers(history, isInBook) {
   return history

@@ -26,6 +26,25 @@ export function sungOrder(hymn) {
   return parts;
 }
 
+/** The `{stanza, chorus}` that history keeps for a part. The first needs none. */
+export function placeOfPart(parts, position) {
+  if (position < 1) {
+    return {};
+  }
+  const {kind, index} = parts[position];
+  return kind === 'stanza'
+    ? {stanza: index}
+    : {stanza: parts[position - 1].index, chorus: index};
+}
+
+/** The position in `parts` of a place, or -1 if the hymn has no such part. */
+export const partOfPlace = (parts, {stanza, chorus}) =>
+  parts.findIndex(({kind, index}) =>
+    chorus
+      ? kind === 'chorus' && index === chorus
+      : kind === 'stanza' && index === stanza,
+  );
+
 export const hymnHeading = hymn => `${hymn.number}. ${hymn.title}`;
 
 /** Lines such as "Letra: …", with `labelOf(role)` naming each role. */

@@ -9,32 +9,46 @@ export function beneathHymns(routes) {
   return first < 0 ? routes : routes.slice(0, first);
 }
 
+/** The list with which hymn `number` is open, if it is. */
+export const openListOf = (routes, number) =>
+  routes.find(route => isHymn(route) && route.params.number === number)?.params
+    .list;
+
 /**
- * The pages to keep beneath a hymn from the number pad. It takes the place of the
- * hymn showing, except that a list's hymn stays, for Back to return to.
+ * The pages once a hymn is opened from the number pad. It is an interruption, and
+ * takes the place of any other. The service's own hymn stays beneath, for Back to
+ * return to, unless that is the one asked for.
  */
-export function beneathDialled(routes, {number, list}) {
-  const interrupted = routes
-    .filter(route => isHymn(route) && route.params.list)
-    .slice(-1)
-    .filter(({params}) => params.list !== list || params.number !== number);
-  return [...beneathHymns(routes), ...interrupted];
+export function withDialled(routes, params) {
+  const ofService = routes.findLast(
+    route => isHymn(route) && route.params.list && !route.params.isInterruption,
+  );
+  const isInterruption = ofService?.params.number !== params.number;
+  return [
+    ...beneathHymns(routes),
+    ...(ofService && isInterruption ? [ofService] : []),
+    {name: 'hymn', params: {...params, isInterruption}},
+  ];
 }
 
 /**
- * An address for Home, and one for each thing over it that Back would close:
- * another tab, each page and a sheet. What covers a hymn has that hymn's.
+ * Home, and each thing over it that Back would close: another tab, each page and
+ * a sheet. Each is `{address, name?, params?}`, and one that has no address of
+ * its own has that of what it covers.
  */
-export function addressesOf({routes: [tabs, ...pages]}, hasSheet) {
+export function layersOf({routes: [{state: tabs}, ...pages]}, hasSheet) {
   const layers = [
     {},
-    ...(tabs.state?.index > 0 ? [tabs] : []),
+    ...(tabs?.index > 0 ? [tabs.routes[tabs.index]] : []),
     ...pages,
     ...(hasSheet ? [{}] : []),
   ];
   let address = '';
   return layers.map(({name, params}) => {
-    address = name === 'hymn' ? hymnAddress(params.number) : address;
-    return address;
+    address =
+      name === 'hymn'
+        ? hymnAddress(params.number)
+        : (params?.address ?? address);
+    return {address, name, params};
   });
 }

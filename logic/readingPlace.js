@@ -1,75 +1,80 @@
-// Which stanza is being read, and keeping it on screen when the text moves.
+// Which part of a hymn is being read, and keeping it on screen when the text moves.
 //
-// A layout is `{tops, width, height}`: where each stanza starts on the page, and
-// the size of the frame that shows the page.
+// A layout is `{tops, width, height}`: where each stanza and chorus starts on the
+// page, and the size of the frame that shows the page.
 // A view is `{offset, height, pageHeight}`, as a scroll event reports them.
-// A place is a stanza's number, or null for the top of the hymn.
+// A part is a position in `tops`, or TOP for the top of the page.
 
-// A stanza whose first line is only just cut off still counts as starting in view.
+export const TOP = -1;
+// A page that has moved no more than this is still at its top.
 const SLACK = 40;
-// Below this share of the frame a stanza is the next one, not the one being sung.
+// A part that fills this share of the frame is being sung, however much has passed.
 const READING_ZONE = 0.4;
-const SPACE_ABOVE_STANZA = 16;
+const SPACE_ABOVE_PART = 16;
 // Offsets are rounded to whole pixels.
 const ROUNDING = 2;
 
 const isAtFoot = ({offset, height, pageHeight}) =>
   offset + height > pageHeight - ROUNDING;
 
-/** The place that `view` shows. A chorus belongs to the stanza before it. */
-export function placeAt(tops, view, opensWithChorus) {
+/** The part being read: the highest in `view`, unless only its tail is left. */
+export function partAt(tops, view) {
   const {offset, height} = view;
-  // At the foot of the page the next stanza has come as high as it can, so it
+  if (offset <= SLACK) {
+    return TOP;
+  }
+  const next = tops.filter(top => top < offset - ROUNDING).length;
+  if (next === tops.length) {
+    return next - 1;
+  }
+  const [passed, left] = [offset - tops[next - 1], tops[next] - offset];
+  // At the foot of the page the next part has come as high as it can, so it
   // counts wherever it starts.
-  const [slack, zone] = isAtFoot(view)
-    ? [ROUNDING, height]
-    : [SLACK, height * READING_ZONE];
-  const passed = tops.filter(top => top < offset - slack).length;
-  const stanza = tops[passed] <= offset + zone ? passed + 1 : passed;
-  const isAtTop = offset <= SLACK || stanza < (opensWithChorus ? 1 : 2);
-  return isAtTop ? null : stanza;
+  const isStillRead = isAtFoot(view)
+    ? passed <= SLACK
+    : left > Math.min(passed, height * READING_ZONE);
+  return isStillRead ? next - 1 : next;
 }
 
 /**
- * Follows a reader who starts at `place`.
+ * Follows a reader who starts at `part`.
  *
  * - `measure()` gives the layout, or null while the page is not on screen.
- * - `scrollTo(offset, leastPageHeight)` moves the page. A late stanza reaches the
+ * - `scrollTo(offset, leastPageHeight)` moves the page. A late part reaches the
  *   top only with blank page below the hymn.
- * - `onMove(place)` is told of each new place.
+ * - `onScrollAway()` is told when the reader leaves an offset that we chose.
+ * - `onMove(part)` is told of each new part.
  */
-export function followReader({
-  place,
-  opensWithChorus,
-  measure,
-  scrollTo,
-  onMove,
-}) {
+export function followReader({part, measure, scrollTo, onScrollAway, onMove}) {
   let known = null;
   // The offset that we chose, until the reader scrolls away from it.
   let pinnedAt = null;
 
   function moveTo(latest) {
-    if (latest !== place) {
-      place = latest;
-      onMove(place);
+    if (pinnedAt !== null) {
+      pinnedAt = null;
+      onScrollAway();
+    }
+    if (latest !== part) {
+      part = latest;
+      onMove(part);
     }
   }
 
   function pin(layout) {
     known = layout;
-    pinnedAt = place ? layout.tops[place - 1] - SPACE_ABOVE_STANZA : 0;
+    pinnedAt = part === TOP ? 0 : layout.tops[part] - SPACE_ABOVE_PART;
     scrollTo(pinnedAt, pinnedAt && pinnedAt + layout.height);
   }
 
   return {
-    /** Puts the place back at the top of the frame, if the text has moved. */
+    /** Puts the part back at the top of the frame, if the text has moved. */
     onLayout() {
       const layout = measure();
       const hasTextMoved = layout?.tops.some(
         (top, index) => top !== known?.tops[index],
       );
-      if (hasTextMoved && (known || place)) {
+      if (hasTextMoved && (known || part !== TOP)) {
         pin(layout);
       }
       known = layout;
@@ -89,13 +94,12 @@ export function followReader({
         pin(layout);
       } else if (!(Math.abs(shortBy) < ROUNDING)) {
         known = layout;
-        pinnedAt = null;
-        moveTo(placeAt(layout.tops, view, opensWithChorus));
+        moveTo(partAt(layout.tops, view));
       }
     },
 
     goToTop() {
-      moveTo(null);
+      moveTo(TOP);
       pin(measure());
     },
   };

@@ -1,3 +1,4 @@
+import {listAddress} from './addresses.js';
 import {
   CHORUS_LABEL,
   creditLines,
@@ -22,11 +23,16 @@ export function shareText({hymn, note}, labelOf) {
     .join('\n\n');
 }
 
-/** A list as plain text: its name, then each number and title, with any note. */
-export function listText(name, entries, labelOf) {
+/**
+ * A list as plain text: its name, then each number and title, with any note. If
+ * the book has a `webAddress`, it ends with a link to the list.
+ */
+export function listText(name, entries, labelOf, webAddress) {
   const lines = entries.flatMap(({hymn, note}) => [
     hymnHeading(hymn),
     ...(note ? [`${labelOf('note')}: ${note.trim()}`] : []),
   ]);
-  return [name, '', ...lines].join('\n');
+  const hymnNumbers = entries.map(({hymn}) => hymn.number);
+  const link = webAddress && webAddress + listAddress({name, hymnNumbers});
+  return [name, lines.join('\n'), link].filter(Boolean).join('\n\n');
 }

@@ -1,23 +1,25 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
-import {useDispatch} from 'react-redux';
+import {useContext, useEffect, useState} from 'react';
+import {flushSync} from 'react-dom';
 
 import {
   closeSheets,
   isSheetOpen,
   onSheetsChange,
 } from '../components/popups/openSheets';
-import {hasHymn} from '../data/hymnal/book';
-import {noticeShown} from '../data/store/notice';
 import {mirrorInHistory} from '../device/historyMirror.web';
-import {hymnInAddress} from '../logic/addresses';
-import {addressesOf} from '../logic/hymnStack';
+import {takeOverPlainView} from '../device/plainView.web';
+import {layersOf} from '../logic/hymnStack';
+import {NumberPad} from '../pages/Pad/NumberPad';
 import {useOpenHymn} from '../pages/shared/useOpenHymn';
+import {useOpenAddress} from './useOpenAddress';
 
 export function BrowserHistory() {
   const navigation = useContext(NavigationContainerRefContext);
-  const dispatch = useDispatch();
+  const openAddress = useOpenAddress();
   const openHymn = useOpenHymn();
+  // What was being typed in the plain view when the app arrived.
+  const [digits, setDigits] = useState();
 
   useEffect(() => {
     function goBack(steps) {
@@ -28,22 +30,30 @@ export function BrowserHistory() {
       }
     }
 
-    function open(address, {isReturn}) {
-      const number = hymnInAddress(address);
-      if (hasHymn(number)) {
-        openHymn(number, {from: 'outside', resume: isReturn});
-      } else if (number !== null) {
-        navigation.reset({routes: [{name: 'tabs'}]});
-        dispatch(
-          noticeShown({phrase: 'pad.missing', values: {number}, isError: true}),
-        );
+    // A sheet has no name, and stays closed.
+    function reopen({name, params}) {
+      if (name === 'hymn') {
+        openHymn(params.number, {...params, from: 'forward', resume: true});
+      } else if (name) {
+        navigation.navigate(name, params);
       }
     }
 
+    // Only an entry that the app wrote has a state.
+    const isReload = history.state !== null;
+    function takeOver() {
+      const reading = takeOverPlainView();
+      openAddress(location.hash, {...reading, resume: isReload});
+      setDigits(reading.digits);
+    }
+    // Drawn at once, so that no frame shows Home between two views of a hymn.
+    queueMicrotask(() => flushSync(takeOver));
+
     const mirror = mirrorInHistory({
-      getAddresses: () => addressesOf(navigation.getRootState(), isSheetOpen()),
+      getLayers: () => layersOf(navigation.getRootState(), isSheetOpen()),
       goBack,
-      open,
+      reopen,
+      open: openAddress,
     });
     const stops = [
       navigation.addListener('state', mirror.update),
@@ -51,7 +61,11 @@ export function BrowserHistory() {
       mirror.stop,
     ];
     return () => stops.forEach(stop => stop());
-  }, [dispatch, navigation, openHymn]);
+  }, [navigation, openAddress, openHymn]);
 
-  return null;
+  return (
+    digits !== undefined && (
+      <NumberPad firstDigits={digits} onClose={() => setDigits()} />
+    )
+  );
 }

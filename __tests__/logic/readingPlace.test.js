@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import {followReader, placeAt} from '../../logic/readingPlace.js';
+import {followReader, partAt, TOP} from '../../logic/readingPlace.js';
 
 // Five stanzas of 200, each followed by a chorus of 300, in a frame of 600.
-const TOPS = [0, 500, 1000, 1500, 2000];
+const TOPS = [0, 200, 500, 700, 1000, 1200, 1500, 1700, 2000, 2200];
 const viewAt = (offset, pageHeight = 2500) => ({
   offset,
   height: 600,
@@ -11,29 +11,37 @@ const viewAt = (offset, pageHeight = 2500) => ({
 });
 
 test.each([
-  ['the top', 0, null],
-  ['an overscroll', -80, null],
-  ['the first chorus', 220, null],
+  ['the top', 0, TOP],
+  ['an overscroll', -80, TOP],
+  ['the first chorus', 220, 1],
+  ['the first chorus, with more than half of it to sing', 340, 1],
   ['the tail of the first chorus', 400, 2],
-  ['the start of stanza 3', 1000, 3],
-  ['the third chorus', 1200, 3],
-  ['stanza 4, with the last stanza in view too', 1600, 4],
-  ['the foot', 1900, 5],
-])('the place at %s', (_, offset, place) => {
-  expect(placeAt(TOPS, viewAt(offset))).toBe(place);
+  ['the start of stanza 3', 1000, 4],
+  ['the third chorus', 1200, 5],
+  ['the fourth chorus, with the last stanza in view too', 1700, 7],
+  ['the foot', 1900, 8],
+])('the part at %s', (_, offset, part) => {
+  expect(partAt(TOPS, viewAt(offset))).toBe(part);
 });
 
 test('at the foot, a last stanza that can come no higher is the one being read', () => {
-  expect(placeAt(TOPS, viewAt(1600, 2200))).toBe(5);
+  expect(partAt([0, 500, 1000], viewAt(600, 1200))).toBe(2);
+  expect(partAt([0, 500, 1000], viewAt(520, 1120))).toBe(1);
 });
 
-test('stanza 1 is a place only after an opening chorus', () => {
-  expect(placeAt([300, 800], viewAt(300), true)).toBe(1);
-  expect(placeAt([100, 800], viewAt(0), true)).toBeNull();
+test('a long part is being read while it fills much of the frame', () => {
+  expect(partAt([0, 200, 1400], viewAt(1100))).toBe(1);
+  expect(partAt([0, 200, 1400], viewAt(1200))).toBe(2);
+  expect(partAt([0, 200, 1400], viewAt(1800))).toBe(2);
+});
+
+test('below a long title, the first stanza is a part of its own', () => {
+  expect(partAt([300, 800], viewAt(200))).toBe(0);
+  expect(partAt([300, 800], viewAt(0))).toBe(TOP);
 });
 
 /** A scroll view that, like a real one, cuts offsets short and reports each change. */
-function openPage(heights, firstPlace) {
+function openPage(heights, firstStanza) {
   const page = {scale: 1, width: 390, height: 600, offset: 0, least: 0};
   const sum = count => heights.slice(0, count).reduce((a, b) => a + b, 0);
   const topOf = stanza => 16 + sum(stanza - 1) * page.scale;
@@ -48,7 +56,7 @@ function openPage(heights, firstPlace) {
   }
   const moves = [];
   const reader = followReader({
-    place: firstPlace,
+    part: firstStanza ? firstStanza - 1 : TOP,
     measure: () =>
       page.isGone ? null : {...page, tops: heights.map((_, i) => topOf(i + 1))},
     scrollTo(offset, least) {
@@ -56,7 +64,8 @@ function openPage(heights, firstPlace) {
       Object.assign(page, {least, staleHeight: undefined});
       scroll(offset, staleHeight);
     },
-    onMove: place => moves.push(place),
+    onScrollAway: () => moves.push('away'),
+    onMove: part => moves.push(part === TOP ? null : part + 1),
   });
   reader.onLayout();
 
@@ -115,7 +124,7 @@ test('a resumed reader who scrolls on is followed', () => {
   expect(topOf(3) - page.offset).toBe(16);
   scroll(topOf(2));
   scroll(0);
-  expect(moves).toEqual([2, null]);
+  expect(moves).toEqual(['away', 2, null]);
 });
 
 test('a scroll reported after the page has gone changes nothing', () => {

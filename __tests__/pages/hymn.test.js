@@ -71,3 +71,12 @@ test("a note's preview skips blank lines", async () => {
   await tap('note.save');
   expect(screen.getByText(/En Sol/).props.children).toBe('En Sol\nSin prisa');
 });
+
+test('each kind of phone is asked to balance a wrapped line', async () => {
+  await openHymn(4);
+  const [line] = getHymn(4).stanzas[1].split('\n');
+  expect(screen.getByText(line).props).toMatchObject({
+    lineBreakStrategyIOS: 'push-out',
+    textBreakStrategy: 'balanced',
+  });
+});

@@ -1,4 +1,4 @@
-import {StyleSheet, Text, useWindowDimensions} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 
 import {CORNER, SPACE} from '../../styles/metrics';
 import {themed, usePalette} from '../../styles/theme';
@@ -6,22 +6,18 @@ import {BAR_TEXT_GROWTH} from '../../styles/type';
 import {Glyph} from '../text/Glyph';
 import {Tappable} from './Tappable';
 
-// Below this width, "Colecciones" is wider than a fifth of the bar.
-const NARROW_SCREEN = 360;
-
-/** An icon over its name, in the tab bar or the hymn's toolbar. */
-export function BarButton({glyph, label, isLit, ...props}) {
+/** An icon over its name, in a bar. */
+export function BarButton({glyph, label, isLit, style, ...props}) {
   const styles = useStyles();
   const palette = usePalette();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
   return (
-    <Tappable style={[styles.button, isLit && styles.lit]} {...props}>
+    <Tappable style={[styles.button, isLit && styles.lit, style]} {...props}>
       <Glyph name={glyph} color={palette.deepAccent} />
       <Text
         adjustsFontSizeToFit
         maxFontSizeMultiplier={BAR_TEXT_GROWTH}
         numberOfLines={1}
-        style={[styles.label, isNarrow && styles.narrowLabel]}>
+        style={styles.label}>
         {label}
       </Text>
     </Tappable>
@@ -33,14 +29,21 @@ const useStyles = themed(palette =>
     button: {
       alignItems: 'center',
       borderRadius: CORNER,
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       justifyContent: 'center',
       minHeight: 54,
       minWidth: 60,
       paddingVertical: SPACE.xs,
     },
     lit: {backgroundColor: palette.page},
-    label: {color: palette.ink, fontSize: 12, fontWeight: '500'},
-    narrowLabel: {fontSize: 11},
+    label: {
+      color: palette.ink,
+      fontSize: 12,
+      fontWeight: '500',
+      // Buttons are equal, but for a name that a fifth of a narrow bar would cut.
+      minWidth: 60,
+      textAlign: 'center',
+    },
   }),
 );

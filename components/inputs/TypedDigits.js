@@ -11,7 +11,7 @@ export function TypedDigits({digits, onChange, onGo}) {
     <TextInput
       aria-hidden
       inputMode="numeric"
-      onChangeText={text => onChange(() => text.replace(/\D/g, ''))}
+      onChangeText={text => onChange(() => text)}
       onSubmitEditing={onGo}
       ref={useFocusInSheet()}
       showSoftInputOnFocus={false}

@@ -4,6 +4,12 @@ import {withEchoesMarked} from '../../logic/echoes';
 import {themed} from '../../styles/theme';
 import {LYRIC_LINE} from '../../styles/type';
 
+// No word is left alone on a wrapped line. A browser's setting is a style, below.
+const BALANCED = {
+  lineBreakStrategyIOS: 'push-out',
+  textBreakStrategy: 'balanced',
+};
+
 /** The lines of a stanza or a chorus. What is in brackets is drawn more quietly. */
 export function LyricLines({lines, size, isChorus}) {
   const styles = useStyles();
@@ -17,7 +23,7 @@ export function LyricLines({lines, size, isChorus}) {
       text
     );
   return withEchoesMarked(lines).map((runs, key) => (
-    <Text key={key} style={style}>
+    <Text key={key} style={style} {...BALANCED}>
       {runs.map(drawRun)}
     </Text>
   ));
@@ -25,7 +31,7 @@ export function LyricLines({lines, size, isChorus}) {
 
 const useStyles = themed(palette =>
   StyleSheet.create({
-    line: {color: palette.ink},
+    line: {color: palette.ink, textWrap: 'balance'},
     italic: {fontStyle: 'italic'},
     echo: {color: palette.echoInk},
   }),

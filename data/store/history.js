@@ -1,6 +1,5 @@
 import {
   entryOf,
-  placeToResume,
   recentNumbers,
   withOpen,
   withoutHymn,
@@ -42,22 +41,14 @@ const reorderHistory = (update, options) => dispatch =>
     ),
   );
 
-/**
- * Starts the write for one open and, without waiting for it, gives the
- * `{stanza, list}` with which the hymn starts.
- */
-export const recordOpen =
-  (number, {list, resume} = {}) =>
-  (dispatch, getState) => {
-    const now = new Date();
-    const start = resume
-      ? placeToResume(selectPlace(getState(), number), now)
-      : {list};
-    dispatch(
-      reorderHistory(history => withOpen(history, number, start, now), UNASKED),
-    );
-    return start;
-  };
+/** Starts the write for one open, at the place `start`. */
+export function recordOpen(number, start = {}) {
+  const now = new Date();
+  return reorderHistory(
+    history => withOpen(history, number, start, now),
+    UNASKED,
+  );
+}
 
 export function savePlace(number, place) {
   const now = new Date();

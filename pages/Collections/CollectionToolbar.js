@@ -6,6 +6,7 @@ import {BarButton} from '../../components/buttons/BarButton';
 import {ConfirmSheet} from '../../components/popups/ConfirmSheet';
 import {NameSheet} from '../../components/popups/NameSheet';
 import {deleteCollection, renameCollection} from '../../data/store/collections';
+import {WEB_ADDRESS} from '../../device/webAddress';
 import {say, sayLabel} from '../../logic/localization';
 import {listText} from '../../logic/shareText';
 import {ShareSheet} from '../shared/ShareSheet';
@@ -58,7 +59,7 @@ export function CollectionToolbar({
         <ShareSheet
           numbers={hymnNumbers}
           onClose={close}
-          textOf={entries => listText(name, entries, sayLabel)}
+          textOf={entries => listText(name, entries, sayLabel, WEB_ADDRESS)}
           title={name}
         />
       )}

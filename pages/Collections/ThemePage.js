@@ -4,22 +4,22 @@ import {useDispatch} from 'react-redux';
 
 import {BottomBar} from '../../components/bars/BottomBar';
 import {ActionButton} from '../../components/buttons/ActionButton';
+import {Prose} from '../../components/text/Prose';
 import {useSingleRun} from '../../components/useSingleRun';
-import {getThemes} from '../../data/hymnal/book';
 import {createCollection} from '../../data/store/collections';
+import {fixedList} from '../../data/store/lists';
 import {noticeShown} from '../../data/store/notice';
 import {say} from '../../logic/localization';
 import {SPACE} from '../../styles/metrics';
 import {HymnList} from '../shared/HymnList';
 import {Page} from '../shared/Page';
 
+/** A list that is only read: the theme with an `id`, or the one in an `address`. */
 export function ThemePage({navigation, route}) {
   const dispatch = useDispatch();
-  const {id} = route.params;
-  const {name, hymnNumbers} = useMemo(
-    () => getThemes().find(theme => theme.id === id),
-    [id],
-  );
+  const {id, address} = route.params;
+  const list = address ? `link:${address}` : `theme:${id}`;
+  const {name, hymnNumbers, missing} = useMemo(() => fixedList(list), [list]);
 
   const copy = useSingleRun(async () => {
     const {ok, result} = await dispatch(createCollection(name, hymnNumbers));
@@ -36,6 +36,7 @@ export function ThemePage({navigation, route}) {
       footer={
         <BottomBar>
           <ActionButton
+            disabled={hymnNumbers.length === 0}
             label={say('collections.copy')}
             onPress={copy}
             style={styles.copy}
@@ -46,11 +47,26 @@ export function ThemePage({navigation, route}) {
       onBack={navigation.goBack}
       testID="theme.header"
       title={name}>
-      <HymnList list={`theme:${id}`} listID="theme" numbers={hymnNumbers} />
+      <HymnList
+        list={list}
+        ListHeaderComponent={
+          missing?.length > 0 && (
+            <Prose kind="error" style={styles.missing} testID="theme.missing">
+              {say('link.missing', {
+                count: missing.length,
+                numbers: missing.join(', '),
+              })}
+            </Prose>
+          )
+        }
+        listID="theme"
+        numbers={hymnNumbers}
+      />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   copy: {flex: 1, margin: SPACE.xs},
+  missing: {padding: SPACE.l},
 });

@@ -4,13 +4,14 @@ import {Prose} from '../../components/text/Prose';
 import {aboutBook} from '../../data/hymnal/book';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
+import {PadButton} from '../Pad/PadButton';
 import {RecentStrip} from '../Recent/RecentStrip';
 import {Page} from '../shared/Page';
 import {DailyCard} from './DailyCard';
 
 export function HomePage() {
   return (
-    <Page hasPad title={say('appName')}>
+    <Page actions={<PadButton />} title={say('appName')}>
       <ScrollView>
         <RecentStrip />
         <View style={styles.column}>

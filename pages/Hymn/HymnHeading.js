@@ -1,7 +1,9 @@
 import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {selectTextSize} from '../../data/store/settings';
+import {linesToHold} from '../../logic/hyphenate';
 import {SPACE, TITLE_BAR_BUTTON} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {
@@ -10,41 +12,58 @@ import {
   lettersToFill,
   serifTitle,
 } from '../../styles/type';
-import {useIsScreenLow} from '../../styles/useIsScreenLow';
 
-const TITLE = forEachTextSize(points => serifTitle(points * 0.5 + 9.5));
-// The two buttons, and a number of three digits.
-const BESIDE_TITLE = 2 * TITLE_BAR_BUTTON.minWidth + 64;
+// Two lines of the largest are no taller than the bar's buttons.
+const BAR_TITLE = forEachTextSize(points => serifTitle(points / 3 + 12));
+const BAR_LINES = 2;
+const WHOLE_TITLE = forEachTextSize(serifTitle);
+// A number of three digits and the pad's button, which grow with the system's text.
+const BESIDE_TITLE = 140;
 
-/**
- * A hymn's number and title, in the title bar. A title that would take more than
- * two lines between the buttons goes below them, across the whole bar.
- */
+/** By an estimate, since measuring the bar would delay the hymn's first frame. */
+function useFitsBar(title, size) {
+  const {fontScale, width} = useWindowDimensions();
+  const {left, right} = useSafeAreaInsets();
+  const growth = Math.min(fontScale, BAR_TEXT_GROWTH);
+  const room =
+    width - left - right - TITLE_BAR_BUTTON.minWidth - BESIDE_TITLE * growth;
+  const letters = lettersToFill(room, BAR_TITLE[size].fontSize * growth);
+  return linesToHold(title, letters) <= BAR_LINES;
+}
+
+/** A hymn's number and what fits of its title, in the title bar. */
 export function HymnHeading({hymn: {number, title}}) {
   const styles = useStyles();
-  const {fontScale, width} = useWindowDimensions();
   const size = useSelector(selectTextSize);
-  const isLow = useIsScreenLow();
-  const type = TITLE[isLow ? 'S' : size];
-  const points = type.fontSize * Math.min(fontScale, BAR_TEXT_GROWTH);
-  const isBelow =
-    title.length > 2 * lettersToFill(width - BESIDE_TITLE, points);
-
   return (
-    <View
-      accessible
-      role="heading"
-      style={[isBelow ? styles.column : styles.row, !isLow && styles.roomy]}
-      testID="hymn.header">
+    <View accessible role="heading" style={styles.row} testID="hymn.header">
       <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={styles.number}>
         {number}
       </Text>
       <Text
         maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-        style={[type, styles.title, isBelow ? styles.below : styles.beside]}>
+        numberOfLines={BAR_LINES}
+        style={[BAR_TITLE[size], styles.title]}>
         {title}
       </Text>
     </View>
+  );
+}
+
+/** Goes above the lyrics, and shows only a title that the bar may have cut. */
+export function WholeTitle({title}) {
+  const styles = useStyles();
+  const size = useSelector(selectTextSize);
+  return (
+    !useFitsBar(title, size) && (
+      <Text
+        // A screen reader has read it whole in the bar.
+        aria-hidden
+        style={[WHOLE_TITLE[size], styles.whole]}
+        testID="hymn.title">
+        {title}
+      </Text>
+    )
   );
 }
 
@@ -52,25 +71,24 @@ const useStyles = themed(palette =>
   StyleSheet.create({
     row: {
       alignItems: 'center',
-      columnGap: SPACE.m,
+      columnGap: SPACE.s,
       flex: 1,
       flexDirection: 'row',
       minHeight: TITLE_BAR_BUTTON.minHeight,
     },
-    column: {flex: 1},
-    roomy: {paddingVertical: SPACE.s},
     number: {
       color: palette.deepAccent,
       fontSize: 30,
       fontWeight: '700',
       lineHeight: 40,
     },
-    title: {color: palette.ink},
-    beside: {flex: 1},
-    // Its top edge overlaps the buttons, which must keep their taps.
-    below: {
-      marginHorizontal: SPACE.l - TITLE_BAR_BUTTON.minWidth,
-      pointerEvents: 'none',
+    title: {color: palette.ink, flex: 1},
+    whole: {
+      borderBottomColor: palette.rule,
+      borderBottomWidth: 1,
+      color: palette.deepAccent,
+      marginBottom: SPACE.m,
+      paddingBottom: SPACE.s,
     },
   }),
 );

@@ -14,18 +14,18 @@ const LABEL = forEachTextSize(points => ({
 }));
 const GAP_BELOW = forEachTextSize(points => ({marginBottom: points * 0.8}));
 
-/** A stanza under its number, or a chorus. `stanzaViews` collects the stanzas. */
-export const SungPart = memo(function Part({part, size, stanzaViews}) {
+/** A stanza under its number, or a chorus. Its view is kept in `views[position]`. */
+export const SungPart = memo(function Part({part, position, size, views}) {
   const styles = useStyles();
   const {kind, index, lines} = part;
   const isChorus = kind === 'chorus';
   const keep = view => {
-    stanzaViews[index - 1] = view;
+    views[position] = view;
   };
 
   return (
     <View
-      ref={isChorus ? undefined : keep}
+      ref={keep}
       style={[GAP_BELOW[size], isChorus && styles.chorus]}
       testID={`hymn.${kind}.${index}`}>
       <Text style={[LABEL[size], styles.label]}>

@@ -1,16 +1,16 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import {Platform} from 'react-native';
 
-import {followReader} from '../../logic/readingPlace';
+import {followReader, TOP} from '../../logic/readingPlace';
 import {afterPaint} from '../shared/afterPaint';
 
-function layoutOf(scrollView, stanzaViews) {
+function layoutOf(scrollView, partViews) {
   const frame = scrollView?.getNativeScrollRef();
   if (!frame?.offsetHeight) {
     return null;
   }
   return {
-    tops: stanzaViews.map(view => view.offsetTop),
+    tops: partViews.map(view => view.offsetTop),
     width: frame.offsetWidth,
     height: frame.offsetHeight,
   };
@@ -19,23 +19,25 @@ function layoutOf(scrollView, stanzaViews) {
 /**
  * Connects a hymn's scroll view to the rules in logic/readingPlace.js. It scrolls
  * in layout effects, before the frame is painted, so nothing is seen to jump.
+ * The hymn `isResumed` from when it opens at a later part until the reader scrolls.
  */
-export function useReadingPlace({hymn, firstPlace, size, onMove}) {
+export function useReadingPlace({firstPart, size, onMove}) {
   const scrollView = useRef();
-  const [stanzaViews] = useState([]);
+  const [partViews] = useState([]);
   const [pin, setPin] = useState(null);
+  const [isResumed, setIsResumed] = useState(firstPart !== TOP);
   const [reader] = useState(() =>
     followReader({
-      place: firstPlace,
-      opensWithChorus: hymn.chorusFirst,
-      measure: () => layoutOf(scrollView.current, stanzaViews),
+      part: firstPart,
+      measure: () => layoutOf(scrollView.current, partViews),
       scrollTo: (y, minHeight) => setPin({y, minHeight}),
+      onScrollAway: () => setIsResumed(false),
       onMove,
     }),
   );
 
   // A hymn that opens at its top is not measured, which would delay its first frame.
-  const placedSize = useRef(firstPlace ? null : size);
+  const placedSize = useRef(isResumed ? null : size);
   useLayoutEffect(() => {
     if (size !== placedSize.current) {
       placedSize.current = size;
@@ -55,8 +57,9 @@ export function useReadingPlace({hymn, firstPlace, size, onMove}) {
 
   return {
     goToTop: reader.goToTop,
+    isResumed,
     minHeight: pin?.minHeight,
-    stanzaViews,
+    partViews,
     scrollProps: {
       onContentSizeChange: reader.onLayout,
       onScroll: ({nativeEvent}) =>

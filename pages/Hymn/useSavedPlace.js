@@ -5,19 +5,19 @@ import {savePlace} from '../../data/store/history';
 import {useOnLeaving} from './useOnLeaving';
 
 /**
- * Gives `moveTo(stanza or null)`. The place is saved at each new stanza, in case
- * the app is killed, and again on leaving, which is when its ten minutes start.
+ * Gives `moveTo({stanza, chorus})`. The place is saved at each new part, in case
+ * the app is killed, and again on leaving, which is when it starts to age.
  */
-export function useSavedPlace(number, firstStanza, list) {
+export function useSavedPlace(number, firstPlace, list) {
   const dispatch = useDispatch();
-  const stanza = useRef(firstStanza);
+  const place = useRef(firstPlace);
   const save = useCallback(
-    () => dispatch(savePlace(number, {stanza: stanza.current, list})),
+    () => dispatch(savePlace(number, {...place.current, list})),
     [dispatch, list, number],
   );
   useOnLeaving(save);
   return latest => {
-    stanza.current = latest;
+    place.current = latest;
     save();
   };
 }

@@ -3,13 +3,14 @@ import {StyleSheet, Text} from 'react-native';
 
 import {Tappable} from '../../components/buttons/Tappable';
 import {getHymn} from '../../data/hymnal/book';
+import {CHORUS_LABEL} from '../../logic/hymnLayout';
 import {hyphenateLongWords} from '../../logic/hyphenate';
 import {say} from '../../logic/localization';
 import {raisedCard, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {forEachTextSize, lettersToFill, serifTitle} from '../../styles/type';
 import {optionsInput} from './stripInput';
-import {useHeldStanza} from './useHeldStanza';
+import {useHeldPlace} from './useHeldPlace';
 
 // Older hands press slowly, so anything up to a second still opens the hymn.
 const LONG_PRESS_MS = 1100;
@@ -50,8 +51,10 @@ export function RecentCard({
 }) {
   const styles = useStyles();
   const {title} = useMemo(() => getHymn(number), [number]);
-  const stanza = useHeldStanza(number);
-  const place = stanza && say('hymn.stanza', {stanza});
+  const {stanza, chorus, ...inList} = useHeldPlace(number);
+  const part = chorus ? CHORUS_LABEL : stanza && say('hymn.stanza', {stanza});
+  const place = part || (inList.position && say('steps.position', inList));
+  const spoken = part || (inList.position && say('recent.inList', inList));
   const name = say('recent.card', {number, title, position, total});
   const shownTitle = hyphenateLongWords(
     title,
@@ -60,7 +63,7 @@ export function RecentCard({
 
   return (
     <Tappable
-      aria-label={place ? `${name}, ${place}` : name}
+      aria-label={spoken ? `${name}, ${spoken}` : name}
       onPress={() => onOpen(number)}
       style={[styles.card, {width}]}
       testID={testID}

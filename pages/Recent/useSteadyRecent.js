@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {DeviceEventEmitter} from 'react-native';
 import {shallowEqual, useStore} from 'react-redux';
 
 import {selectLastOpen, selectRecentNumbers} from '../../data/store/history';
 
-// A lifted finger's tap, or the scroll that it began, is reported a moment later.
+// A lifted finger's tap, or the scroll that it began, is reported a moment later,
+// and no event says that neither is coming.
 const LET_GO_MS = 120;
-// Longer than a page takes to slide in, on either kind of phone.
-const SLIDE_MS = 700;
+const HYMN_SETTLED = 'hymnSettled';
 
 const selectStrip = state => ({
   numbers: selectRecentNumbers(state),
@@ -45,9 +46,17 @@ function followStore(store, initial, show) {
     letGo: cause => hold(cause, LET_GO_MS),
     start(navigation) {
       catchUp();
+      const settling = DeviceEventEmitter.addListener(HYMN_SETTLED, () =>
+        release('slide'),
+      );
       const stops = [
         store.subscribe(catchUp),
-        navigation.addListener('blur', () => hold('slide', SLIDE_MS)),
+        // Left while it is still the chosen tab, Home is being covered.
+        navigation.addListener(
+          'blur',
+          () => navigation.getState().index === 0 && hold('slide'),
+        ),
+        () => settling.remove(),
         navigation.addListener('focus', () => release('slide')),
       ];
       return () => {
@@ -71,4 +80,16 @@ export function useSteadyRecent() {
   const [follower] = useState(() => followStore(store, strip, setStrip));
   useEffect(() => follower.start(navigation), [follower, navigation]);
   return {...strip, hold: follower.hold, letGo: follower.letGo};
+}
+
+/** For a hymn's page: lets the strip catch up once the page has slid over it. */
+export function useCoveringRecent() {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', () =>
+        DeviceEventEmitter.emit(HYMN_SETTLED),
+      ),
+    [navigation],
+  );
 }

@@ -14,8 +14,8 @@ export const LIST_WINDOW = {initialNumToRender: 12, windowSize: 5};
 
 /**
  * The row that opens hymn `number` as part of `list`, or else hands the number
- * to `onChoose`. It shows `why` a search found it. Its
- * test id is `${listID}.row.${number}`.
+ * to `onChoose`. It shows `why` a search found it, and in a list only its title.
+ * Its test id is `${listID}.row.${number}`.
  */
 export const OpeningRow = memo(function Row({
   number,
@@ -27,7 +27,10 @@ export const OpeningRow = memo(function Row({
 }) {
   const openHymn = useOpenHymn();
   const textSize = useSelector(selectTextSize);
-  const excerpt = useMemo(() => excerptOf(getHymn(number), why), [number, why]);
+  const excerpt = useMemo(() => {
+    const hymn = getHymn(number);
+    return list ? {title: [{text: hymn.title}]} : excerptOf(hymn, why);
+  }, [list, number, why]);
   return (
     <HymnRow
       excerpt={excerpt}

@@ -4,7 +4,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TitleBar} from '../../components/bars/TitleBar';
 import {TapSurface} from '../../components/buttons/useTapGuard';
 import {Notice} from './Notice';
-import {PadButton} from './Pad/PadButton';
 
 /**
  * A screen: its title bar, its content, any message, and its `footer`, which is
@@ -14,7 +13,6 @@ export function Page({
   children,
   footer,
   hasKeyboard,
-  hasPad,
   isFooterAtSide,
   style,
   ...titleBar
@@ -32,7 +30,7 @@ export function Page({
       <Frame
         style={[styles.fill, style]}
         {...(hasKeyboard && {behavior: 'padding'})}>
-        <TitleBar actions={hasPad && <PadButton />} {...titleBar} />
+        <TitleBar {...titleBar} />
         <View style={[styles.fill, isFooterAtSide && styles.row]}>
           <View style={[styles.fill, clearance]}>
             {children}

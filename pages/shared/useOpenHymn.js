@@ -4,67 +4,69 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import {useCallback, useContext} from 'react';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
 
 import {closeSheets} from '../../components/popups/openSheets';
 import {hasHymn} from '../../data/hymnal/book';
-import {recordOpen} from '../../data/store/history';
-import {beneathDialled, beneathHymns} from '../../logic/hymnStack';
+import {recordOpen, selectPlace} from '../../data/store/history';
+import {heldPlace} from '../../logic/history';
+import {beneathHymns, openListOf, withDialled} from '../../logic/hymnStack';
 
-const showOver = (beneath, state, params) =>
-  CommonActions.reset({
-    ...state,
-    index: beneath.length,
-    routes: [...beneath, {name: 'hymn', params}],
-  });
+const push = (_, params) => StackActions.push('hymn', params);
+const resetTo = (state, routes) =>
+  CommonActions.reset({...state, index: routes.length - 1, routes});
 
 // For each way in: the action that shows the hymn, and whether the request only
 // repeats an earlier one, given the number of the hymn that is showing.
 const WAYS_IN = {
   // A card or a row, neither of which is on a hymn's page.
-  page: {
-    isRepeat: showing => Boolean(showing),
-    show: (_, params) => StackActions.push('hymn', params),
-  },
+  page: {isRepeat: showing => Boolean(showing), show: push},
   // Previous or Next. The page stays, and so does the focus on its button.
   step: {show: (_, params) => CommonActions.replaceParams(params)},
   pad: {
-    show: (state, params) =>
-      showOver(beneathDialled(state.routes, params), state, params),
+    show: (state, params) => resetTo(state, withDialled(state.routes, params)),
   },
   // A notification or a link. A phone may report one tap twice.
   outside: {
     isRepeat: (showing, number) => showing === number,
     show: (state, params) =>
-      showOver(beneathHymns(state.routes), state, params),
+      resetTo(state, [...beneathHymns(state.routes), {name: 'hymn', params}]),
   },
+  // A browser's Forward, which puts back a page that Back closed.
+  forward: {show: push},
 };
 
 /**
  * The only way into a hymn, and the only place where an open is recorded. Gives
- * `openHymn(number, {from, list, resume})`.
+ * `openHymn(number, {from, resume, ...params})`.
  *
- * `from` is one of WAYS_IN. `list` names the list that Previous and Next step
- * through. `resume` brings back the stanza and the list that were just left.
+ * `from` is one of WAYS_IN, and `params` are HymnPage's. With no `list` of its own
+ * a hymn keeps the one that it had. `resume` brings back its stanza too.
  */
 export function useOpenHymn() {
   const navigation = useContext(NavigationContainerRefContext);
-  const dispatch = useDispatch();
+  const store = useStore();
   return useCallback(
-    (number, {from = 'page', list, resume} = {}) => {
+    (number, {from = 'page', resume, list, ...params} = {}) => {
       if (!hasHymn(number)) {
         return;
       }
       closeSheets();
       const {isRepeat, show} = WAYS_IN[from];
-      const {name, params} = navigation.getCurrentRoute();
-      if (!isRepeat?.(name === 'hymn' && params.number, number)) {
-        const start = dispatch(recordOpen(number, {list, resume}));
-        navigation.dispatch(
-          show(navigation.getRootState(), {number, ...start}),
-        );
+      const front = navigation.getCurrentRoute();
+      if (isRepeat?.(front.name === 'hymn' && front.params.number, number)) {
+        return;
       }
+      const state = navigation.getRootState();
+      const held = heldPlace(selectPlace(store.getState(), number), new Date());
+      const start = {
+        ...params,
+        ...(resume && {stanza: held.stanza, chorus: held.chorus}),
+        list: list ?? openListOf(state.routes, number) ?? held.list,
+      };
+      store.dispatch(recordOpen(number, start));
+      navigation.dispatch(show(state, {number, ...start}));
     },
-    [dispatch, navigation],
+    [navigation, store],
   );
 }

@@ -1,13 +1,13 @@
 import {StyleSheet, Text, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Prose} from '../../../components/text/Prose';
-import {getHymn, hasHymn} from '../../../data/hymnal/book';
-import {selectTextSize} from '../../../data/store/settings';
-import {say} from '../../../logic/localization';
-import {SPACE} from '../../../styles/metrics';
-import {themed} from '../../../styles/theme';
-import {forEachTextSize, serifTitle} from '../../../styles/type';
+import {Prose} from '../../components/text/Prose';
+import {getHymn, hasHymn} from '../../data/hymnal/book';
+import {selectTextSize} from '../../data/store/settings';
+import {say} from '../../logic/localization';
+import {SPACE} from '../../styles/metrics';
+import {themed} from '../../styles/theme';
+import {forEachTextSize, serifTitle} from '../../styles/type';
 
 const TITLE = forEachTextSize(points => serifTitle(points / 2 + 12));
 

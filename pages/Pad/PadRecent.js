@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Prose} from '../../../components/text/Prose';
-import {say} from '../../../logic/localization';
-import {SPACE} from '../../../styles/metrics';
-import {themed} from '../../../styles/theme';
-import {RecentCards} from '../../Recent/RecentCards';
-import {useSteadyRecent} from '../../Recent/useSteadyRecent';
-import {useOpenHymn} from '../useOpenHymn';
+import {Prose} from '../../components/text/Prose';
+import {say} from '../../logic/localization';
+import {SPACE} from '../../styles/metrics';
+import {themed} from '../../styles/theme';
+import {RecentCards} from '../Recent/RecentCards';
+import {useSteadyRecent} from '../Recent/useSteadyRecent';
+import {useOpenHymn} from '../shared/useOpenHymn';
 
 // With more, the keys would not fit on a small phone at XL.
 const TITLE_LINES = 2;
