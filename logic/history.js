@@ -14,9 +14,6 @@ const LIST_HOLDS_MS = 6 * 60 * MINUTE_MS;
 export const entryOf = (history, number) =>
   history.find(entry => entry.hymnNumber === number);
 
-export const withoutHymn = (history, number) =>
-  history.filter(entry => entry.hymnNumber !== number);
-
 const dated = ({stanza, chorus, list}, now) =>
   stanza || list
     ? {stanza, chorus, list, leftAt: now.toISOString()}
@@ -29,7 +26,8 @@ export function withOpen(history, number, start, now) {
     openedAt: now.toISOString(),
     place: dated(start, now),
   };
-  return [entry, ...withoutHymn(history, number)].slice(0, HISTORY_LIMIT);
+  const others = history.filter(({hymnNumber}) => hymnNumber !== number);
+  return [entry, ...others].slice(0, HISTORY_LIMIT);
 }
 
 /** Notes `where` a hymn was left. With no stanza and no list, forgets its place. */
@@ -41,12 +39,6 @@ export function withPlace(history, number, where, now) {
   }
   return history.map(entry => (entry === left ? {...entry, place} : entry));
 }
-
-/** Puts a removed entry back, unless its hymn has been opened again since. */
-export const withRestored = (history, {entry, position}) =>
-  entryOf(history, entry.hymnNumber)
-    ? history
-    : [...history.slice(0, position), entry, ...history.slice(position)];
 
 /**
  * What still holds of a place, and `forMs`, how long until some of that lapses.

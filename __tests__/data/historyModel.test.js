@@ -109,7 +109,7 @@ test('history matches the reference after every step of 1,000 sequences', async 
 
           model = expected(model, action);
           const notice = selectNotice(store.getState());
-          if (action.fails && action.name !== 'undo' && !notice?.undo) {
+          if (action.fails && action.name !== 'undo' && !notice?.canUndo) {
             // The failure's message has taken the place of the offer to undo.
             model = {list: model.list};
           }

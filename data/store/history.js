@@ -1,14 +1,8 @@
-import {
-  entryOf,
-  recentNumbers,
-  withOpen,
-  withoutHymn,
-  withPlace,
-  withRestored,
-} from '../../logic/history';
+import {entryOf, recentNumbers, withOpen, withPlace} from '../../logic/history';
 import {hasHymn} from '../hymnal/book';
 import {HISTORY} from '../storage/records';
 import {noticeShown, withdrawNotice} from './notice';
+import {removeWithUndo} from './removal';
 import {changeSaved, selectSaved, updateSaved} from './saved';
 
 // On a full phone these writes all fail, and one message a launch is enough.
@@ -59,25 +53,11 @@ export function savePlace(number, place) {
   );
 }
 
-export const removeFromRecent = number => dispatch =>
-  dispatch(
-    changeSaved([HISTORY], async ({read, write}) => {
-      const history = read(HISTORY);
-      const entry = entryOf(history, number);
-      if (entry) {
-        const removal = {entry, position: history.indexOf(entry)};
-        await write(HISTORY, withoutHymn(history, number));
-        dispatch(
-          noticeShown({
-            phrase: 'recent.removed',
-            values: {number},
-            subject: HISTORY.key,
-            undo: reorderHistory(latest => withRestored(latest, removal)),
-          }),
-        );
-      }
-    }),
-  );
+export const removeFromRecent = number =>
+  removeWithUndo(number, update => updateSaved(HISTORY, update), {
+    phrase: 'recent.removed',
+    subject: HISTORY.key,
+  });
 
 export const clearHistory = () => async dispatch => {
   const {ok} = await dispatch(reorderHistory(() => []));
