@@ -31,10 +31,14 @@ export const collectionsOf = numbersByName => ({
   })),
 });
 
-/** Stores an object of keys and values in the browser. `page` must be on the preview's origin. */
+/** Stores an object of keys and values in the browser. `page` must be in the app's folder. */
 export const storeInBrowser = (page, saved) =>
   page.evaluate(values => {
+    const folder = new URL('.', location.href).pathname;
+    // With the plain keys taken, the last release also looks under its folder.
+    localStorage.firstFolder ??= '/elsewhere/';
+    const prefix = localStorage.firstFolder === folder ? '' : folder;
     for (const [key, data] of Object.entries(values)) {
-      localStorage.setItem(key, JSON.stringify({version: 1, data}));
+      localStorage.setItem(prefix + key, JSON.stringify({version: 1, data}));
     }
   }, saved);
