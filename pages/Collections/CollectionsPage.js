@@ -16,7 +16,6 @@ import {say} from '../../logic/localization';
 import {COLUMN, SPACE, TITLE_BAR_BUTTON} from '../../styles/metrics';
 import {OnceRead} from '../shared/OnceRead';
 import {Page} from '../shared/Page';
-import {DragListWarmUp} from './DragListWarmUp';
 
 export function CollectionsPage({navigation}) {
   const dispatch = useDispatch();
@@ -85,7 +84,6 @@ export function CollectionsPage({navigation}) {
         sections={sections}
         stickySectionHeadersEnabled={false}
       />
-      {mine.length > 0 && <DragListWarmUp />}
       {isNaming && <NameSheet onClose={stopNaming} onSubmit={createAndOpen} />}
     </Page>
   );

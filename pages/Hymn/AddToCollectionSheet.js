@@ -10,9 +10,7 @@ import {
   selectCollections,
 } from '../../data/store/collections';
 import {say} from '../../logic/localization';
-import {LIST_WINDOW} from '../shared/HymnList';
 import {OnceRead} from '../shared/OnceRead';
-import {useDrawnCount} from './useDrawnCount';
 
 // The sheet covers the page's messages, so it shows refusals itself.
 const QUIET = {quiet: true};
@@ -20,7 +18,6 @@ const QUIET = {quiet: true};
 export function AddToCollectionSheet({number, onClose}) {
   const dispatch = useDispatch();
   const collections = useSelector(selectCollections);
-  const drawn = useDrawnCount(LIST_WINDOW.initialNumToRender);
   const [isNaming, setIsNaming] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
@@ -64,7 +61,7 @@ export function AddToCollectionSheet({number, onClose}) {
             onPress={() => setIsNaming(true)}
             testID="addTo.new"
           />
-          {collections.slice(0, drawn).map(rowFor)}
+          {collections.map(rowFor)}
         </OnceRead>
       )}
     </Sheet>
