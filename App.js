@@ -5,8 +5,8 @@ import {createStore} from './data/store/createStore';
 import {finishLaunch, loadEssentials, selectLaunch} from './data/store/launch';
 import {Frame} from './navigation/Frame';
 import {Routes} from './navigation/Routes';
-import {BookGuard} from './pages/DamagedBook/BookGuard';
-import {DamagedBookPage} from './pages/DamagedBook/DamagedBookPage';
+import {DamagedBookPage} from './pages/Faults/DamagedBookPage';
+import {FaultGuard} from './pages/Faults/FaultGuard';
 import {afterPaint} from './pages/shared/afterPaint';
 
 function startStore() {
@@ -35,9 +35,9 @@ export function App() {
   return (
     <Provider store={store}>
       <Frame>
-        <BookGuard>
+        <FaultGuard>
           <Launch />
-        </BookGuard>
+        </FaultGuard>
       </Frame>
     </Provider>
   );

@@ -5,6 +5,7 @@ import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {say} from '../logic/localization';
+import {FaultGuard} from '../pages/Faults/FaultGuard';
 import {usePalette} from '../styles/theme';
 import {useReducedMotion} from '../styles/useReducedMotion';
 import {TabBar} from './TabBar';
@@ -13,6 +14,9 @@ const Stack = createStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 const drawTabBar = props => <TabBar {...props} />;
+const guarded = ({children, navigation}) => (
+  <FaultGuard isFocused={navigation.isFocused()}>{children}</FaultGuard>
+);
 const DOCUMENT_TITLE = {formatter: () => say('appName')};
 
 function tabOptions({navigation, route}) {
@@ -43,7 +47,10 @@ export function TabsUnderStack({tabs, stacked, children}) {
   );
   const tabsElement = useMemo(
     () => (
-      <Tabs.Navigator screenOptions={tabOptions} tabBar={drawTabBar}>
+      <Tabs.Navigator
+        screenLayout={guarded}
+        screenOptions={tabOptions}
+        tabBar={drawTabBar}>
         {screensOf(Tabs.Screen, tabs)}
       </Tabs.Navigator>
     ),
@@ -53,6 +60,7 @@ export function TabsUnderStack({tabs, stacked, children}) {
   return (
     <NavigationContainer documentTitle={DOCUMENT_TITLE} theme={theme}>
       <Stack.Navigator
+        screenLayout={guarded}
         screenOptions={{
           animation: isMotionReduced ? 'none' : undefined,
           cardStyle: styles.card,
