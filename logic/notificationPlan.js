@@ -2,11 +2,6 @@ import moment from 'moment';
 
 const DAYS_AHEAD = 30;
 
-/** Today at `time`, which is "HH:mm". */
-export const dateAt = time => moment(time, 'HH:mm').toDate();
-
-export const timeOf = date => moment(date).format('HH:mm');
-
 /** Names the local day of `date`. It is also the id of that day's notification. */
 export const dayOf = date => date.toDateString();
 

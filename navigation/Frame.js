@@ -1,5 +1,4 @@
-import {StatusBar, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -10,16 +9,19 @@ import {SystemTheme, themed, usePalette} from '../styles/theme';
 function Ground({children}) {
   const {isDark} = usePalette();
   return (
-    <GestureHandlerRootView style={useStyles().ground}>
+    <View style={useStyles().ground}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {children}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
-/** What every screen stands on: the theme, gestures and the safe area. */
+/**
+ * What every screen stands on: the theme and the safe area. The root view that
+ * gestures need on a phone comes with the stack navigator.
+ */
 export function Frame({children}) {
   return (
     <SystemTheme>

@@ -1,9 +1,7 @@
 import {AboutPage} from '../pages/AboutPage';
 import {AddHymnsPage} from '../pages/Collections/AddHymnsPage';
-import {CollectionPage} from '../pages/Collections/CollectionPage';
 import {CollectionsPage} from '../pages/Collections/CollectionsPage';
 import {ThemePage} from '../pages/Collections/ThemePage';
-import {FavoritesPage} from '../pages/FavoritesPage';
 import {HomePage} from '../pages/Home/HomePage';
 import {HymnPage} from '../pages/Hymn/HymnPage';
 import {NotePage} from '../pages/Note/NotePage';
@@ -11,6 +9,7 @@ import {SearchPage} from '../pages/Search/SearchPage';
 import {SettingsPage} from '../pages/Settings/SettingsPage';
 import {BrowserHistory} from './BrowserHistory';
 import {DailyNotification} from './DailyNotification';
+import {CollectionPage, FavoritesPage} from './gesturePages';
 import {TabsUnderStack} from './TabsUnderStack';
 
 // Metro defers a named import until its first use, which is inside these functions.

@@ -8,13 +8,10 @@ import {launch, relaunch, tap, tapText} from '../../jest/app';
 import {disk} from '../../jest/disk';
 import {noteOn} from '../../tools/book/userData';
 
-const soundGroups = [...book.textGroups];
-afterEach(() => book.textGroups.splice(0, Infinity, ...soundGroups));
-
+const soundTexts = [...book.texts];
 const rewriteTexts = rewrite =>
-  soundGroups.forEach((group, index) => {
-    book.textGroups[index] = () => group().map(rewrite);
-  });
+  Object.assign(book.texts, soundTexts.map(rewrite));
+afterEach(() => rewriteTexts(text => text));
 
 /** Empties the stanzas of one hymn, or of all of them. */
 function damage(number) {

@@ -2,7 +2,7 @@ import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import {uses24HourClock} from 'react-native-localize';
 
-import {dateAt, timeOf} from '../../logic/notificationPlan';
+import {dateAt, timeOf} from '../../logic/clockTime';
 import {MenuRow} from '../lists/MenuRow';
 import {Prose} from '../text/Prose';
 

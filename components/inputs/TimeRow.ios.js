@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 
-import {dateAt, timeOf} from '../../logic/notificationPlan';
+import {dateAt, timeOf} from '../../logic/clockTime';
 import {usePalette} from '../../styles/theme';
 import {MenuRow} from '../lists/MenuRow';
 import {usePickerValue} from './usePickerValue';

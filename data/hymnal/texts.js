@@ -1,7 +1,6 @@
-import {textGroups, textsPerGroup, wordIndexText} from 'bundled-book';
+import {texts, wordIndex} from 'bundled-book';
 
 /** One of the book's texts, in the order of tools/book/pack.js. */
-export const textAt = index =>
-  textGroups[Math.floor(index / textsPerGroup)]()[index % textsPerGroup];
+export const textAt = index => texts[index];
 
-export const loadWordIndexText = async () => wordIndexText();
+export const loadWordIndexText = async () => wordIndex;

@@ -1,5 +1,7 @@
 import {offsets, wordIndexFile} from 'bundled-book';
 
+import {fetchBuiltFile} from '../../device/builtFiles.web';
+
 const decoder = new TextDecoder();
 let bytes;
 
@@ -12,4 +14,4 @@ export const textAt = index =>
   decoder.decode(bytes.subarray(offsets[index], offsets[index + 1]));
 
 export const loadWordIndexText = async () =>
-  (await fetch(wordIndexFile)).text();
+  (await fetchBuiltFile(wordIndexFile)).text();

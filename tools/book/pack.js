@@ -1,24 +1,23 @@
 // Turns a book into the `bundled-book` module, which data/hymnal/ reads. The
-// module holds the book's outline, and its texts are kept where they are not
-// parsed until they are read, so launch time grows little with the book. An
-// unsound book is packed as it is, for the app to refuse.
+// module holds the book's outline. Each hymn stays a text until it is read, so
+// launch time grows little with the book. An unsound book is packed as it is,
+// for the app to refuse.
 import {createHash} from 'node:crypto';
 
 import {bookProblems} from '../../logic/bookValidation.js';
 import {headingsText} from '../../logic/search/headings.js';
 import {wordIndexText} from '../../logic/search/wordIndex.js';
 
-const TEXTS_PER_GROUP = 8;
-
 const literal = value => JSON.stringify(value ?? null);
 
 export const shortHash = text =>
   createHash('sha256').update(text).digest('hex').slice(0, 16);
 
-const moduleOf = fields =>
-  `module.exports = {\n${Object.entries(fields)
-    .map(([name, source]) => `${name}: ${source},\n`)
-    .join('')}};\n`;
+/** The hash by which a browser checks that a file arrived whole. */
+export const integrityOf = contents =>
+  `sha256-${createHash('sha256').update(contents).digest('base64')}`;
+
+const moduleOf = fields => `module.exports = ${literal(fields)};\n`;
 
 /** The texts are the headings that search reads, the themes, and then each hymn. */
 function takeApart(book) {
@@ -27,9 +26,9 @@ function takeApart(book) {
   );
   return {
     outline: {
-      hash: literal(shortHash(literal(book))),
-      about: literal(book?.about),
-      numbers: literal(hymns.map(hymn => hymn?.number)),
+      hash: shortHash(literal(book)),
+      about: book?.about,
+      numbers: hymns.map(hymn => hymn?.number),
     },
     texts: [
       headingsText(hymns.map(Object)),
@@ -40,21 +39,9 @@ function takeApart(book) {
   };
 }
 
-/** Hermes reads a function, and the text in it, only when it is called. */
 export function packForPhone(book) {
   const {outline, texts, wordIndex} = takeApart(book);
-  const groups = [];
-  for (let start = 0; start < texts.length; start += TEXTS_PER_GROUP) {
-    groups.push(
-      `() => ${literal(texts.slice(start, start + TEXTS_PER_GROUP))}`,
-    );
-  }
-  return moduleOf({
-    ...outline,
-    textsPerGroup: TEXTS_PER_GROUP,
-    textGroups: `[${groups.join(',\n')}]`,
-    wordIndexText: `() => ${literal(wordIndex)}`,
-  });
+  return moduleOf({...outline, texts, wordIndex});
 }
 
 /**
@@ -76,8 +63,8 @@ export function packForBrowser(book) {
     launchFile,
     source: moduleOf({
       ...outline,
-      offsets: literal(offsets),
-      wordIndexFile: literal(wordIndexFile),
+      offsets,
+      wordIndexFile: {name: wordIndexFile, integrity: integrityOf(wordIndex)},
     }),
   };
 }

@@ -2,13 +2,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import {writeModule} from '../book/bundled.js';
-import {packForBrowser, shortHash} from '../book/pack.js';
+import {integrityOf, packForBrowser, shortHash} from '../book/pack.js';
 import {licenceNotices} from '../licences.js';
-import {withLicences} from '../metro.js';
 import {ROOT, SAMPLE} from '../paths.cjs';
 import {bundleForBrowser} from './bundle.js';
 import {writeBuild} from './folder.js';
-import {cutFont, FONTS} from './fonts.js';
+import {cutFont, FONTS, iconsNamed} from './fonts.js';
 import {lyricPieces} from './lyricPieces.js';
 import {ICON_PIXELS, MANIFEST_FILE, webManifest} from './manifest.js';
 import {previewPage} from './page.js';
@@ -56,9 +55,21 @@ export async function buildPreview({
     ...app.modules.keys(),
     ...worker.modules.keys(),
   ]);
-  const licences = add('licences', 'json', JSON.stringify(notices));
-  const script = add('app', 'js', withLicences(app.code, licences));
   const content = {book, ownCode: codeOutsideLibraries(app)};
+  // What the script needs to know, and only the finished bundle can tell.
+  const globals = JSON.stringify({
+    __GLYPHS__: iconsNamed(content),
+    __LATER_SCRIPT__: {
+      name: add('later', 'js', app.laterCode),
+      integrity: integrityOf(app.laterCode),
+    },
+    __LICENCES__: add('licences', 'json', JSON.stringify(notices)),
+  });
+  const script = add(
+    'app',
+    'js',
+    `Object.assign(self, ${globals});\n${app.code}`,
+  );
   const faces = [];
   for (const font of fonts) {
     const name = add(font.family, 'woff2', await cutFont(font, content));
@@ -70,17 +81,22 @@ export async function buildPreview({
   });
   files[MANIFEST_FILE] = webManifest(icons);
 
-  const buildID = shortHash(Object.keys(files).join());
   const lyrics = lyricPieces(book);
-  files[PAGE_FILE] = await previewPage({
-    about: book.about,
-    book: {name: packed.launchFile, size: files[packed.launchFile].length},
-    buildID,
-    fonts: faces,
-    icon: icons[0].name,
-    lyrics,
-    script,
-  });
+  const pageWith = buildID =>
+    previewPage({
+      about: book.about,
+      book: {name: packed.launchFile, size: files[packed.launchFile].length},
+      buildID,
+      fonts: faces,
+      icon: icons[0].name,
+      lyrics,
+      script,
+    });
+  // The id names the build's offline files, so any change must change it.
+  const buildID = shortHash(
+    [Object.keys(files), files[MANIFEST_FILE], await pageWith('')].join(),
+  );
+  files[PAGE_FILE] = await pageWith(buildID);
   writeBuild(out, {
     ...(book.about?.sample && sampleTunes()),
     ...lyrics.files,

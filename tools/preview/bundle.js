@@ -2,33 +2,70 @@ import fs from 'node:fs';
 
 import Metro from 'metro';
 
-import {metroConfig} from '../metro.js';
+import {bundleText, metroConfig} from '../metro.js';
 import {ROOT} from '../paths.cjs';
 
 // Metro's cache does not notice a change in Babel's settings.
 const cacheVersion = fs.readFileSync(`${ROOT}/babel.config.js`, 'utf8');
 
+/** The files that `entry` leads to without passing through an import(). */
+function neededAtOnce(entry, graph) {
+  const files = new Set([entry]);
+  for (const file of files) {
+    const imports = graph.dependencies.get(file).dependencies.values();
+    for (const {absolutePath, data} of imports) {
+      if (absolutePath && !data.data.asyncType) {
+        files.add(absolutePath);
+      }
+    }
+  }
+  return files;
+}
+
 /**
- * Bundles `entry` for browsers. Gives its `code`, and `modules`, which maps the
- * path of each file in it to that file's compiled code.
+ * Bundles `entry` for browsers. Gives its `code`, the `laterCode` that only an
+ * import() leads to, and `modules`, which maps the path of each file in either
+ * to that file's compiled code.
  */
 export async function bundleForBrowser(entry, bookPath) {
   // Babel reads this to leave development code out.
   process.env.NODE_ENV = 'production';
   const config = metroConfig(bookPath);
   const modules = new Map();
-  const serializer = {
-    ...config.serializer,
-    // A browser gets the licences as a file, so that launch need not scan them.
-    customSerializer: null,
-    processModuleFilter({path, output}) {
-      modules.set(path, output[0].data.code);
-      return true;
-    },
-  };
+  let laterCode;
+
+  function customSerializer(entryFile, prelude, graph, options) {
+    for (const [file, {output}] of graph.dependencies) {
+      modules.set(file, output[0].data.code);
+    }
+    prelude.forEach(({path, output}) => modules.set(path, output[0].data.code));
+    const first = neededAtOnce(entryFile, graph);
+    const isLater = ({path}) =>
+      graph.dependencies.has(path) && !first.has(path);
+    laterCode = bundleText(entryFile, [], graph, {
+      ...options,
+      processModuleFilter: isLater,
+      runModule: false,
+    });
+    return bundleText(entryFile, prelude, graph, {
+      ...options,
+      processModuleFilter: module => !isLater(module),
+    });
+  }
+
   const {code} = await Metro.runBuild(
-    {...config, cacheVersion, serializer, reporter: {update() {}}},
+    {
+      ...config,
+      cacheVersion,
+      reporter: {update() {}},
+      // The polyfills are a console and an error handler, which a browser has.
+      serializer: {
+        ...config.serializer,
+        customSerializer,
+        getPolyfills: () => [],
+      },
+    },
     {entry, platform: 'web', dev: false, minify: true},
   );
-  return {code, modules};
+  return {code, laterCode, modules};
 }
