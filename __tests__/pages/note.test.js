@@ -81,6 +81,50 @@ test.each([
   expect(disk.get('drafts.4')).toBeUndefined();
 });
 
+test('Save straight after typing leaves no draft behind', async () => {
+  fireEvent.changeText(input(), 'En Re');
+  await tap('note.save');
+  expect(disk.get('notes.4').body).toBe('En Re');
+  expect(disk.get('drafts.4')).toBeUndefined();
+});
+
+test('a hymn shows that it has a draft, which is then saved without a question', async () => {
+  await type('note.input', 'En Re');
+  await relaunch();
+  await openHymn(4);
+  expect(screen.getByTestId('hymn.notePreview')).toHaveTextContent(
+    /unsaved draft.*En Sol/,
+  );
+  await tap('hymn.notePreview', 'note.save');
+  expect(screen.queryByTestId('hymn.noteDraft')).toBeNull();
+  expect(screen.getByTestId('hymn.notePreview')).toHaveTextContent(/En Re/);
+});
+
+test.each([
+  ['note.save', 'En Re menor'],
+  ['note.delete', undefined],
+])('over a newer note, %s first shows that note', async (button, result) => {
+  await type('note.input', 'En Re');
+  await disk.put('notes.4', {body: 'Ofrenda', updatedAt: '2027-01-02'});
+  await reopenAfterKill();
+  await type('note.input', 'En Re menor');
+  await reopenAfterKill();
+  await tap(button);
+  expect(screen.getByTestId('confirm')).toHaveTextContent(/Ofrenda/);
+  expect(disk.get('notes.4').body).toBe('Ofrenda');
+  await tap('confirm.yes');
+  expect(disk.get('notes.4')?.body).toBe(result);
+});
+
+test('a note of only invisible characters is no note', async () => {
+  await type('note.input', '\u200b\u3164');
+  await tap('note.save');
+  expect(disk.get('notes.4')).toBeUndefined();
+  await disk.put('notes.4', {body: '\u200b', updatedAt: '2027-01-03'});
+  await setAppState('active');
+  expect(screen.queryByTestId('hymn.notePreview')).toBeNull();
+});
+
 test('a reset of the stack, as by a notification, asks nothing and keeps the draft', async () => {
   const {navigation} = screen.UNSAFE_getByType(NotePage).props;
   const routes = navigation.getState().routes.slice(0, -1);

@@ -18,7 +18,7 @@ export function NoteEditor({number, navigation}) {
   const dispatch = useDispatch();
   const saved = useSelector(state => selectNote(state, number));
   const draft = useNoteDraft(number, saved);
-  const text = draft.typed ?? saved;
+  const {text} = draft;
   const [remark, setRemark] = useState(text !== saved && 'note.draft');
   const [isFinished, setIsFinished] = useState(false);
   const [sheet, setSheet] = useState(null);
@@ -101,7 +101,9 @@ export function NoteEditor({number, navigation}) {
       {sheet === 'delete' && (
         <ConfirmSheet
           confirmLabel={say('actions.delete')}
-          message={say('cannotUndo')}
+          message={say(draft.isStale ? 'note.savedElsewhere' : 'cannotUndo', {
+            saved,
+          })}
           onClose={() => setSheet(null)}
           onConfirm={() => finishWith('')}
           title={say('note.deleteQuestion')}

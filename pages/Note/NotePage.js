@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {draftRecord, noteRecord} from '../../data/storage/records';
+import {noteAndDraft} from '../../data/store/notes';
 import {say} from '../../logic/localization';
 import {OnceRead} from '../shared/OnceRead';
 import {Page} from '../shared/Page';
@@ -8,10 +8,7 @@ import {NoteEditor} from './NoteEditor';
 
 export function NotePage({navigation, route}) {
   const {number} = route.params;
-  const records = useMemo(
-    () => [noteRecord(number), draftRecord(number)],
-    [number],
-  );
+  const records = useMemo(() => noteAndDraft(number), [number]);
   // A blank editor over a note that could not be read would overwrite it unseen.
   return (
     <Page

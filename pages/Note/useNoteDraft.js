@@ -8,28 +8,28 @@ import {onAppLeave} from '../../device/appState';
 const DRAFT_EVERY_MS = 500;
 
 /**
- * What has been `typed`, or null if nothing has. Storage keeps it as a draft. It
- * `isStale` if another window has saved the note since the typing began.
+ * The `text` in the editor of a note that is `saved`. Storage keeps it as a draft.
+ * It `isStale` if the note has changed since the typing began, as it may by a
+ * restore or in another window.
  */
 export function useNoteDraft(number, saved) {
   const dispatch = useDispatch();
   const stored = useSelector(state => selectDraft(state, number));
-  const [typed, setTyped] = useState(stored);
-  const [typedOver, setTypedOver] = useState(saved);
+  const [draft, setDraft] = useState(stored);
   const keep = useThrottled(
-    body => dispatch(keepDraft(number, body)),
+    latest => dispatch(keepDraft(number, latest)),
     DRAFT_EVERY_MS,
   );
   useEffect(() => onAppLeave(keep.flush), [keep]);
 
-  function change(text) {
-    if (typed === null) {
-      setTypedOver(saved);
-    }
-    const draft = text === saved ? null : text;
-    setTyped(draft);
-    keep(draft);
+  const text = draft?.body ?? saved;
+  const typedOver = text === saved ? saved : draft.typedOver;
+  const isStale = saved !== '' && saved !== typedOver;
+
+  function change(body) {
+    const changed = body === saved ? null : {body, typedOver};
+    setDraft(changed);
+    keep(changed);
   }
-  const isStale = typed !== null && ![typedOver, typed, ''].includes(saved);
-  return {typed, isStale, change, flush: keep.flush};
+  return {text, isStale, change, flush: keep.flush};
 }
