@@ -36,7 +36,7 @@ export const withdrawNotice = subject => (dispatch, getState) => {
 export const offerUndo =
   (message, change) =>
   (dispatch, _, {undos}) => {
-    const notice = {...message, canUndo: true, undo: change};
+    const notice = {...message, canUndo: true};
     undos.set(notice, change);
     dispatch(noticeShown(notice));
   };
@@ -46,7 +46,7 @@ export const takeUndo =
   () =>
   async (dispatch, getState, {undos}) => {
     const notice = selectNotice(getState());
-    const change = notice?.undo ?? undos.get(notice);
+    const change = undos.get(notice);
     if (change) {
       dispatch(noticeClosed(notice));
       const {ok, phrase} = await dispatch(change);

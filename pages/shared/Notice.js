@@ -34,7 +34,7 @@ function NoticeIfFocused({notice}) {
         isError={notice.isError}
         message={say(notice.phrase, notice.values)}
         onClose={close}
-        onUndo={(notice.canUndo || notice.undo) && (() => dispatch(takeUndo()))}
+        onUndo={notice.canUndo && (() => dispatch(takeUndo()))}
       />
     )
   );
