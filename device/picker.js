@@ -1,6 +1,11 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
-import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 
 // A second tap, before the picker has covered the row, finds it in progress.
@@ -15,7 +20,7 @@ function noneIfCancelled(error) {
 
 /**
  * Resolves to the text of a file that the user picks, or to null if they cancel.
- * `checkSize(bytes)` may throw to stop the file being read.
+ * `checkSize(bytes)` is called once there is a file, and may throw to refuse it.
  */
 export async function pickText(checkSize) {
   // Any type is offered, since mail and chat apps relabel a JSON file.
@@ -40,4 +45,14 @@ export async function pickText(checkSize) {
     // The picker made a folder for this one file.
     await RNFS.unlink(path.slice(0, path.lastIndexOf('/')));
   }
+}
+
+/** Opens the system's save dialog. Resolves to 'saved', unless the user cancels. */
+export async function saveAs(url, {name: fileName, type: mimeType}) {
+  const options = {sourceUris: [url], fileName, mimeType};
+  const [target] = await saveDocuments(options).catch(noneIfCancelled);
+  if (target?.error) {
+    throw new Error(target.error);
+  }
+  return target && 'saved';
 }

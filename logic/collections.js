@@ -6,10 +6,11 @@ export const MOST_HYMNS = 200;
 
 const comparable = name => name.normalize('NFC').toLowerCase();
 
-/** Gives a function that adds " (2)", " (3)"… to a name that is taken, and takes it. */
+/** Gives a function that trims a name, adds " (2)", " (3)"… if it is taken, and takes it. */
 export function createNamer(takenNames) {
   const taken = new Set(takenNames.map(comparable));
-  return wanted => {
+  return typed => {
+    const wanted = typed.replace(/[\r\n]+/g, ' ').trim();
     for (let copy = 1; ; copy++) {
       const suffix = copy === 1 ? '' : ` (${copy})`;
       const name =
@@ -27,7 +28,7 @@ export function uniqueName(typed, takenNames) {
   if (looksEmpty(typed)) {
     throw new Refusal('collections.needsName');
   }
-  return createNamer(takenNames)(typed.trim());
+  return createNamer(takenNames)(typed);
 }
 
 export function withHymnAdded(numbers, number) {
@@ -62,12 +63,3 @@ export function joinCollections(collections, items) {
     hymnNumbers: numbersOf.get(collection.id) ?? [],
   }));
 }
-
-export const splitCollections = joined => ({
-  collections: joined.map(({hymnNumbers, ...collection}) => collection),
-  items: joined.map(({id, hymnNumbers, updatedAt}) => ({
-    collectionId: id,
-    hymnNumbers,
-    updatedAt,
-  })),
-});

@@ -1,6 +1,6 @@
 // How a restored copy joins what the device has. Nothing of the device's is
 // dropped or reordered, and joining the same copy again changes nothing.
-import {createNamer, MOST_HYMNS} from './collections.js';
+import {createNamer, joinCollections, MOST_HYMNS} from './collections.js';
 import {HISTORY_LIMIT} from './history.js';
 
 function missingFrom(mine, theirs) {
@@ -11,18 +11,22 @@ function missingFrom(mine, theirs) {
 export const mergeHistory = (mine, theirs) =>
   [...mine, ...missingFrom(mine, theirs)].slice(0, HISTORY_LIMIT);
 
-/** Newest first. Each list keeps its own order, even if its clock was moved. */
-export function mergeFavorites(mine, theirs) {
+/** Each list keeps its own order, even if its clock was moved. */
+function interleave(mine, theirs, staysAhead) {
   const merged = [];
   let next = 0;
-  for (const added of missingFrom(mine, theirs)) {
-    while (next < mine.length && mine[next].addedAt >= added.addedAt) {
+  for (const added of theirs) {
+    while (next < mine.length && staysAhead(mine[next], added)) {
       merged.push(mine[next++]);
     }
     merged.push(added);
   }
   return [...merged, ...mine.slice(next)];
 }
+
+/** Newest first. */
+export const mergeFavorites = (mine, theirs) =>
+  interleave(mine, missingFrom(mine, theirs), (a, b) => a.addedAt >= b.addedAt);
 
 /** The copy sets what is still at its default, but never a running notification. */
 export function mergeSettings(mine, theirs, defaults) {
@@ -33,24 +37,70 @@ export function mergeSettings(mine, theirs, defaults) {
   return {...mine, ...Object.fromEntries(taken)};
 }
 
+const byAge = (a, b) => new Date(a.createdAt) - new Date(b.createdAt);
+
+const oldestFirst = (mine, added) =>
+  interleave(mine, [...added].sort(byAge), (a, b) => byAge(a, b) <= 0);
+
+/** `collections`, with one under `name` for each of `items` that has lost its own. */
+export function withStandIns(collections, items, name) {
+  const freeName = createNamer(collections.map(each => each.name));
+  const standIns = items
+    .filter(item => !collections.some(({id}) => id === item.collectionId))
+    .map(({collectionId: id, updatedAt}) => ({
+      id,
+      name: freeName(name),
+      createdAt: updatedAt,
+      updatedAt,
+    }));
+  return oldestFirst(collections, standIns);
+}
+
+/** Each collection with its hymns, and as several if it has too many. */
+const versionsIn = ({collections, items}) =>
+  joinCollections(collections, items).flatMap(({hymnNumbers, ...rest}) =>
+    Array.from(
+      {length: Math.ceil(hymnNumbers.length / MOST_HYMNS) || 1},
+      (_, part) => ({
+        ...rest,
+        hymnNumbers: hymnNumbers.slice(
+          part * MOST_HYMNS,
+          (part + 1) * MOST_HYMNS,
+        ),
+      }),
+    ),
+  );
+
+// A version is known by its hymns in order, with its name or its first id. Each
+// device may have had to add to that id, and to the name.
+const marksOf = ({id, name, hymnNumbers}) => [
+  `${hymnNumbers} id ${id.replace(/\++$/, '')}`,
+  `${hymnNumbers} name ${name}`,
+];
+
 /**
- * A collection that both have gains the copy's hymns at its end. If they would
- * not fit, the copy's arrives as another, under an id that a repeat finds again.
+ * Takes and gives `{collections, items}`. Each version that the device lacks
+ * arrives as a collection of its own, so no order is ever mixed with another.
  */
 export function mergeCollections(mine, theirs) {
-  const merged = new Map(mine.map(collection => [collection.id, collection]));
-  const freeName = createNamer(mine.map(({name}) => name));
+  const held = new Set(versionsIn(mine).flatMap(marksOf));
+  const ids = new Set(mine.collections.map(({id}) => id));
+  const freeName = createNamer(mine.collections.map(({name}) => name));
+  const items = new Map(mine.items.map(item => [item.collectionId, item]));
 
-  function join(added, id) {
-    const present = merged.get(id);
-    if (!present) {
-      return merged.set(id, {...added, id, name: freeName(added.name)});
-    }
-    const numbers = new Set([...present.hymnNumbers, ...added.hymnNumbers]);
-    return numbers.size > Math.max(MOST_HYMNS, present.hymnNumbers.length)
-      ? join(added, `${id}+`)
-      : merged.set(id, {...present, hymnNumbers: [...numbers]});
-  }
-  theirs.forEach(added => join(added, added.id));
-  return [...merged.values()];
+  const added = versionsIn(theirs)
+    .filter(version => !marksOf(version).some(mark => held.has(mark)))
+    .map(({hymnNumbers, ...collection}) => {
+      let {id, name, updatedAt} = collection;
+      while (ids.has(id)) {
+        id += '+';
+      }
+      ids.add(id);
+      items.set(id, {collectionId: id, hymnNumbers, updatedAt});
+      return {...collection, id, name: freeName(name)};
+    });
+  return {
+    collections: oldestFirst(mine.collections, added),
+    items: [...items.values()],
+  };
 }

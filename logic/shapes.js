@@ -7,6 +7,8 @@ export const isText = value => isString(value) && value.trim() !== '';
 
 export const isHymnNumber = value => Number.isSafeInteger(value) && value > 0;
 
+export const asList = value => (Array.isArray(value) ? value : []);
+
 export const isListOf = (value, isItem) =>
   Array.isArray(value) && value.every(isItem);
 

@@ -19,7 +19,7 @@ import {loadSaved} from '../../data/store/saved';
 import {disk} from '../../jest/disk';
 import version1 from './formatVersion1.json';
 
-const {noteRecord, draftRecord, salvageNotes, ...fixed} = records;
+const {noteRecord, draftRecord, COPIED_RECORDS, ...fixed} = records;
 
 async function start(notes = [1]) {
   const store = createStore();

@@ -55,7 +55,7 @@ test("damage is named, and only when the data is the user's", async () => {
   await disk.putAll({favorites: 7, collections: 7, items: 7});
   await relaunch();
   expect(screen.getByRole('alert')).toHaveTextContent(
-    /in: Favorites, Collections\./,
+    /in: Collections, Favorites\./,
   );
 });
 

@@ -1,19 +1,12 @@
 // The file that takes a user's data to another device. docs/stored-data.md has
 // its format.
 /* global TextEncoder -- Hermes has it too */
-import {joinCollections, splitCollections} from '../../logic/collections';
+import {joinCollections} from '../../logic/collections';
 import {Refusal} from '../../logic/refusal';
-import {isObject, isString, isWithin} from '../../logic/shapes';
-import {wrap} from './envelope';
-import {
-  COLLECTIONS,
-  FAVORITES,
-  HISTORY,
-  ITEMS,
-  noteRecord,
-  salvageNotes,
-  SETTINGS,
-} from './records';
+import {asList, isHymnNumber, isObject, isString} from '../../logic/shapes';
+import {upgrade, versionOf, wrap} from './envelope';
+import {field, listOf} from './fields';
+import {COPIED_RECORDS, noteRecord} from './records';
 
 const FORMAT = 'himnario-copia';
 const VERSION = 1;
@@ -24,9 +17,18 @@ const MOST_NOTES = 10000;
 // What a decoder leaves where bytes were not in the encoding that it expected.
 const LOST_LETTER = '\ufffd';
 
+// Every note has one format, so any note's record stands for them all.
+const NOTE = {...noteRecord(1), key: 'notes'};
+const numbered = listOf({hymnNumber: field(isHymnNumber)}, ['hymnNumber']);
+
 /** Gives the file's `{name, bytes}`. */
-export function packCopy(contents, now) {
-  const copy = {format: FORMAT, version: VERSION, savedAt: now, ...contents};
+export function packCopy({items, ...contents}, now) {
+  const versions = Object.fromEntries(
+    [...COPIED_RECORDS, NOTE].map(record => [record.key, versionOf(record)]),
+  );
+  const collections = joinCollections(contents.collections, items);
+  const heading = {format: FORMAT, version: VERSION, versions, savedAt: now};
+  const copy = {...heading, ...contents, collections};
   // Escaped, so that one in a note is not taken for a fault of the file's.
   const text = JSON.stringify(copy).replaceAll(LOST_LETTER, '\\ufffd');
   const day = [now.getFullYear(), now.getMonth() + 1, now.getDate()]
@@ -44,7 +46,33 @@ function parse(text) {
   }
 }
 
-/** What a copy holds, and whether part of it `wasDamaged`, or a Refusal. */
+function contentsOf(file) {
+  const notes = numbered(file.notes);
+  const items = asList(file.collections).map(collection => ({
+    ...collection,
+    collectionId: collection?.id,
+  }));
+  const contents = {wasDamaged: notes.length !== file.notes?.length};
+
+  function storable(record, data) {
+    const version = file.versions?.[record.key] ?? 1;
+    const {value, wasDamaged} = upgrade(record, {version, data});
+    contents.wasDamaged ||= wasDamaged;
+    const known = record.salvage(value, {knownOnly: true});
+    // What storage would refuse as too large is refused before anything changes.
+    wrap(record, known);
+    return known;
+  }
+  for (const record of COPIED_RECORDS) {
+    contents[record.key] = storable(record, {...file, items}[record.key]);
+  }
+  contents.notes = notes
+    .map(note => ({hymnNumber: note.hymnNumber, ...storable(NOTE, note)}))
+    .filter(note => note.body);
+  return contents;
+}
+
+/** What a copy holds, by key, and whether part of it `wasDamaged`, or a Refusal. */
 export function unpackCopy(text) {
   const file = parse(text);
   if (file?.format !== FORMAT) {
@@ -62,33 +90,9 @@ export function unpackCopy(text) {
   if (file.notes?.length > MOST_NOTES) {
     throw new Refusal('storage.tooLarge');
   }
-
-  // What storage would refuse as too large is refused before anything changes.
-  function storable(record, data) {
-    const value = record.salvage(data);
-    wrap(record, value);
-    return value;
-  }
-  const split = splitCollections(COLLECTIONS.salvage(file.collections));
-  const contents = {
-    settings: storable(SETTINGS, file.settings),
-    history: storable(HISTORY, file.history),
-    favorites: storable(FAVORITES, file.favorites),
-    collections: joinCollections(
-      storable(COLLECTIONS, split.collections),
-      storable(ITEMS, split.items),
-    ),
-    notes: salvageNotes(file.notes).map(note =>
-      storable(noteRecord(note.hymnNumber), note),
-    ),
-  };
-  const wasDamaged = Object.entries(contents).some(
-    ([part, kept]) => !isWithin(file[part], kept),
-  );
   const {title, hash} = file.book;
   return {
-    ...contents,
+    ...contentsOf(file),
     book: {title: isString(title) ? title : '', hash},
-    wasDamaged,
   };
 }

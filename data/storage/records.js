@@ -1,134 +1,136 @@
 // Everything that is stored, one record for each key. docs/stored-data.md has
-// the formats. A record is:
+// the formats. A record has the first three of these, and may have the rest:
 //   key       its AsyncStorage key
 //   empty     its value when nothing is stored
 //   salvage   the usable part of any data. What it drops or alters was damaged.
-//   title     what the user calls it, if it is the user's own data
-//   upgrades  one function for each step from format version 1, if any
+//   upgrades  one function for each step from format version 1
+//   title     what the user calls it, if it is the user's data
+//   isWork    whether the user made it on purpose, and would miss it
+//   recover   after damage, brings back what other records can tell of it
+//   merge     its value after a restore, from the device's data and the copy's
 import {say} from '../../logic/localization';
-import {isHymnNumber, isObject, isString} from '../../logic/shapes';
+import {
+  mergeCollections,
+  mergeFavorites,
+  mergeHistory,
+  mergeSettings,
+  withStandIns,
+} from '../../logic/merge';
+import {asList, isHymnNumber, isString} from '../../logic/shapes';
 import {TEXT_SIZES} from '../../logic/textSize';
+import {looksEmpty} from '../../logic/typedText';
+import {field, listOf, objectOf, optional} from './fields';
 
-const UNKNOWN_DATE = '1970-01-01T00:00:00.000Z';
+// Fifty of these fit in history's key.
+const LONGEST_LIST_NAME = 10000;
 
-const asList = data => (Array.isArray(data) ? data : []);
-const asDate = date => (isString(date) ? date : UNKNOWN_DATE);
+const matches = pattern => value => isString(value) && pattern.test(value);
+const isDate = matches(/^\d{4}-[\dT:.Z+-]{5,25}$/);
 
-/**
- * A list of objects, each passed through `mend`, which may give null to drop
- * it. Of two with one `idField`, the first is kept.
- */
-function listOf(idField, isId, mend) {
-  return {
-    empty: [],
-    salvage(data) {
-      const kept = new Map();
-      for (const entry of asList(data)) {
-        const id = entry?.[idField];
-        if (isId(id) && !kept.get(id)) {
-          kept.set(id, mend(entry));
-        }
-      }
-      return [...kept.values()].filter(Boolean);
-    },
-  };
-}
+const DATE = field(isDate, '1970-01-01T00:00:00.000Z');
+const HYMN_NUMBER = field(isHymnNumber);
+const TEXT = field(isString);
 
-const isPlace = place =>
-  isString(place?.leftAt) &&
-  (!place.stanza || isHymnNumber(place.stanza)) &&
-  (!place.list || isString(place.list));
+const PLACE = objectOf(
+  {
+    leftAt: field(isDate),
+    stanza: optional(isHymnNumber),
+    chorus: optional(isHymnNumber),
+    list: optional(list => isString(list) && list.length <= LONGEST_LIST_NAME),
+  },
+  ['leftAt'],
+);
 
 export const HISTORY = {
   key: 'history',
+  empty: [],
+  salvage: listOf({hymnNumber: HYMN_NUMBER, openedAt: DATE, place: PLACE}, [
+    'hymnNumber',
+  ]),
   title: () => say('recent.title'),
-  ...listOf('hymnNumber', isHymnNumber, ({place, ...entry}) => ({
-    ...entry,
-    openedAt: asDate(entry.openedAt),
-    ...(isPlace(place) && {place}),
-  })),
+  merge: (mine, copy) => mergeHistory(mine.history, copy.history),
 };
 
-const SETTING_TESTS = {
-  fontSize: value => TEXT_SIZES.includes(value),
-  notifyEnabled: value => typeof value === 'boolean',
-  notifyTime: value =>
-    isString(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-};
+const salvageSettings = objectOf({
+  fontSize: field(size => TEXT_SIZES.includes(size), 'M'),
+  notifyEnabled: field(isOn => typeof isOn === 'boolean', false),
+  notifyTime: field(matches(/^([01]\d|2[0-3]):[0-5]\d$/), '08:00'),
+});
 
-/** A setting that is missing takes its default, and an unknown one is kept. */
 export const SETTINGS = {
   key: 'settings',
+  empty: salvageSettings({}),
+  salvage: salvageSettings,
   title: () => say('tabs.settings'),
-  empty: {fontSize: 'M', notifyEnabled: false, notifyTime: '08:00'},
-  salvage(data) {
-    const settings = isObject(data) ? {...data} : {};
-    for (const [name, test] of Object.entries(SETTING_TESTS)) {
-      if (!test(settings[name])) {
-        settings[name] = SETTINGS.empty[name];
-      }
-    }
-    return settings;
-  },
+  merge: (mine, copy) =>
+    mergeSettings(mine.settings, copy.settings, SETTINGS.empty),
 };
 
 export const FAVORITES = {
   key: 'favorites',
+  empty: [],
+  salvage: listOf({hymnNumber: HYMN_NUMBER, addedAt: DATE}, ['hymnNumber']),
   title: () => say('tabs.favorites'),
-  ...listOf('hymnNumber', isHymnNumber, favorite => ({
-    ...favorite,
-    addedAt: asDate(favorite.addedAt),
-  })),
+  isWork: true,
+  merge: (mine, copy) => mergeFavorites(mine.favorites, copy.favorites),
 };
 
-export const COLLECTIONS = {
-  key: 'collections',
-  title: () => say('tabs.collections'),
-  ...listOf('id', isString, collection => ({
-    ...collection,
-    name: isString(collection.name)
-      ? collection.name
-      : say('collections.unnamed'),
-    createdAt: asDate(collection.createdAt),
-    updatedAt: asDate(collection.updatedAt),
-  })),
-};
+const HYMN_NUMBERS = list =>
+  Array.isArray(list) ? [...new Set(list.filter(isHymnNumber))] : undefined;
 
 export const ITEMS = {
   key: 'items',
-  title: COLLECTIONS.title,
-  ...listOf('collectionId', isString, item =>
-    Array.isArray(item.hymnNumbers)
-      ? {
-          ...item,
-          hymnNumbers: [...new Set(item.hymnNumbers.filter(isHymnNumber))],
-          updatedAt: asDate(item.updatedAt),
-        }
-      : null,
+  empty: [],
+  salvage: listOf(
+    {collectionId: TEXT, hymnNumbers: HYMN_NUMBERS, updatedAt: DATE},
+    ['collectionId', 'hymnNumbers'],
   ),
+  title: () => say('tabs.collections'),
+  isWork: true,
+  merge: (mine, copy) => mergeCollections(mine, copy).items,
 };
 
-const salvageNote = note =>
-  isString(note?.body) ? {...note, updatedAt: asDate(note.updatedAt)} : null;
+const NAME = name =>
+  isString(name) && !looksEmpty(name) ? name : say('collections.unnamed');
 
-const textRecord = kind => number => ({
-  key: `${kind}.${number}`,
-  title: () => say('note.title', {number}),
+export const COLLECTIONS = {
+  key: 'collections',
+  empty: [],
+  salvage: listOf({id: TEXT, name: NAME, createdAt: DATE, updatedAt: DATE}, [
+    'id',
+  ]),
+  title: ITEMS.title,
+  isWork: true,
+  recover: async (collections, valueOf) =>
+    withStandIns(collections, await valueOf(ITEMS), say('collections.unnamed')),
+  merge: (mine, copy) => mergeCollections(mine, copy).collections,
+};
+
+/** What a copy holds beside the notes, in the order in which it is restored. */
+export const COPIED_RECORDS = [
+  ITEMS,
+  COLLECTIONS,
+  FAVORITES,
+  HISTORY,
+  SETTINGS,
+];
+
+const salvageNote = objectOf({body: TEXT, updatedAt: DATE}, ['body']);
+
+export const noteRecord = number => ({
+  key: `notes.${number}`,
   empty: null,
-  salvage: salvageNote,
+  salvage: (data, options) => salvageNote(data, options) ?? null,
+  title: () => say('note.title', {number}),
+  isWork: true,
 });
 
-export const noteRecord = textRecord('notes');
-
 /** What was typed in a note's editor, and neither saved nor discarded. */
-export const draftRecord = textRecord('drafts');
-
-/** For notes in one list, each with its `hymnNumber`, as a copy holds them. */
-export const salvageNotes = listOf(
-  'hymnNumber',
-  isHymnNumber,
-  salvageNote,
-).salvage;
+export const draftRecord = number => ({
+  ...noteRecord(number),
+  key: `drafts.${number}`,
+  isWork: false,
+});
 
 /** The names of the cached tunes, the one played last coming first. */
 export const PLAYED_AUDIO = {

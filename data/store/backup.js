@@ -1,23 +1,32 @@
-import {sendFile} from '../../device/share';
-import {joinCollections} from '../../logic/collections';
 import {aboutBook, bookHash} from '../hymnal/book';
 import {LARGEST_COPY_BYTES, packCopy} from '../storage/copyFile';
 import {readNotedNumbers, readSetAside} from '../storage/disk';
-import {
-  COLLECTIONS,
-  FAVORITES,
-  HISTORY,
-  ITEMS,
-  noteRecord,
-  SETTINGS,
-} from '../storage/records';
+import {COPIED_RECORDS, noteRecord} from '../storage/records';
 import {changeSaved} from './saved';
 
-/** A turn in the queue with all that a copy holds but the notes. It shows no error. */
+/**
+ * Runs `task(values, storage)` as one quiet change, with the value of each copied
+ * record by key. Only the user's work must be readable: any other record that is
+ * not counts as empty, and is among `storage.unread`.
+ */
 export const withUserData = task =>
-  changeSaved([SETTINGS, HISTORY, FAVORITES, COLLECTIONS, ITEMS], task, {
-    quiet: true,
-  });
+  changeSaved(
+    [],
+    async storage => {
+      const [values, unread] = [{}, []];
+      for (const record of COPIED_RECORDS) {
+        values[record.key] = await storage.fetch(record).catch(error => {
+          if (record.isWork) {
+            throw error;
+          }
+          unread.push(record);
+          return record.empty;
+        });
+      }
+      return task(values, {...storage, unread});
+    },
+    {quiet: true},
+  );
 
 /** Its result is whether there are notes, or damaged text that may hold one. */
 export const findPrivateData = () =>
@@ -29,10 +38,9 @@ export const findPrivateData = () =>
 
 /** Its result is whether there is any favorite, collection or note. */
 export const findOwnData = () =>
-  withUserData(async ({read}) =>
-    [read(FAVORITES), read(COLLECTIONS), await readNotedNumbers()].some(
-      list => list.length > 0,
-    ),
+  withUserData(
+    async ({favorites, collections}) =>
+      [...favorites, ...collections, ...(await readNotedNumbers())].length > 0,
   );
 
 async function readPrivateData(fetch) {
@@ -46,16 +54,16 @@ async function readPrivateData(fetch) {
   return {notes, setAside: await readSetAside()};
 }
 
-/** Sends a copy out. Resolves to a phrase to show, as `{detail}` or `{problem}`. */
-export const saveCopy = hasNotes => async dispatch => {
+/**
+ * Hands a copy to `outlet`, one of the device's `fileOutlets`. Resolves to a
+ * phrase to show, if any, as `{detail}` or `{problem}`.
+ */
+export const saveCopy = (outlet, hasNotes) => async dispatch => {
   const {ok, result: contents} = await dispatch(
-    withUserData(async ({read, fetch}) => ({
+    withUserData(async (values, {fetch}) => ({
       // The book may be damaged, and then a copy matters most.
       book: {title: aboutBook?.title, hash: bookHash},
-      settings: read(SETTINGS),
-      history: read(HISTORY),
-      favorites: read(FAVORITES),
-      collections: joinCollections(read(COLLECTIONS), read(ITEMS)),
+      ...values,
       ...(hasNotes ? await readPrivateData(fetch) : {notes: []}),
     })),
   );
@@ -66,10 +74,8 @@ export const saveCopy = hasNotes => async dispatch => {
   if (file.bytes.length > LARGEST_COPY_BYTES) {
     return {problem: 'backup.tooLarge'};
   }
-  return sendFile({...file, type: 'application/json'}).then(
-    way => ({
-      detail: way === 'downloaded' ? 'backup.downloaded' : 'backup.purpose',
-    }),
-    () => ({problem: 'backup.failed'}),
+  return outlet({...file, type: 'application/json'}).then(
+    outcome => ({detail: outcome && `backup.${outcome}`}),
+    ({phrase = 'backup.failed'}) => ({problem: phrase}),
   );
 };

@@ -5,10 +5,8 @@ import {onStoredElsewhere} from '../../device/windows';
 import {bookHash} from '../hymnal/book';
 import {checkBookInSteps} from '../hymnal/soundness';
 import {
-  COLLECTIONS,
-  FAVORITES,
+  COPIED_RECORDS,
   HISTORY,
-  ITEMS,
   SETTINGS,
   VALIDATED_BOOK,
 } from '../storage/records';
@@ -58,7 +56,7 @@ const validateBook = () => async (dispatch, getState) => {
 
 /** Does the work that can wait until Home has been painted. */
 export const finishLaunch = () => dispatch => {
-  dispatch(loadSaved([FAVORITES, COLLECTIONS, ITEMS]));
+  dispatch(loadSaved(COPIED_RECORDS.filter(record => record.isWork)));
   dispatch(validateBook());
   onStoredElsewhere(key => dispatch(refreshSaved(key)));
   // A read that failed may work now, and a sleeping window hears of no changes.

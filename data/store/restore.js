@@ -1,80 +1,96 @@
 import {pickText} from '../../device/picker';
-import {joinCollections, splitCollections} from '../../logic/collections';
-import {
-  mergeCollections,
-  mergeFavorites,
-  mergeHistory,
-  mergeSettings,
-} from '../../logic/merge';
+import {language} from '../../logic/localization';
+import {mergeNote} from '../../logic/mergeNote';
+import {LONGEST_NOTE} from '../../logic/noteLimit';
 import {Refusal} from '../../logic/refusal';
+import {looksEmpty} from '../../logic/typedText';
 import {aboutBook, bookHash} from '../hymnal/book';
 import {LARGEST_COPY_BYTES, unpackCopy} from '../storage/copyFile';
 import {readNotedNumbers} from '../storage/disk';
-import {
-  COLLECTIONS,
-  FAVORITES,
-  HISTORY,
-  ITEMS,
-  noteRecord,
-  SETTINGS,
-} from '../storage/records';
+import {COPIED_RECORDS, noteRecord} from '../storage/records';
 import {withUserData} from './backup';
 import {noticeShown, withdrawNotice} from './notice';
 
 const SUBJECT = 'restore';
+// The summary names them all. A notice cannot scroll.
+const MOST_NAMED = 10;
 
-const problemShown = phrase =>
-  noticeShown({phrase, isError: true, staysOpen: true, subject: SUBJECT});
-
-function checkSize(bytes) {
-  if (bytes > LARGEST_COPY_BYTES) {
-    throw new Refusal('restore.tooLarge');
-  }
-}
-
-function bookWarning({title, hash}) {
-  if (title && title !== aboutBook.title) {
-    return 'restore.otherBook';
-  }
-  return hash !== bookHash && 'restore.otherEdition';
-}
-
-const countDifferingNotes = notes =>
-  withUserData(async ({fetch}) => {
-    const bodyOf = new Map(notes.map(note => [note.hymnNumber, note.body]));
-    let count = 0;
-    for (const number of await readNotedNumbers()) {
-      const mine = bodyOf.has(number) && (await fetch(noteRecord(number)));
-      if (mine && mine.body !== bodyOf.get(number)) {
-        count += 1;
-      }
-    }
-    return count;
+const problemShown = (phrase, values) =>
+  noticeShown({
+    phrase,
+    values,
+    isError: true,
+    staysOpen: true,
+    subject: SUBJECT,
   });
 
+const isOfOtherBook = ({book: {title}}) => title && title !== aboutBook.title;
+
 /**
- * Has the user pick a copy, and changes nothing. Resolves to `{copy, warnings,
- * differingNotes}`, or to null if they cancel or it shows what is wrong.
+ * What restoring does to the notes: its `writes`, how many of them are `joined`
+ * to one of the device's, and the hymns whose note in the copy is `leftOut`.
  */
-export const pickCopy = () => async dispatch => {
+async function planNotes(copy, fetch) {
+  const noted = new Set(await readNotedNumbers());
+  const plan = {writes: [], joined: 0, leftOut: []};
+  for (const {hymnNumber, ...note} of copy.notes) {
+    const record = noteRecord(hymnNumber);
+    const mine = (noted.has(hymnNumber) && (await fetch(record))?.body) || '';
+    const body = mergeNote(mine, note.body, language);
+    if (body === mine) {
+      continue;
+    }
+    const isJoined = !looksEmpty(mine);
+    if (body.length > LONGEST_NOTE || (isJoined && isOfOtherBook(copy))) {
+      plan.leftOut.push(hymnNumber);
+    } else {
+      plan.writes.push([record, {...note, body}]);
+      plan.joined += Number(isJoined);
+    }
+  }
+  return plan;
+}
+
+function warningsFor(copy, leftOut) {
+  const [ofBook, ofNotes] = isOfOtherBook(copy)
+    ? ['restore.otherBook', 'restore.notesOfOtherBook']
+    : [
+        copy.book.hash !== bookHash && 'restore.otherEdition',
+        'restore.notesTooLong',
+      ];
+  return [
+    ofBook,
+    copy.wasDamaged && 'restore.damaged',
+    leftOut.length > 0 && ofNotes,
+  ].filter(Boolean);
+}
+
+/**
+ * Has the user pick a copy, calls `onPicked` once they have, and changes nothing.
+ * Resolves to `{copy, warnings, joined, leftOut}`, or to null if they cancel or
+ * it shows what is wrong. An old browser does not tell of cancelling.
+ */
+export const pickCopy = onPicked => async dispatch => {
   dispatch(withdrawNotice(SUBJECT));
   try {
-    const text = await pickText(checkSize);
+    const text = await pickText(bytes => {
+      onPicked();
+      if (bytes > LARGEST_COPY_BYTES) {
+        throw new Refusal('restore.tooLarge');
+      }
+    });
     if (text === null) {
       return null;
     }
     const copy = unpackCopy(text);
     const {ok, phrase, result} = await dispatch(
-      countDifferingNotes(copy.notes),
+      withUserData((_, {fetch}) => planNotes(copy, fetch)),
     );
     if (!ok) {
       throw new Refusal(phrase);
     }
-    const warnings = [
-      bookWarning(copy.book),
-      copy.wasDamaged && 'restore.damaged',
-    ];
-    return {copy, warnings: warnings.filter(Boolean), differingNotes: result};
+    const {joined, leftOut} = result;
+    return {copy, warnings: warningsFor(copy, leftOut), joined, leftOut};
   } catch ({phrase = 'restore.unopened'}) {
     dispatch(problemShown(phrase));
     return null;
@@ -82,33 +98,29 @@ export const pickCopy = () => async dispatch => {
 };
 
 // Each write only adds, so a restore that is cut off can simply be repeated.
-const mergeCopy = (copy, replacesNotes) =>
-  withUserData(async ({read, write, fetch}) => {
-    const mine = joinCollections(read(COLLECTIONS), read(ITEMS));
-    const merged = splitCollections(mergeCollections(mine, copy.collections));
-    await write(ITEMS, merged.items);
-    await write(COLLECTIONS, merged.collections);
-    await write(FAVORITES, mergeFavorites(read(FAVORITES), copy.favorites));
-    await write(HISTORY, mergeHistory(read(HISTORY), copy.history));
-    await write(
-      SETTINGS,
-      mergeSettings(read(SETTINGS), copy.settings, SETTINGS.empty),
-    );
-    for (const {hymnNumber, ...note} of copy.notes) {
-      const record = noteRecord(hymnNumber);
-      const present = await fetch(record);
-      if (!present || (replacesNotes && present.body !== note.body)) {
-        await write(record, note);
+const mergeCopy = copy =>
+  withUserData(async (mine, {write, fetch, unread}) => {
+    for (const record of COPIED_RECORDS) {
+      if (!unread.includes(record)) {
+        await write(record, record.merge(mine, copy));
       }
     }
+    const {writes, leftOut} = await planNotes(copy, fetch);
+    for (const [record, note] of writes) {
+      await write(record, note);
+    }
+    return leftOut;
   });
 
-/** Where a note differs, the device's stays unless `replacesNotes`. */
-export const restoreCopy = (copy, replacesNotes) => async dispatch => {
-  const {ok} = await dispatch(mergeCopy(copy, replacesNotes));
-  dispatch(
-    ok
-      ? noticeShown({phrase: 'restore.done'})
-      : problemShown('restore.unfinished'),
-  );
+export const restoreCopy = copy => async dispatch => {
+  const {ok, result: leftOut} = await dispatch(mergeCopy(copy));
+  if (!ok) {
+    dispatch(problemShown('restore.unfinished'));
+  } else if (leftOut.length > 0) {
+    const named = leftOut.slice(0, MOST_NAMED).join(', ');
+    const numbers = leftOut.length > MOST_NAMED ? `${named}…` : named;
+    dispatch(problemShown('restore.doneBut', {numbers}));
+  } else {
+    dispatch(noticeShown({phrase: 'restore.done'}));
+  }
 };

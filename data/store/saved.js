@@ -1,6 +1,7 @@
 // The mirror of storage: a value is here only once it has been read or written.
 import {createSlice} from '@reduxjs/toolkit';
 
+import {askForLastingStorage} from '../../device/lastingStorage';
 import {withStorageLock} from '../../device/windows';
 import {Refusal} from '../../logic/refusal';
 import {readRecord, writeRecord} from '../storage/disk';
@@ -37,7 +38,7 @@ export const selectReadProblem = (state, records) =>
 /** Storage as one turn in the queue sees it. The mirror follows what it does. */
 function openStorage(dispatch, getState, mirrored) {
   const values = new Map();
-  const onlyCopies = new Set();
+  const irreplaceable = new Set();
 
   function show({key}, value) {
     values.set(key, value);
@@ -50,13 +51,13 @@ function openStorage(dispatch, getState, mirrored) {
 
   const fetch = record =>
     watched(dispatch, 'storage.readFailed', record, async () => {
-      const {value, wasDamaged, isOnlyCopy} = await readRecord(record);
+      const {value, wasDamaged, isIrreplaceable} = await readRecord(record);
       show(record, value);
       if (wasDamaged) {
         dispatch(reportDamage(record));
       }
-      if (isOnlyCopy) {
-        onlyCopies.add(record.key);
+      if (isIrreplaceable) {
+        irreplaceable.add(record.key);
       }
       return value;
     });
@@ -83,11 +84,14 @@ function openStorage(dispatch, getState, mirrored) {
   async function write(record, value) {
     if (value !== values.get(record.key)) {
       await watched(dispatch, 'storage.writeFailed', record, async () => {
-        if (onlyCopies.has(record.key)) {
+        if (irreplaceable.has(record.key)) {
           throw new Refusal('storage.writeFailed');
         }
         await writeRecord(record, value);
         show(record, value);
+        if (record.isWork) {
+          askForLastingStorage();
+        }
       });
     }
   }

@@ -4,7 +4,7 @@ import './index';
 
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
-import {pathToFileURL} from 'node:url';
+import {fileURLToPath, pathToFileURL} from 'node:url';
 
 import {bridge, nativeError} from './bridge';
 import {caches, RNFSManager} from './files';
@@ -17,12 +17,15 @@ const URIS = {
 };
 
 let isOpen;
+let beingSaved;
 
 export const picker = {
   reset() {
     isOpen = false;
     /** `choice` is the picked file's contents, or a promise of them. Null cancels. */
     Object.assign(picker, {choice: null, hidesSize: false, copyError: null});
+    /** What the save dialog has written, unless it `isDismissed`. */
+    Object.assign(picker, {saved: [], isDismissed: false});
   },
 };
 
@@ -41,6 +44,24 @@ const RNDocumentPicker = {
     return [
       {uri: URIS[bridge.os], name: 'mi copia.json', nativeType: null, size},
     ];
+  },
+
+  // Android saves in two calls: the dialog, and then the writing.
+  async saveDocument(options) {
+    if (picker.isDismissed) {
+      throw nativeError('OPERATION_CANCELED');
+    }
+    beingSaved = options;
+    return {uri: URIS.android};
+  },
+
+  async writeDocuments({uri}) {
+    const {sourceUris, ...file} = beingSaved;
+    if (!picker.copyError) {
+      const text = fs.readFileSync(fileURLToPath(sourceUris[0]), 'utf8');
+      picker.saved.push({...file, text});
+    }
+    return [{uri, name: file.fileName, error: picker.copyError}];
   },
 
   // It reports a failure in its result, and never rejects.

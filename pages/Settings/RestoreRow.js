@@ -12,7 +12,7 @@ import {say} from '../../logic/localization';
 const COUNTED = ['favorites', 'collections', 'notes', 'history'];
 
 function Summary({
-  picked: {copy, warnings, differingNotes},
+  picked: {copy, warnings, joined, leftOut},
   onConfirm,
   onClose,
 }) {
@@ -22,16 +22,14 @@ function Summary({
     <SheetBody>
       {warnings.map(phrase => (
         <Prose key={phrase} kind="error">
-          {say(phrase, {title: copy.book.title})}
+          {say(phrase, {title: copy.book.title, numbers: leftOut.join(', ')})}
         </Prose>
       ))}
       <Prose>
         {[say('restore.holds'), ...COUNTED.map(lineFor)].join('\n')}
       </Prose>
       <Prose>{say('restore.promise')}</Prose>
-      {differingNotes > 0 && (
-        <Prose>{say('restore.differing', {count: differingNotes})}</Prose>
-      )}
+      {joined > 0 && <Prose>{say('restore.differing', {count: joined})}</Prose>}
       <SheetButtons>
         <ActionButton
           kind="quiet"
@@ -40,7 +38,7 @@ function Summary({
           testID="restore.cancel"
         />
         <ActionButton
-          label={say(differingNotes > 0 ? 'restore.next' : 'restore.confirm')}
+          label={say('restore.confirm')}
           onPress={onConfirm}
           testID="restore.confirm"
         />
@@ -49,46 +47,23 @@ function Summary({
   );
 }
 
-function NotesQuestion({count, onAnswer}) {
-  return (
-    <SheetBody>
-      <Prose>{say('restore.differing', {count})}</Prose>
-      <Prose>{say('restore.whose', {count})}</Prose>
-      <ActionButton
-        label={say('restore.keepMine', {count})}
-        onPress={() => onAnswer(false)}
-        testID="restore.keepMine"
-      />
-      <ActionButton
-        label={say('restore.keepCopy', {count})}
-        onPress={() => onAnswer(true)}
-        testID="restore.keepCopy"
-      />
-    </SheetBody>
-  );
-}
-
 function RestoreSheet({picked, onClose}) {
   const dispatch = useDispatch();
-  const [step, setStep] = useState('summary');
+  const [isBusy, setIsBusy] = useState(false);
 
-  async function restore(replacesNotes) {
-    setStep('busy');
-    await dispatch(restoreCopy(picked.copy, replacesNotes));
+  async function restore() {
+    setIsBusy(true);
+    await dispatch(restoreCopy(picked.copy));
     onClose();
   }
-  const confirm = () =>
-    picked.differingNotes > 0 ? setStep('notes') : restore(false);
 
   return (
     <Sheet onClose={onClose} testID="restore" title={say('restore.title')}>
-      {step === 'summary' && (
-        <Summary onClose={onClose} onConfirm={confirm} picked={picked} />
+      {isBusy ? (
+        <Busy message={say('restore.busy')} />
+      ) : (
+        <Summary onClose={onClose} onConfirm={restore} picked={picked} />
       )}
-      {step === 'notes' && (
-        <NotesQuestion count={picked.differingNotes} onAnswer={restore} />
-      )}
-      {step === 'busy' && <Busy message={say('restore.busy')} />}
     </Sheet>
   );
 }
@@ -99,8 +74,7 @@ export function RestoreRow() {
   const [picked, setPicked] = useState(null);
 
   async function pick() {
-    setIsOpening(true);
-    setPicked(await dispatch(pickCopy()));
+    setPicked(await dispatch(pickCopy(() => setIsOpening(true))));
     setIsOpening(false);
   }
 

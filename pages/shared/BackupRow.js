@@ -7,18 +7,19 @@ import {Sheet, SheetBody} from '../../components/popups/Sheet';
 import {Prose} from '../../components/text/Prose';
 import {useSingleRun} from '../../components/useSingleRun';
 import {findPrivateData, saveCopy} from '../../data/store/backup';
+import {fileOutlets} from '../../device/share';
 import {say} from '../../logic/localization';
 
-/** "Save a copy". It shows its own outcome, since a damaged book has no Page. */
-export function BackupRow({testID}) {
+// It shows its own outcome, since a damaged book has no Page.
+function OutletRow({outlet, glyph, title, testID}) {
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
-  const [{detail, problem}, setStatus] = useState({detail: 'backup.purpose'});
+  const [{detail, problem}, setStatus] = useState({});
 
   const save = useSingleRun(async hasNotes => {
     setIsAsking(false);
     setStatus({detail: 'backup.busy'});
-    setStatus(await dispatch(saveCopy(hasNotes)));
+    setStatus(await dispatch(saveCopy(outlet, hasNotes)));
   });
   const start = useSingleRun(async () => {
     const {ok, result: hasPrivateData} = await dispatch(findPrivateData());
@@ -34,18 +35,15 @@ export function BackupRow({testID}) {
   return (
     <>
       <MenuRow
-        detail={detail && say(detail)}
-        glyph="save-alt"
-        label={say('backup.title')}
+        detail={!problem && say(detail ?? 'backup.purpose')}
+        glyph={glyph}
+        label={title}
         onPress={start}
         problem={problem && say(problem)}
         testID={testID}
       />
       {isAsking && (
-        <Sheet
-          onClose={() => setIsAsking(false)}
-          testID="backup"
-          title={say('backup.title')}>
+        <Sheet onClose={() => setIsAsking(false)} testID="backup" title={title}>
           <SheetBody>
             <Prose>{say('backup.question')}</Prose>
             <ActionButton
@@ -60,6 +58,29 @@ export function BackupRow({testID}) {
             />
           </SheetBody>
         </Sheet>
+      )}
+    </>
+  );
+}
+
+/** "Save a copy", and "Send a copy" where the device does that another way. */
+export function BackupRow({testID}) {
+  const {save, send} = fileOutlets();
+  return (
+    <>
+      <OutletRow
+        glyph="save-alt"
+        outlet={save}
+        testID={testID}
+        title={say('backup.title')}
+      />
+      {send && (
+        <OutletRow
+          glyph="share"
+          outlet={send}
+          testID={`${testID}.send`}
+          title={say('backup.send')}
+        />
       )}
     </>
   );
