@@ -10,7 +10,7 @@ import {hymnOfTheDay} from './hymnal/book';
  */
 export async function scheduleAhead(time, isNewTime) {
   const now = new Date();
-  const dates = notificationDates(now, time);
+  const dates = await notificationDates(now, time);
   const kept = (isNewTime ? dates : [now, ...dates]).map(dayOf);
   // Android finishes cancelling after it has answered, so cancelling a day that
   // is about to be scheduled could erase the new notification.
@@ -26,7 +26,6 @@ export async function scheduleAhead(time, isNewTime) {
 
 export async function isAnyDayScheduled(time) {
   const days = await notifier.scheduledDays();
-  return notificationDates(new Date(), time).some(date =>
-    days.includes(dayOf(date)),
-  );
+  const dates = await notificationDates(new Date(), time);
+  return dates.some(date => days.includes(dayOf(date)));
 }
