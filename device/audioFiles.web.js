@@ -20,18 +20,15 @@ async function fetchInto(url, name, onProgress, signal) {
     referrerPolicy: 'no-referrer',
     signal,
   });
+  const {body, headers, status} = response;
+  const reader = body.getReader();
+  const chunks = [];
   let size = 0;
-  const counter = new TransformStream({
-    transform(chunk, stream) {
-      onProgress((size += chunk.length));
-      stream.enqueue(chunk);
-    },
-  });
-  const {headers, status} = response;
-  await put(
-    name,
-    await new Response(response.body.pipeThrough(counter), {headers}).blob(),
-  );
+  for (let chunk; (chunk = (await reader.read()).value);) {
+    chunks.push(chunk);
+    onProgress((size += chunk.length));
+  }
+  await put(name, new Blob(chunks, {type: 'audio/mpeg'}));
   return {status, size, expectedSize: Number(headers.get('content-length'))};
 }
 
