@@ -67,7 +67,7 @@ test.describe('the index of the lyrics', () => {
     await app.byId('search.input').fill(hymn.title);
     await app.expectShown('search.row', [45]);
     await app.byId('search.input').fill(line);
-    await expect(app.text('Buscando en las letras…')).toBeVisible();
+    await expect(app.text('Buscando en la letra de los himnos…')).toBeVisible();
     expect(held).toHaveLength(1);
     await held[0].continue();
     await expect(app.byId('search.row.45')).toContainText(`Coro: ${line}`);

@@ -8,6 +8,7 @@ import {excerptOf} from '../../logic/search/excerpt.js';
 import {headingsText} from '../../logic/search/headings.js';
 import {createSearch} from '../../logic/search/search.js';
 import {readWordIndex, wordIndexText} from '../../logic/search/wordIndex.js';
+import {soundOf} from '../../logic/search/words.js';
 import {missesOf, rememberedQueries} from '../../tools/bench/searchQueries.js';
 import {generateBook} from '../../tools/book/generate.js';
 import {sampleBook} from '../../tools/book/sample.js';
@@ -91,8 +92,51 @@ describe('on a small book', () => {
     'N.° 45',
     'número 45',
     'himno núm. 45',
+    'el 45',
+    'El himno 45',
+    'el himno número 45',
+    'imno 45',
+    'inno45',
+    'hymn 45',
+    '45,',
   ])('%j means 45', query => {
     expect(find(query)).toEqual([45, 450]);
+  });
+
+  test.each([
+    '1,45',
+    '1.45',
+    '1, 45',
+    '1 45',
+    '1-45',
+    "1'45",
+    '#1, #45',
+    'himnos 1 y 45',
+    'el 1 y el 45',
+    '1,45,1,99',
+    '1.45 barca',
+  ])('%j lists 1 and 45', query => {
+    expect(find(query)).toEqual([1, 45]);
+  });
+
+  test('digits with any mark between them are never one number', () => {
+    const number = fc.constantFrom(1, 2, 3, 4, 5, 45, 50, 450);
+    const marks = fc.string({
+      unit: fc.constantFrom(...` ,.;:/-+_'’·…`),
+      minLength: 1,
+    });
+    fc.assert(
+      fc.property(
+        fc.uniqueArray(number, {minLength: 2}),
+        marks,
+        (typed, mark) => {
+          expect(find(typed.join(mark))).toEqual(
+            typed.filter(each => ![4, 5, 50].includes(each)),
+          );
+        },
+      ),
+      {seed: 145},
+    );
   });
 
   test('a number leads the words after it only if they are of its hymn', () => {
@@ -114,6 +158,7 @@ describe('on a small book', () => {
     ['a dropped letter', 'ángles vigilan', 45],
     ['swapped letters', 'ángeles viiglan', 45],
     ['a slip that spells another word', 'torre alba', 1],
+    ['such a slip among four words', 'la torre alba es', 1],
     ['a missed space', 'ángelesvigilan hasta', 45],
     ['spelling by ear', 'anjeles bijilan asta yegar al sielo', 45],
     ['an unfinished word', 'los áng', 45],
@@ -130,6 +175,11 @@ describe('on a small book', () => {
     ],
   ])('a match survives %s', (_, query, number) => {
     expect(find(query)[0]).toBe(number);
+  });
+
+  test('a dropped final s is no slip, so the word may be short', () => {
+    expect(find('lo ángele')).toEqual([45]);
+    expect(find('su lu brilla')).toEqual([1]);
   });
 
   test('a whole phrase beats the same words scattered', () => {
@@ -222,6 +272,63 @@ test('every match by number, title or first line is there, above all others', ()
   );
 });
 
+// A search would also forgive one such letter as a slip, and so hide a lost rule.
+test.each([
+  ['vaca', 'baka'],
+  ['cena', 'zena'],
+  ['escena', 'exena'],
+  ['queso', 'keso'],
+  ['calle', 'caye'],
+  ['hierba', 'yerba'],
+  ['rey', 'rei'],
+  ['gente', 'jente'],
+  ['regir', 'rejir'],
+  ['hora', 'ora'],
+])('%s sounds like %s', (word, byEar) => {
+  expect(soundOf(byEar)).toBe(soundOf(word));
+});
+
+test.each([
+  ['gota', 'jota'],
+  ['guerra', 'jerra'],
+  ['ocho', 'oco'],
+  ['llave', 'lave'],
+])('%s does not sound like %s', (word, other) => {
+  expect(soundOf(other)).not.toBe(soundOf(word));
+});
+
+describe('on a book of 1,500 hymns', () => {
+  const {hymns} = generateBook(1500);
+  const wordIndex = readWordIndex(wordIndexText(hymns));
+
+  test.each([1, 700, 701, 1500])('a line of hymn %i puts it first', number => {
+    const [, line] = hymns[number - 1].stanzas[1].split('\n');
+    expect(searchOf({hymns}, wordIndex).find(line)[0]).toBe(number);
+  });
+
+  test.each(['a b c d e f g i j k l m', 'ea '.repeat(12), 'de '.repeat(12)])(
+    '%j reads each word of the book only a few times',
+    query => {
+      let reads = 0;
+      const counting = {
+        get(codes, key) {
+          reads += Number(key !== 'length');
+          return codes[key];
+        },
+      };
+      const read = wordIndex.hymns.slice(0, 100);
+      const watched = {
+        ...wordIndex,
+        hymns: read.map(codes => new Proxy(codes, counting)),
+      };
+      searchOf({hymns}, watched).find(query);
+      const perWord = reads / read.reduce((sum, {length}) => sum + length, 0);
+      expect(perWord).toBeGreaterThanOrEqual(1);
+      expect(perWord).toBeLessThan(6);
+    },
+  );
+});
+
 function expectRememberedWordsToFind(book) {
   const {find} = searchOf(book);
   const queries = rememberedQueries(book, 450, 7);
@@ -245,6 +352,18 @@ test('misremembered words find their hymn in the sample', () => {
 
   test('misremembered words find their hymn', () => {
     expectRememberedWordsToFind(book);
+  });
+
+  test('a title typed with no final s is among the first five', () => {
+    const queries = book.hymns
+      .filter(hymn => /s\b/.test(hymn.titleFolded))
+      .map(({number, titleFolded}) => ({
+        numbers: [number],
+        text: titleFolded.replace(/s\b/g, ''),
+      }));
+    // Its two words so typed are part of other titles, letter for letter.
+    expect(missesOf(find, queries, 5)).toMatchObject([{numbers: [182]}]);
+    expect(missesOf(find, queries, 25)).toEqual([]);
   });
 
   test("the start of 31's chorus puts it first, and its row shows that line", () => {
@@ -277,6 +396,9 @@ test('misremembered words find their hymn in the sample', () => {
     ['gracia sublime', 139],
     ['grande fidelidad', 102],
     ['sublime grasia', 139],
+    ['bella palabra de vida', 285],
+    ['dio desendio', 333],
+    ['por todo el mudo', 529],
   ])('%j has %i among the first three', (query, number) => {
     expect(find(query).slice(0, 3)).toContain(number);
   });

@@ -120,6 +120,20 @@ test('"11" gives 11, then 110 onward, and never 211', async () => {
   expect(rows()).toEqual([11, 110, 111, 112, 118]);
 });
 
+test('"1,1" and Enter add no hymn to a collection, and "1,45" lists both to tap', async () => {
+  await tap('tab.collections', 'collections.new');
+  await type('name.input', 'Domingo');
+  await tap('name.save', 'collection.add');
+  for (const query of ['1,1', '1,45']) {
+    await type('search.input', query);
+    fireEvent(field(), 'submitEditing');
+    await wait(200);
+  }
+  expect(rows()).toEqual([1, 45]);
+  await tap('search.row.45', 'search.row.1', 'add.done');
+  expect(numbersShown('collection.row')).toEqual([45, 1]);
+});
+
 test('no results offers Clear, which brings back the whole list', async () => {
   await search('zzz');
   expect(screen.getByText('No hymns found')).toBeVisible();
@@ -133,7 +147,10 @@ test.each([
   ['Nº 45', true],
   [`45 ${getHymn(45).title}`, true],
   [`45 ${getHymn(9).title}`, false],
+  ['el 45', true],
   ['4500', false],
+  ['4,5', false],
+  ['1.45', false],
   ['senor', false],
   ['', false],
 ])('Enter on %j opens a hymn: %s', async (query, opens) => {

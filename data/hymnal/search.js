@@ -1,20 +1,20 @@
+import {memoize, once} from 'es-toolkit/function';
+
 import {createSearch} from '../../logic/search/search';
 import {readWordIndex} from '../../logic/search/wordIndex';
 import {getHeadingsText, hymnNumbers} from './book';
 import {loadWordIndexText} from './texts';
 
-let search;
-let loading;
+const bookSearch = once(() => createSearch(hymnNumbers, getHeadingsText()));
 
-export function searchHymns(query, wordIndex) {
-  search ??= createSearch(hymnNumbers, getHeadingsText());
-  return search(query, wordIndex);
-}
+export const searchHymns = (query, wordIndex) => bookSearch()(query, wordIndex);
 
 /** Resolves to the index, or to null if a browser cannot fetch it just now. */
-export function loadWordIndex() {
-  loading ??= loadWordIndexText()
+export const loadWordIndex = memoize(() =>
+  loadWordIndexText()
     .then(readWordIndex)
-    .catch(() => (loading = null));
-  return loading;
-}
+    .catch(() => {
+      loadWordIndex.cache.clear();
+      return null;
+    }),
+);

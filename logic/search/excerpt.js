@@ -1,6 +1,6 @@
 // What a row shows of a hymn. Its texts are lists of `{text, isMatch}`.
 import {fold} from '../fold.js';
-import {placedLines} from './wordIndex.js';
+import {indexedLines} from './wordIndex.js';
 import {splitAtWords} from './words.js';
 
 const MOST_LINES = 3;
@@ -47,14 +47,14 @@ function markPhrase({title, titleFolded, firstLine, firstLineFolded}, phrase) {
   return text === title ? {title: spans} : {line: spans, part: FIRST_STANZA};
 }
 
-function markPlaces(hymn, places) {
-  const lastPlace = Math.max(...places);
+function markOffsets(hymn, offsets) {
+  const lastOffset = Math.max(...offsets);
   const marked = [];
-  for (const {part, pieces, place} of placedLines(hymn)) {
-    if (place > lastPlace) {
+  for (const {part, pieces, offset} of indexedLines(hymn)) {
+    if (offset > lastOffset) {
       break;
     }
-    const isMatchAt = at => places.includes(place + (at - 1) / 2);
+    const isMatchAt = at => offsets.includes(offset + (at - 1) / 2);
     marked.push({part, spans: markWords(pieces, isMatchAt)});
   }
   const [title, ...lyrics] = marked;
@@ -88,6 +88,6 @@ export function excerptOf(hymn, why) {
     title: [{text: hymn.title}],
     line: titleSaysFirstLine(hymn) ? null : [{text: hymn.firstLine}],
     ...(why?.phrase && markPhrase(hymn, why.phrase)),
-    ...(why?.places && markPlaces(hymn, why.places)),
+    ...(why?.offsets && markOffsets(hymn, why.offsets)),
   };
 }

@@ -1,6 +1,5 @@
 // The forgiving search of all of a hymn's words. docs/search.md has its rules.
-import {candidatesFor} from './candidates.js';
-import {bestPassage} from './passage.js';
+import {bestPassage, lookupOf, termsIn, wordsOutside} from './passage.js';
 import {termsOf} from './terms.js';
 
 const WORDS_FOR_EACH_WRONG_ONE = 3;
@@ -13,28 +12,39 @@ const SCATTERED_SHARE = 0.45;
 const weightOf = items => items.reduce((sum, {weight}) => sum + weight, 0);
 
 /** A match is a passage with nearly all the terms, or a hymn with every one. */
-function matchIn({position, hits}, terms, least) {
-  const {run, score} = bestPassage(hits);
-  const used = run.slice();
-  if (run.length < least.count) {
-    const isNew = hit =>
-      used.every(({term, place}) => term !== hit.term && place !== hit.place);
-    hits.forEach(hit => isNew(hit) && used.push(hit));
-    // "horario" is not asking for a hymn with "hora" here and "río" there.
-    if (used.length < terms.length || terms.some(term => term.isHalf)) {
-      return null;
-    }
+function matchIn(hymn, lookup, least) {
+  const {terms} = lookup;
+  const passage = bestPassage(hymn, lookup);
+  if (passage.offsets.length >= least.count) {
+    return passage;
   }
-  const scattered = SCATTERED_SHARE * weightOf(used.slice(run.length));
+  const others = wordsOutside(passage, hymn, lookup);
+  const offsets = passage.offsets.concat(others.map(word => word.offset));
+  // "horario" is not asking for a hymn with "hora" here and "río" there.
+  if (offsets.length < terms.length || terms.some(term => term.isHalf)) {
+    return null;
+  }
+  const scattered = SCATTERED_SHARE * weightOf(others);
   return {
-    position,
-    places: used.map(hit => hit.place),
-    score: score + scattered,
-    weight: weightOf(run) + scattered,
+    offsets,
+    score: passage.score + scattered,
+    weight: passage.weight + scattered,
   };
 }
 
-/** The hymns that match folded `words`, best first, as `{position, places}`. */
+/** The hymns with enough of the terms to be worth reading, heaviest first. */
+function candidatesIn({hymns}, lookup, least) {
+  const candidates = [];
+  hymns.forEach((hymn, position) => {
+    const {count, weight} = termsIn(hymn, lookup);
+    if (count >= least.count) {
+      candidates.push({hymn, position, weight});
+    }
+  });
+  return candidates.sort((a, b) => b.weight - a.weight);
+}
+
+/** The hymns that match folded `words`, best first, as `{position, offsets}`. */
 export function findInLyrics(index, words) {
   const terms = termsOf(index, words);
   const least = {
@@ -44,23 +54,22 @@ export function findInLyrics(index, words) {
     ),
     weight: weightOf(terms) * LEAST_OF_QUERY,
   };
+  const lookup = lookupOf(index, terms);
   const matches = [];
-  for (const hymns of candidatesFor(index, terms, least.count)) {
-    hymns.forEach(hymn => {
-      const match = hymn.weight >= least.weight && matchIn(hymn, terms, least);
-      if (match) {
-        matches.push(match);
-        least.weight = Math.max(least.weight, match.weight * LEAST_OF_BEST);
-      }
-    });
+  for (const {hymn, position, weight} of candidatesIn(index, lookup, least)) {
+    const match = weight >= least.weight && matchIn(hymn, lookup, least);
+    if (match) {
+      matches.push({position, ...match});
+      least.weight = Math.max(least.weight, match.weight * LEAST_OF_BEST);
+    }
   }
-  // An earlier place breaks a tie, which puts a chorus before a stanza.
+  // An earlier offset breaks a tie, which puts a chorus before a stanza.
   return matches
     .filter(match => match.weight >= least.weight)
     .sort(
       (a, b) =>
         b.score - a.score ||
-        a.places[0] - b.places[0] ||
+        a.offsets[0] - b.offsets[0] ||
         a.position - b.position,
     );
 }

@@ -1,12 +1,19 @@
 import {firstAtLeast} from '../sortedNumbers.js';
 
-const LEADING_NUMBER =
-  /^(?:(?:himno|hymn) ?)?(?:(?:n|no|nro|num|numero|number) ?)?(\d+)(?: (.+))?$/;
+// As it is announced: "y el himno número 45". "Imno" and "inno" are spelt by ear.
+const ANNOUNCED_NUMBER =
+  /^(?:y )?(?:(?:el|al|los) )?(?:(?:h?[iy][mn]+os?|hymns?) ?)?(?:(?:n|no|nro|num|numero|number) ?)?(\d+)(?: |$)/;
 
-/** The `number` that a folded query starts with, if any, and the `rest` of it. */
-export function leadingNumber(folded) {
-  const match = LEADING_NUMBER.exec(folded);
-  return match && {number: Number(match[1]), rest: match[2]};
+/** The hymn `numbers` that a folded query starts with, and the `rest` of it. */
+export function leadingNumbers(folded) {
+  const numbers = [];
+  let rest = folded;
+  let match;
+  while ((match = ANNOUNCED_NUMBER.exec(rest))) {
+    numbers.push(Number(match[1]));
+    rest = rest.slice(match[0].length);
+  }
+  return {numbers, rest};
 }
 
 /** 45, then 450–459, then 4500–4599: one run of the sorted list for each. */

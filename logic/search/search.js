@@ -1,29 +1,29 @@
 import {fold} from '../fold.js';
 import {findInHeadings} from './headings.js';
 import {findInLyrics} from './lyrics.js';
-import {leadingNumber, numbersStartingWith} from './numbers.js';
+import {leadingNumbers, numbersStartingWith} from './numbers.js';
 import {foldedWords} from './words.js';
 
 /**
- * Reads a query as `{number, phrases, words}`: the hymn number that it starts
+ * Reads a query as `{numbers, phrases, words}`: the hymn numbers that it starts
  * with, the folded forms to look for letter by letter, and its other words.
  */
 export function readQuery(query) {
-  const folded = fold(query);
-  // Folding makes one word of "santo,santo", so the parted form is tried too.
+  // Folding alone makes one word of "santo,santo", and one number of "1,45".
   const parted = foldedWords(query).join(' ');
-  const readings = [leadingNumber(folded), leadingNumber(parted)];
-  const {number, rest} = readings.find(Boolean) ?? {rest: parted};
+  const {numbers, rest} = leadingNumbers(parted);
   return {
-    number,
-    phrases: [...new Set([folded, parted])].filter(form => /\D/.test(form)),
+    numbers,
+    phrases: [...new Set([fold(query), parted])].filter(form =>
+      /\D/.test(form),
+    ),
     words: rest ? rest.split(' ') : [],
   };
 }
 
 /**
  * Makes `search(query, wordIndex)`, which gives a Map, best first, from hymn
- * numbers to why each matched: `{phrase}`, `{places}`, or nothing for a number.
+ * numbers to why each matched: `{phrase}`, `{offsets}`, or nothing for a number.
  * Without the index it searches numbers, titles and first lines. `numbers` is
  * sorted, and `text` is the `headingsText` of those hymns.
  */
@@ -35,21 +35,24 @@ export function createSearch(numbers, text) {
 
   const byWords = (words, wordIndex) =>
     (wordIndex ? findInLyrics(wordIndex, words) : []).map(
-      ({position, places}) => [numbers[position], {places}],
+      ({position, offsets}) => [numbers[position], {offsets}],
     );
 
   /** Every `[number, why]` in order, with a hymn as often as it matches. */
-  function allMatches({number, phrases, words}, wordIndex) {
+  function allMatches({numbers: typed, phrases, words}, wordIndex) {
     const literal = phrases.flatMap(byPhrase);
+    const [number] = typed;
     if (number === undefined) {
       return phrases.length === 0
         ? numbers.map(each => [each])
         : literal.concat(byWords(words, wordIndex));
     }
-    if (words.length === 0) {
-      return numbersStartingWith(numbers, number)
-        .map(each => [each])
-        .concat(literal);
+    if (words.length === 0 || typed.length > 1) {
+      const named =
+        typed.length > 1
+          ? typed.filter(each => numbers.includes(each))
+          : numbersStartingWith(numbers, number);
+      return named.map(each => [each]).concat(literal);
     }
     // The number may be another book's, so it leads only if the words agree.
     const worded = byPhrase(words.join(' ')).concat(byWords(words, wordIndex));

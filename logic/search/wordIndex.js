@@ -1,21 +1,22 @@
-// Where each word of the book is, by its sound. A hymn is known by its position
-// in the book, and a word by its place in the hymn. Built when a book is bundled.
+// The book's words by their sounds, built when it is bundled. A hymn is known by
+// its position in the book, and a word by its offset in the hymn.
 import {sungOrder} from '../hymnLayout.js';
 import {firstAtLeast} from '../sortedNumbers.js';
 import {foldedWords, soundOf, splitAtWords} from './words.js';
 
-/** The places below this are the title's. */
-export const FIRST_LYRIC_PLACE = 16;
+/** The offsets below this are the title's. */
+export const FIRST_LYRIC_OFFSET = 16;
 
-// A number is kept as one character, past those that JSON has to escape, so
-// that loading the index parses a text for each word and not all its numbers.
-const ZERO = 35;
+// Each sound has a code, which is stored as one character, so that loading parses
+// a text for each hymn and not all its numbers. Codes start past the space, which
+// pads a title, and past the control characters, which JSON would escape.
+const FIRST_CODE = 35;
 
 /**
  * A hymn's title, choruses and stanzas, each once, as lines of `{part, pieces,
- * place}`. The title has no `part`, and `place` is that of a line's first word.
+ * offset}`. The title has no `part`, and `offset` is that of a line's first word.
  */
-export function* placedLines(hymn) {
+export function* indexedLines(hymn) {
   const sung = sungOrder(hymn);
   const choruses = new Map(
     sung
@@ -26,47 +27,70 @@ export function* placedLines(hymn) {
   const wordCount = pieces => (pieces.length - 1) / 2;
 
   const title = splitAtWords(hymn.title);
-  yield {pieces: title, place: 0};
-  let place = Math.max(FIRST_LYRIC_PLACE, wordCount(title));
+  yield {pieces: title, offset: 0};
+  let offset = Math.max(FIRST_LYRIC_OFFSET, wordCount(title));
   for (const part of [...choruses.values(), ...stanzas]) {
     for (const line of part.lines) {
       const pieces = splitAtWords(line);
-      yield {part, pieces, place};
-      place += wordCount(pieces);
+      yield {part, pieces, offset};
+      offset += wordCount(pieces);
     }
   }
 }
 
-/**
- * The index as JSON: the sorted `sounds`, and the `uses` of each. A use is two
- * numbers: how many hymns on it is from the use before, and its place.
- */
+const soundsOfLines = hymn =>
+  Array.from(indexedLines(hymn), ({pieces}) =>
+    foldedWords(pieces.join('')).map(soundOf),
+  );
+
+/** The index as JSON: the sorted `sounds`, their `counts`, and the `hymns` in code. */
 export function wordIndexText(hymns) {
-  const found = new Map();
-  hymns.forEach((hymn, position) => {
-    for (const {pieces, place} of placedLines(hymn)) {
-      const sounds = soundOf(foldedWords(pieces.join('')).join(' ')).split(' ');
-      sounds.forEach((sound, offset) => {
-        const {text, last} = found.get(sound) ?? {text: '', last: 0};
-        const use = String.fromCharCode(
-          ZERO + position - last,
-          ZERO + place + offset,
-        );
-        found.set(sound, {text: text + use, last: position});
-      });
-    }
+  const lines = hymns.map(soundsOfLines);
+  const counts = new Map();
+  for (const sound of lines.flat(2)) {
+    counts.set(sound, (counts.get(sound) ?? 0) + 1);
+  }
+  const sounds = [...counts.keys()].sort();
+  const codes = codesOf(sounds);
+  const inCode = line =>
+    String.fromCharCode(...line.map(sound => codes.get(sound)));
+  return JSON.stringify({
+    sounds,
+    counts: sounds.map(sound => counts.get(sound)),
+    hymns: lines.map(
+      ([title, ...lyrics]) =>
+        inCode(title).padEnd(FIRST_LYRIC_OFFSET) + lyrics.map(inCode).join(''),
+    ),
   });
-  const sounds = [...found.keys()].filter(Boolean).sort();
-  const uses = sounds.map(sound => found.get(sound).text);
-  return JSON.stringify({hymnCount: hymns.length, sounds, uses});
 }
 
-/** Gives the index in such a text, with `uses` as a Map from each sound. */
+function codesOf(sounds) {
+  const codes = new Map();
+  sounds.forEach((sound, at) => codes.set(sound, FIRST_CODE + at));
+  return codes;
+}
+
+function decode(text) {
+  const codes = new Uint16Array(text.length);
+  for (let offset = 0; offset < text.length; offset++) {
+    codes[offset] = text.charCodeAt(offset);
+  }
+  return codes;
+}
+
+/**
+ * Gives the index in such a text. Each of its `hymns` is a list of codes, and
+ * `codes` maps each sound to its own, which is below `codeLimit`.
+ */
 export function readWordIndex(text) {
   const stored = JSON.parse(text);
-  const uses = new Map();
-  stored.sounds.forEach((sound, at) => uses.set(sound, stored.uses[at]));
-  return {...stored, uses};
+  const codes = codesOf(stored.sounds);
+  return {
+    ...stored,
+    hymns: stored.hymns.map(decode),
+    codes,
+    codeLimit: FIRST_CODE + codes.size,
+  };
 }
 
 export const soundsStartingWith = ({sounds}, start) =>
@@ -75,21 +99,4 @@ export const soundsStartingWith = ({sounds}, start) =>
     firstAtLeast(sounds, `${start}\uffff`),
   );
 
-export const countUses = ({uses}, sound) => uses.get(sound).length / 2;
-
-/**
- * Makes `readUpTo(end, visit)`, which calls `visit(position, place)` for each use
- * of `sound` in the hymns before position `end`, going on from the last call.
- */
-export function readerOfUses({hymnCount, uses}, sound) {
-  const text = uses.get(sound);
-  let at = 0;
-  let position = text.charCodeAt(0) - ZERO;
-  return function readUpTo(end, visit) {
-    while (position < end) {
-      visit(position, text.charCodeAt(at + 1) - ZERO);
-      at += 2;
-      position += at < text.length ? text.charCodeAt(at) - ZERO : hymnCount;
-    }
-  };
-}
+export const countUses = ({counts}, code) => counts[code - FIRST_CODE];

@@ -4,7 +4,7 @@ import {fold} from '../fold.js';
 // words, but a combining accent or an apostrophe between letters does not.
 const LETTER = '[0-9A-Za-zÀ-\\u02af]';
 const WORD = new RegExp(
-  `(${LETTER}+(?:[\\u0300-\\u036f]${LETTER}*|['’´\`]${LETTER}+)*)`,
+  `(${LETTER}+(?:[\\u0300-\\u036f]${LETTER}*|['’´\`](?!\\d)${LETTER}+)*)`,
   'g',
 );
 

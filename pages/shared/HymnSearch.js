@@ -20,7 +20,7 @@ const LONGEST_QUERY = 200;
 
 /**
  * The search field and its results, with test ids that start with `listID`. A
- * tap, or Enter on a hymn's number, calls `onChoose(number)`. With `choosesMany`
+ * tap, or Enter on one hymn's number, calls `onChoose(number)`. With `choosesMany`
  * the keyboard then stays, and what is typed next replaces the query. The
  * numbers in `checked` show as already in the collection.
  */
@@ -47,10 +47,10 @@ export function HymnSearch({listID, onChoose, choosesMany, checked}) {
   );
 
   function submit() {
-    const {number} = readQuery(query);
+    const {numbers} = readQuery(query);
     const [best] = searchHymns(query, wordIndex).keys();
-    if (number && number === best) {
-      choose(number);
+    if (numbers.length === 1 && numbers[0] === best) {
+      choose(best);
     } else if (choosesMany) {
       field.current.selectAll();
     }
