@@ -2,6 +2,11 @@ import {cleanLine} from './cleanText.js';
 import {groupBy} from './groupBy.js';
 
 const NO_RIGHTS = /^(public domain|dominio público)\.?$/i;
+const HYMNS_NOTICE = /^.* \(n\.º [\d, ]+\)$/gm;
+
+/** Whether About has credits besides the notices of single hymns. */
+export const hasOwnNotice = about =>
+  /\S/.test(`${about?.credits ?? ''}`.replace(HYMNS_NOTICE, ''));
 
 // A Hymn record has no field for a copyright notice, so About shows them.
 function copyrightNotices(hymns) {

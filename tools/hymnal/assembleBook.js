@@ -1,44 +1,47 @@
-import {
-  hymnProblemsWithField,
-  outlineProblemsWithIndex,
-} from '../../logic/bookValidation.js';
-import {isHymnNumber, isString} from '../../logic/shapes.js';
+import {partition} from 'es-toolkit/array';
+
+import {bookProblems, hymnProblems} from '../../logic/bookValidation.js';
+import {isHymnNumber} from '../../logic/shapes.js';
 import {aboutRecord} from './about.js';
-import {hymnRecord} from './hymnRecord.js';
+import {groupBy} from './groupBy.js';
+import {hymnRecord, lyricsOf} from './hymnRecord.js';
+import {checkLimit} from './limits.js';
 import {properNames} from './properNames.js';
+import {listOf, refuse} from './report.js';
 import {collectThemes} from './themes.js';
 
-// A field that the importer works out fails only because its source did.
-const DERIVED_FIELDS = ['titleFolded', 'firstLine', 'firstLineFolded'];
-
 function checkRecord(record, origin, report) {
-  for (const {field, cause} of hymnProblemsWithField(record)) {
-    if (field === 'stanzas' && record.stanzas?.length === 0) {
-      report.problem(origin, `hymn ${record.number} has no lyrics`);
-    } else if (field === 'title' && record.title === '') {
-      report.problem(origin, `hymn ${record.number} has no title`);
-    } else if (!DERIVED_FIELDS.includes(field)) {
-      report.problem(origin, cause);
-    }
+  const causes =
+    record.stanzas.length > 0
+      ? hymnProblems(record)
+      : [`hymn ${record.number} has no lyrics`];
+  causes.forEach(cause => report.problem(origin, cause));
+  for (const text of lyricsOf(record)) {
+    checkLimit('blockLength', text.length, origin);
+    checkLimit('blockLines', text.split('\n').length, origin);
   }
 }
 
-function checkOutline({origin, about, hymns, themes}, report) {
-  // A bad number is reported with its hymn, and needs no second mention.
-  const numbered = hymns.filter(hymn => isHymnNumber(hymn.number));
-  const numbers = numbered.map(hymn => hymn.number);
-  const firsts = new Map(
-    numbered.map(hymn => [hymn.number, hymn.origin]).reverse(),
-  );
-  for (const problem of outlineProblemsWithIndex({about, numbers, themes})) {
-    const entry = numbered[problem.numberIndex] ?? themes[problem.themeIndex];
-    const first = firsts.get(numbers[problem.numberIndex]);
-    const elsewhere = first && first.file !== entry.origin.file;
+// The hymns whose numbers are whole. A book with lettered ones has many of them.
+function wellNumbered(hymns, report) {
+  const [sound, odd] = partition(hymns, hymn => isHymnNumber(hymn.number));
+  for (const group of groupBy(odd, hymn => hymn.origin.file).values()) {
     report.problem(
-      entry?.origin ?? origin,
-      elsewhere ? `${problem.cause}, first in ${first.file}` : problem.cause,
+      group[0].origin,
+      `hymn numbers are whole numbers from 1, and these are not: ${listOf(group.map(hymn => hymn.number))}`,
     );
   }
+  for (const [first, ...later] of groupBy(
+    sound,
+    hymn => hymn.number,
+  ).values()) {
+    const {file} = first.origin;
+    for (const {number, origin} of later) {
+      const where = origin.file === file ? '' : `, first in ${file}`;
+      report.problem(origin, `hymn ${number} appears twice${where}`);
+    }
+  }
+  return sound;
 }
 
 /**
@@ -48,24 +51,19 @@ function checkOutline({origin, about, hymns, themes}, report) {
  * where it starts.
  */
 export function assembleBook(draft, report) {
-  const names = properNames(
-    draft.hymns
-      .flatMap(hymn => [hymn.stanzas, hymn.chorus].flat())
-      .filter(isString),
-  );
-  const hymns = draft.hymns.map(hymn => {
+  const names = properNames(draft.hymns.flatMap(lyricsOf));
+  const hymns = wellNumbered(draft.hymns, report).map(hymn => {
     const record = hymnRecord(hymn, names);
-    checkRecord(record, hymn.origin, report);
+    report.attempt(() => checkRecord(record, hymn.origin, report));
     return record;
   });
-  const themes = collectThemes(draft);
-  const about = aboutRecord(draft);
-
-  checkOutline({...draft, about, themes}, report);
-
-  return {
-    about,
+  const book = {
+    about: aboutRecord(draft),
     hymns: hymns.sort((a, b) => a.number - b.number),
-    themes: themes.map(({origin, ...theme}) => theme),
+    themes: collectThemes(draft, report),
   };
+  // The app's own check comes last, since it cannot say where a fault is.
+  report.failOnProblems();
+  bookProblems(book).forEach(cause => refuse(draft.origin, cause));
+  return book;
 }

@@ -7,7 +7,7 @@ import {IMPORTED_BOOK} from '../paths.cjs';
 import {isReadOnly, writeJsonFiles} from './files.js';
 import {importBook} from './importBook.js';
 import {numbersBeside} from './numbering.js';
-import {checkNumbersKept} from './replacedBook.js';
+import {checkReplacement} from './replacedBook.js';
 import {describeAll, ImportFailure, refuse} from './report.js';
 import {summaryOf} from './summary.js';
 
@@ -24,6 +24,7 @@ const USAGE = `Usage: npm run hymnal -- SOURCE [options]
   --numbers FILE   where to keep the numbers given to unnumbered songs
                    (default: SOURCE.numbers.json)
   --renumber       go ahead even if a number would now name a different hymn
+  --without NAME   go ahead without the replaced book's credits, themes or audio
 
 docs/hymnbooks.md describes the formats.`;
 
@@ -36,6 +37,7 @@ const OPTIONS = {
   encoding: {type: 'string'},
   numbers: {type: 'string'},
   renumber: {type: 'boolean'},
+  without: {type: 'string', multiple: true},
   help: {type: 'boolean', short: 'h'},
 };
 
@@ -54,32 +56,20 @@ function usualNumbersFile(source, out) {
 }
 
 function importAndSave(source, values) {
-  const {title, credits, encoding, renumber} = values;
-  const [themes, audio, namedOut, namedNumbers] = [
-    values.themes,
-    values.audio,
-    values.out,
-    values.numbers,
-  ].map(userPath);
+  const {title, credits} = values;
+  const [themes, audio] = [values.themes, values.audio].map(userPath);
+  const namedOut = userPath(values.out);
   const out = namedOut ?? IMPORTED_BOOK;
-  const numbers = namedNumbers ?? usualNumbersFile(source, namedOut);
+  const numbers =
+    userPath(values.numbers) ?? usualNumbersFile(source, namedOut);
   if ([source, themes, numbers].includes(out)) {
     refuse({file: out}, 'the book would replace its own source');
   }
 
   const about = {...(title && {title}), ...(credits && {credits})};
-  const result = importBook(source, {
-    about,
-    encoding,
-    themes,
-    audio,
-    numbers,
-    renumber,
-  });
+  const result = importBook(source, {...values, about, themes, audio, numbers});
   const {book, warnings, numbersToSave} = result;
-  if (!renumber) {
-    checkNumbersKept(out, book.hymns);
-  }
+  checkReplacement(out, book, values);
   if (numbersToSave && isReadOnly(path.dirname(numbers))) {
     refuse(
       {file: numbers},

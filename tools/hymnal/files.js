@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {attempt} from 'es-toolkit/util';
 
 import {cleanLine} from './cleanText.js';
 import {checkLimit} from './limits.js';
@@ -42,7 +43,8 @@ export const listFolder = folder =>
     fs.readdirSync(folder, {withFileTypes: true}),
   ).sort((a, b) => (a.name < b.name ? -1 : 1));
 
-export const isHidden = entry => entry.name.startsWith('.');
+// A hidden "._song.xml" is what macOS leaves beside a file, and holds no song.
+export const isShown = ({name}) => !path.basename(name).startsWith('.');
 
 /** The name of "mi_libro.txt" as "Mi libro". */
 export function nameInWords(file) {
@@ -84,17 +86,23 @@ export function readText(file, encoding = 'utf-8') {
   return text;
 }
 
-/** The cleaned lines of a file's `whole` text, as `{text, origin}`. */
+/** What an earlier import saved, or null if the file is missing or not JSON. */
+export const savedJson = file => attempt(() => JSON.parse(readText(file)))[1];
+
+/** The cleaned lines of a text that has one `origin`, as `{text, origin}`. */
+export const linesAt = (origin, typed) =>
+  // Word processors have line breaks of their own, which editors do not count.
+  typed.split(/[\n\v\u2028\u2029]/).map(piece => {
+    checkLimit('lineLength', piece.length, origin);
+    return {text: cleanLine(piece), origin};
+  });
+
+/** The same for a file's `whole` text, where each line has its own. */
 export function linesOf(file, whole) {
   checkLimit('lines', originFinder(file, whole)(whole.length).line, {file});
-  return whole.split('\n').flatMap((typed, index) => {
-    const origin = {file, line: index + 1};
-    // Word processors have line breaks of their own, which editors do not count.
-    return typed.split(/[\v\u2028\u2029]/).map(piece => {
-      checkLimit('lineLength', piece.length, origin);
-      return {text: cleanLine(piece), origin};
-    });
-  });
+  return whole
+    .split('\n')
+    .flatMap((typed, index) => linesAt({file, line: index + 1}, typed));
 }
 
 export const readLines = (file, encoding) =>

@@ -1,81 +1,38 @@
+import {mapValues} from 'es-toolkit/object';
+
 import {fold} from '../../logic/fold.js';
-import {isObject, isString, isText} from '../../logic/shapes.js';
-import {cleanLine, cleanLyrics, cleanStanza} from './cleanText.js';
-import {checkLimit} from './limits.js';
+import {isString} from '../../logic/shapes.js';
+import {cleanLine, cleanLyrics} from './cleanText.js';
 import {readableTitle} from './readableTitle.js';
 import {isAside} from './readers/directions.js';
 
-// No one looks a hymn up by an echo or a direction.
-const isSung = line => isText(line) && !isAside(line);
+/** The text of each stanza and chorus of a draft hymn or a Hymn record. */
+export const lyricsOf = ({stanzas, chorus, chorusAfter}) =>
+  [...stanzas, chorus, ...Object.values(chorusAfter ?? {})].filter(isString);
 
-function firstLineOf(given, stanzas, chorus, title) {
-  const lines = [given, stanzas, chorus]
-    .flat()
+/** The first sung line, if any: no one looks a hymn up by an echo or a direction. */
+export const firstLineOf = hymn =>
+  [hymn.firstLine, ...lyricsOf(hymn)]
     .filter(isString)
-    .flatMap(text => text.split('\n'));
-  return lines.find(isSung) ?? title;
-}
-
-const mapValues = (value, change) =>
-  isObject(value)
-    ? Object.fromEntries(
-        Object.entries(value).map(([key, item]) => [key, change(item)]),
-      )
-    : value;
-
-const withoutBlanks = value =>
-  isObject(value)
-    ? Object.fromEntries(
-        Object.entries(value).filter(
-          ([, text]) => text !== '' && text !== null,
-        ),
-      )
-    : value;
-
-const foldIfText = value => (isString(value) ? fold(value) : '');
-
-const blankToNull = value => (value === '' ? null : (value ?? null));
-
-function checkSizes({stanzas, chorus, chorusAfter, origin}) {
-  const texts = [stanzas, chorus, Object.values(chorusAfter ?? {})].flat();
-  for (const text of texts.filter(isString)) {
-    checkLimit('blockLength', text.length, origin);
-    checkLimit('blockLines', text.split('\n').length, origin);
-  }
-}
+    .flatMap(text => text.split('\n'))
+    .find(line => line.trim() && !isAside(cleanLyrics(line)));
 
 /** A draft hymn as a Hymn record. `names` are the words that keep a capital. */
 export function hymnRecord(draft, names) {
-  checkSizes(draft);
-  const typedTitle = cleanLine(draft.title);
-  checkLimit('lineLength', typedTitle?.length, draft.origin);
-  const title = isString(typedTitle)
-    ? readableTitle(typedTitle, names)
-    : typedTitle;
-  const stanzas = Array.isArray(draft.stanzas)
-    ? draft.stanzas.map(cleanStanza)
-    : draft.stanzas;
-  const chorus = blankToNull(cleanLyrics(draft.chorus));
-  const firstLine = firstLineOf(
-    cleanStanza(draft.firstLine, 0),
-    stanzas,
-    chorus,
-    title,
-  );
-
+  const {number, chorusFirst, chorusAfter} = draft;
+  const title = readableTitle(cleanLine(draft.title), names);
+  const firstLine = cleanLyrics(firstLineOf(draft)) ?? title;
   return {
-    number: draft.number,
+    number,
     title,
-    titleFolded: foldIfText(title),
+    titleFolded: fold(title),
     firstLine,
-    firstLineFolded: foldIfText(firstLine),
-    stanzas,
-    chorus,
-    ...(draft.chorusFirst && {chorusFirst: draft.chorusFirst}),
-    ...(draft.chorusAfter && {
-      chorusAfter: mapValues(draft.chorusAfter, cleanLyrics),
-    }),
-    credits: withoutBlanks(mapValues(draft.credits ?? {}, cleanLine)),
-    audioKey: blankToNull(draft.audioKey),
+    firstLineFolded: fold(firstLine),
+    stanzas: draft.stanzas.map(cleanLyrics),
+    chorus: cleanLyrics(draft.chorus),
+    ...(chorusFirst && {chorusFirst}),
+    ...(chorusAfter && {chorusAfter: mapValues(chorusAfter, cleanLyrics)}),
+    credits: draft.credits,
+    audioKey: draft.audioKey || null,
   };
 }

@@ -1,25 +1,26 @@
 import {assembleBook} from './assembleBook.js';
 import {withAudio} from './audio.js';
 import {nameInWords, statOf} from './files.js';
-import {giveNumbers, isUnnumbered, numbersBeside} from './numbering.js';
-import {formatRefusal} from './otherFormats.js';
+import {withinDepth} from './limits.js';
+import {giveNumbers} from './numbering.js';
+import {checkFormat} from './otherFormats.js';
 import {proofread} from './proofreading.js';
 import {readJson} from './readers/json.js';
 import {readPlainText} from './readers/plainText.js';
 import {isSongFile, readSongFiles} from './readers/songFiles.js';
 import {readThemesFile} from './readers/themesFile.js';
-import {createReport, refuse} from './report.js';
+import {createReport} from './report.js';
 import {withStatedNumbers} from './statedNumbers.js';
 
-function readerFor(source) {
+function readSource(source, options, report) {
   if (statOf(source).isDirectory() || isSongFile(source)) {
-    return readSongFiles;
+    return readSongFiles(source, options, report);
   }
   if (/\.json$/i.test(source)) {
-    return readJson;
+    return withinDepth(source, () => readJson(source, options, report));
   }
-  const refusal = formatRefusal(source);
-  return refusal ? refuse({file: source}, refusal) : readPlainText;
+  checkFormat(source);
+  return readPlainText(source, options, report);
 }
 
 /**
@@ -27,47 +28,29 @@ function readerFor(source) {
  * every problem. The options are `encoding`, `renumber`, the paths `themes`, `audio`
  * and `numbers`, and `about`, which overrides what the source says about itself.
  *
- * Gives `{book, warnings}`, with the files that were `skipped` in a folder, how many
+ * Gives `{book, warnings}`, with a folder's `skipped` files, JSON's `fields`, how many
  * numbers were `madeUp`, and `numbersToSave` if any of those is not on file yet.
  */
 export function importBook(source, options = {}) {
-  const {encoding, themes, audio, numbers = numbersBeside(source)} = options;
+  const {encoding, themes, audio} = options;
   const report = createReport();
-  const {skipped, ...draft} = readerFor(source)(source, {encoding}, report);
+  const {skipped, fields, ...draft} = readSource(source, options, report);
   if (draft.hymns.length === 0) {
     // Whatever kept the hymns out says more than that there are none.
     report.failOnProblems();
   }
 
   const stated = withStatedNumbers(draft.hymns, report);
-  const {hymns, entries} = giveNumbers(
-    stated,
-    {source, file: numbers, renumber: options.renumber},
-    report,
-  );
-  const addedThemes = themes
-    ? report.attempt(
-        () => readThemesFile(themes, {encoding, hymns}, report),
-        [],
-      )
-    : [];
-  const about = {
-    title: nameInWords(source),
-    ...draft.about,
-    ...options.about,
-  };
-  const book = assembleBook({...draft, about, hymns, addedThemes}, report);
+  const {hymns, ...numbering} = giveNumbers(stated, source, options, report);
+  const readThemes = () => readThemesFile(themes, {encoding, hymns}, report);
+  const added = themes ? report.attempt(readThemes, []) : [];
+  draft.themes = [...(draft.themes ?? []), ...added];
+  draft.about = {title: nameInWords(source), ...draft.about, ...options.about};
+  const book = assembleBook({...draft, hymns}, report);
   if (audio) {
-    book.hymns = report.attempt(() => withAudio(book.hymns, audio, report));
+    book.hymns = withAudio(book.hymns, audio, report);
   }
-  report.failOnProblems();
   const origins = new Map(hymns.map(hymn => [hymn.number, hymn.origin]));
   proofread(book.hymns, origins, report);
-  return {
-    book,
-    warnings: report.warnings,
-    skipped,
-    madeUp: stated.filter(isUnnumbered).length,
-    numbersToSave: entries,
-  };
+  return {book, warnings: report.warnings, skipped, fields, ...numbering};
 }

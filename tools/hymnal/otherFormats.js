@@ -1,11 +1,15 @@
 // Formats that people bring and the importer does not read.
+import {maxBy} from 'es-toolkit/array';
+
 import {headOf} from './files.js';
+import {groupBy} from './groupBy.js';
+import {refuse} from './report.js';
 
 const AS_TEXT = 'save it as plain text (.txt), and import that';
 const THROUGH_OPENLP =
   'open the songs in OpenLP, export them as OpenLyrics, and import that folder';
 const AS_JSON =
-  'convert it to one JSON list of hymns, each with number, title and stanzas';
+  'export the songs as one JSON list, each with its number, title and lyrics';
 
 // Each with its name, the way forward, its extensions, and how such a file starts.
 const FORMATS = [
@@ -17,19 +21,30 @@ const FORMATS = [
   ['HTML', AS_TEXT, /\.html?$/i],
   ['YAML', AS_JSON, /\.ya?ml$/i],
   ['a spreadsheet', AS_JSON, /\.(xlsx?|ods|[ct]sv)$/i],
-  ['a database', AS_JSON, /\.(sql|sqlite3?|db)$/i],
+  ['a database', AS_JSON, /\.(sql|sqlite3?|db3?)$/i, /^SQLite format/],
+  [
+    'source code',
+    AS_JSON,
+    /\.([cm]?[jt]sx?|dart|kt|java|swift|py|php|cs|rb)$/i,
+  ],
   ['an archive', 'unpack it first', /\.(zip|rar|7z|t?gz)$/i],
   ['OpenSong', THROUGH_OPENLP, /\.opensong$/i, /<song>\s*<(title|lyrics)\b/],
   // Only a folder's files get here, since one JSON file is read as a book.
   ['a folder of JSON', AS_JSON, /\.json$/i],
 ];
 
-/** Why a file cannot be read and what to do, if its format is known. */
-export function formatRefusal(file) {
+function formatOf(file) {
   const head = headOf(file);
-  const [name, advice] =
-    FORMATS.find(
-      ([, , named, start]) => named.test(file) || start?.test(head),
-    ) ?? [];
-  return name && `the importer does not read ${name}; ${advice}`;
+  return FORMATS.find(
+    ([, , named, start]) => named.test(file) || start?.test(head),
+  );
+}
+
+/** Refuses a source in one of these formats: of a folder's `files`, the commonest. */
+export function checkFormat(source, files = [source]) {
+  const found = groupBy(files.map(formatOf).filter(Boolean), format => format);
+  if (found.size > 0) {
+    const [[name, advice]] = maxBy([...found], ([, group]) => group.length);
+    refuse({file: source}, `the importer does not read ${name}; ${advice}`);
+  }
 }

@@ -3,7 +3,9 @@ const ALWAYS = `dios jesús jesucristo cristo señor jehová emanuel mesías abb
   padre espíritu salvador redentor consolador creador cordero maestro biblia
   navidad belén calvario getsemaní gólgota galilea jordán jerusalén sión israel
   horeb sinaí edén canaán palestina nazaret emaús maría josé abraham moisés
-  david daniel pedro pablo juan lázaro zaqueo bartimeo`.split(/\s+/);
+  david daniel pedro pablo juan lázaro zaqueo bartimeo egipto américa españa
+  méxico guatemala nicaragua panamá cuba colombia venezuela ecuador
+  perú bolivia chile paraguay uruguay argentina`.split(/\s+/);
 
 // Only a word in mid-phrase is evidence: any word may open a line or a sentence.
 const INNER_WORD = /(?<=\p{Ll} )\p{L}+/gu;

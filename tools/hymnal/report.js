@@ -2,28 +2,37 @@ import {groupBy} from './groupBy.js';
 
 const MOST_OF_A_KIND = 10;
 const MOST_ORIGINS = 5;
+const MOST_LISTED = 20;
+
+export function listOf(items) {
+  const more = items.length - MOST_LISTED;
+  const shown = items.slice(0, MOST_LISTED).join(', ') || 'none';
+  return more > 0 ? `${shown} and ${more} more` : shown;
+}
 
 const inWords = ({file, line}) => (line ? `${file}:${line}` : file);
 
 // Findings are of one kind if they differ only in numbers and in what they quote.
 const kindOf = ({cause}) => cause.replace(/".*"|\d+\w*/g, '');
 
-function describe(alike) {
-  const [first, ...others] = alike.slice(0, MOST_ORIGINS).map(inWords);
-  const more = alike.length > MOST_ORIGINS ? ' and others' : '';
+function describe(alike, namesEachFile) {
+  const isShown = ({file}, at) =>
+    at < MOST_ORIGINS || (namesEachFile && file !== alike[at - 1].file);
+  const [first, ...others] = alike.filter(isShown).map(inWords);
+  const more = alike.every(isShown) ? '' : ' and others';
   const repeats = `\n  ${alike.length} like this: also ${others.join(', ')}${more}`;
   return `${first}: ${alike[0].cause}${others.length > 0 ? repeats : ''}`;
 }
 
 /** The findings as "file:line: cause". A repeated one is told once, and counted. */
-export const describeAll = findings =>
+export const describeAll = (findings, {namesEachFile} = {}) =>
   [...groupBy(findings, kindOf).values()]
     .flatMap(kind =>
       kind.length > MOST_OF_A_KIND
         ? [kind]
         : [...groupBy(kind, finding => finding.cause).values()],
     )
-    .map(describe)
+    .map(alike => describe(alike, namesEachFile))
     .join('\n');
 
 const byOrigin = (a, b) =>
@@ -32,7 +41,7 @@ const byOrigin = (a, b) =>
 /** Something the user can put right. `problems` holds `{file, line, cause}`. */
 export class ImportFailure extends Error {
   constructor(problems) {
-    super(describeAll(problems));
+    super(describeAll(problems, {namesEachFile: true}));
     this.name = 'ImportFailure';
     this.problems = problems;
   }

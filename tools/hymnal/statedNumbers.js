@@ -1,55 +1,96 @@
 // The number that a source gives a song: in a field, in its title or in its file's
 // name. "100 LA BARCA" is hymn 100 only in a book that numbers its titles so.
+import {upperFirst} from 'es-toolkit/string';
+
 import {fold} from '../../logic/fold.js';
-import {isString} from '../../logic/shapes.js';
 import {cleanLine} from './cleanText.js';
 import {groupBy} from './groupBy.js';
+import {firstLineOf} from './hymnRecord.js';
 import {numberedTitle} from './readers/numberedTitle.js';
+
+const TITLE = 'its title';
+const FILE_NAME = 'its file name';
 
 // Titles that start with a number by chance are never so many.
 const LEAST_FOR_HABIT = 10;
 
+// As in "CORO 042". A psalm's number is its own, and not the hymn's.
+const WORD_BEFORE = /^(?!salmo|psalm)(\p{L}+)[ .#-]*(?=\d)/iu;
+
 const runsOn = ({title}) => /^\p{Ll}/u.test(title);
 
-function leadingNumber(name) {
-  const found = isString(name)
-    ? numberedTitle(cleanLine(name).replace(/^# ?/, 'N.º '))
-    : undefined;
+function leadingNumber(typed = '') {
+  const name = cleanLine(typed).replace(/^# ?/, 'N.º ');
+  const [before = '', word] =
+    (!numberedTitle(name) && WORD_BEFORE.exec(name)) || [];
+  const found = numberedTitle(name.slice(before.length));
   if (!found?.number) {
     return undefined;
   }
-  const isPadded = name.startsWith('0');
-  const isBare = Boolean(found.title) && !found.mark && !found.saysHymn;
-  const isSure = isPadded || !isBare;
+  const isPadded = name[before.length] === '0';
+  const isBare = Boolean(
+    word || (found.title && !found.mark && !found.saysHymn),
+  );
+  const isSure = !word && (isPadded || !isBare);
   // As in "10 000 razones", or a date.
   const isCutShort = !isSure && /^\d/.test(found.title);
-  return isCutShort ? undefined : {...found, isPadded, isBare, isSure};
+  return isCutShort ? undefined : {...found, word, isPadded, isBare, isSure};
 }
 
 // Each name as `{number, title, counts}`, or undefined if no number leads it.
 function leadingNumbers(names) {
   const all = names.map(leadingNumber);
-  const found = all.filter(Boolean);
-  const bare = found.filter(each => each.isBare);
-  const isHabit =
-    found.length > Math.max(names.length / 2, 1) ||
-    bare.length >= LEAST_FOR_HABIT ||
-    bare.some(each => each.isPadded);
-  const mostRunOn = found.filter(runsOn).length > found.length / 2;
-  const taken = new Set(
-    found.filter(each => each.isSure).map(each => each.number),
-  );
-  const fitsHabit = each =>
-    isHabit && !taken.has(each.number) && (mostRunOn || !runsOn(each));
-  return all.map(
-    each => each && {...each, counts: each.isSure || fitsHabit(each)},
-  );
+  const series = groupBy(all.filter(Boolean), ({word = ''}) => fold(word));
+  const taken = new Set(all.map(each => each?.isSure && each.number));
+  for (const [word, found] of series) {
+    const bare = found.filter(each => each.isBare);
+    const isHabit =
+      found.length > Math.max(names.length / 2, 1) ||
+      bare.length >= LEAST_FOR_HABIT ||
+      bare.some(each => each.isPadded);
+    // "CORO 1" beside "HIMNO 1" starts a count of its own.
+    const isApart = word && found.some(each => taken.has(each.number));
+    const mostRunOn = found.filter(runsOn).length > found.length / 2;
+    for (const each of found) {
+      const fits = !taken.has(each.number) && (mostRunOn || !runsOn(each));
+      each.counts = each.isSure || (isHabit && !isApart && fits);
+    }
+  }
+  return all;
+}
+
+// What a song's `fields`, title and file's name say its number is, in that order.
+function claimsOf(title, fields, inTitle, inName) {
+  // "12-la-barca" is a number and then the title, whatever the other files do.
+  const leadsTitle = inName?.title && fold(inName.title) === fold(title);
+  const names =
+    inName?.counts || leadsTitle ? [{...inName, source: FILE_NAME}] : [];
+  const isEchoed = ({number}) => number === inTitle.number && !runsOn(inTitle);
+  const titles =
+    inTitle &&
+    ((inTitle.counts && /\D/.test(title)) ||
+      [...fields, ...names].some(isEchoed))
+      ? [{...inTitle, source: TITLE}]
+      : [];
+  return [...fields, ...titles, ...names];
+}
+
+// A song with no title but its number takes its file's name, or its first line.
+function titleOf(hymn, claims, report) {
+  const wordsIn = (source, whole = '') =>
+    claims.find(claim => claim.source === source)?.title ?? whole;
+  const title =
+    wordsIn(TITLE, hymn.title) || upperFirst(wordsIn(FILE_NAME, hymn.fileName));
+  if (!title) {
+    report.warn(hymn.origin, 'it has no title, and takes its first line');
+  }
+  return title || (firstLineOf(hymn) ?? '').replace(/^[/ ]+|[,;:./ ]+$/g, '');
 }
 
 /**
  * Settles each draft hymn's `number` from its `songbooks`, `title` and `fileName`,
- * in that order, and takes it out of the title. A hymn with no `songbooks` list
- * has had its number settled by its reader.
+ * and takes it out of the title. A hymn with no `songbooks` list has had its
+ * number settled by its reader.
  */
 export function withStatedNumbers(hymns, report) {
   const inTitles = leadingNumbers(hymns.map(hymn => hymn.title));
@@ -57,37 +98,26 @@ export function withStatedNumbers(hymns, report) {
   // A song may be in several songbooks. This book is the one that most songs name.
   const named = groupBy(
     hymns.flatMap(hymn => hymn.songbooks ?? []),
-    songbook => songbook.name,
+    songbook => songbook.source,
   );
-  const share = ({name}) => named.get(name).length;
+  const byShare = (a, b) =>
+    named.get(b.source).length - named.get(a.source).length;
+  const allClaims = hymns.map(({title, songbooks}, at) =>
+    songbooks
+      ? claimsOf(title, songbooks.sort(byShare), inTitles[at], inNames[at])
+      : [],
+  );
+  const claimants = groupBy(allClaims, ([first]) => first?.number);
+  const byName = inNames.filter(each => each?.counts).map(each => each.number);
+  const areNamesDistinct = new Set(byName).size === byName.length;
 
-  return hymns.map(({songbooks, fileName, ...hymn}, index) => {
-    if (!songbooks) {
-      return hymn;
-    }
-    const [inTitle, inName] = [inTitles[index], inNames[index]];
-    const fields = [...songbooks]
-      .sort((a, b) => share(b) - share(a))
-      .map(({number, name}) => ({
-        number,
-        source: name ? `the songbook "${name}"` : 'its own text',
-      }));
-    // "12-la-barca" is a number and then the title, whatever the other files do.
-    const leadsTitle = inName && fold(inName.title) === fold(`${hymn.title}`);
-    const names =
-      inName?.counts || leadsTitle
-        ? [{...inName, source: 'its file name'}]
-        : [];
-    const isEchoed = ({number}) =>
-      number === inTitle.number && !runsOn(inTitle);
-    const titles =
-      (inTitle?.title || inTitle?.saysHymn) &&
-      (inTitle.counts || [...fields, ...names].some(isEchoed))
-        ? [{...inTitle, source: 'its title'}]
-        : [];
-
-    const [chosen = hymn, ...others] = [...fields, ...titles, ...names];
-    const rival = others.find(({number}) => number !== chosen.number);
+  return hymns.map((hymn, index) => {
+    const claims = allClaims[index];
+    const isRepeated = claimants.get(claims[0]?.number).length > 1;
+    const name = claims.find(claim => claim.source === FILE_NAME);
+    const chosen =
+      (isRepeated && areNamesDistinct && name) || claims[0] || hymn;
+    const rival = claims.find(({number}) => number !== chosen.number);
     if (rival) {
       report.warn(
         hymn.origin,
@@ -97,7 +127,7 @@ export function withStatedNumbers(hymns, report) {
     return {
       ...hymn,
       number: chosen.number,
-      title: titles[0]?.title || hymn.title,
+      title: titleOf(hymn, claims, report),
     };
   });
 }

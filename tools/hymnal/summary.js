@@ -1,14 +1,7 @@
 import path from 'node:path';
 
 import {groupBy} from './groupBy.js';
-
-const MOST_LISTED = 20;
-
-function listOf(items) {
-  const more = items.length - MOST_LISTED;
-  const shown = items.slice(0, MOST_LISTED).join(', ') || 'none';
-  return more > 0 ? `${shown} and ${more} more` : shown;
-}
+import {listOf} from './report.js';
 
 const gapsIn = hymns =>
   hymns.flatMap(({number}, index) => {
@@ -25,7 +18,7 @@ const kindsOf = files =>
   );
 
 /** What an import gave, as lines for the person who ran it. */
-export function summaryOf({book, warnings, madeUp, skipped = []}) {
+export function summaryOf({book, warnings, madeUp, fields, skipped = []}) {
   const {about, hymns, themes} = book;
   const count = test => hymns.filter(test).length;
   const sizes = themes.map(
@@ -40,6 +33,8 @@ export function summaryOf({book, warnings, madeUp, skipped = []}) {
     `  With credits: ${count(hymn => Object.keys(hymn.credits).length > 0)}`,
     `  With audio: ${count(hymn => hymn.audioKey)}`,
     `  Themes: ${listOf(sizes)}`,
+    fields && `  Fields read: ${fields.read.join(', ')}`,
+    fields && `  Fields left out: ${listOf(fields.leftOut)}`,
     skipped.length > 0 &&
       `  Other files skipped: ${skipped.length} (${listOf(kindsOf(skipped))})`,
     `  Left out or worth checking: ${warnings.length > 0 ? `${warnings.length}, listed above` : 'nothing'}`,

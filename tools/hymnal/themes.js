@@ -1,47 +1,32 @@
 import {fold} from '../../logic/fold.js';
-import {isString} from '../../logic/shapes.js';
 import {cleanLine} from './cleanText.js';
 import {groupBy} from './groupBy.js';
 
 // Names that differ only in case or accents are one theme, named as first typed.
-const themeId = name => fold(name).replace(/ /g, '-');
-
-function listedTheme({origin, id, name, hymnNumbers}) {
-  return {
-    origin,
-    id: id ?? (isString(name) ? themeId(name) : undefined),
-    name: cleanLine(name),
-    hymnNumbers,
-  };
-}
+const themeId = ({name}) => fold(name).replace(/ /g, '-');
 
 function taggedThemes(hymns) {
-  const tags = hymns.flatMap(({origin, number, tags: names = []}) =>
-    names.filter(fold).map(name => ({origin, name, number})),
+  const tags = hymns.flatMap(({number, tags: names = []}) =>
+    names.filter(fold).map(name => ({name, number})),
   );
-  return [...groupBy(tags, tag => themeId(tag.name)).values()].map(group => ({
-    ...group[0],
+  return [...groupBy(tags, themeId).values()].map(group => ({
+    name: group[0].name,
     hymnNumbers: group.map(tag => tag.number).sort((a, b) => a - b),
   }));
 }
 
-/**
- * A draft's ThemeCollection records, each still with its `origin`: its own
- * `themes`, joined by name with its `addedThemes` and its hymns' tags.
- */
-export function collectThemes({themes = [], addedThemes = [], hymns}) {
-  const additions = groupBy([...addedThemes, ...taggedThemes(hymns)], theme =>
-    themeId(theme.name),
-  );
-  const joined = group => ({
-    ...listedTheme(group[0]),
+/** A draft's `themes` and its hymns' tags, joined by name, as records. */
+export function collectThemes({themes, hymns}, report) {
+  const numbers = new Set(hymns.map(hymn => hymn.number));
+  for (const {origin, name, hymnNumbers} of themes) {
+    for (const number of hymnNumbers.filter(each => !numbers.has(each))) {
+      report.problem(origin, `theme ${name}: there is no hymn ${number}`);
+    }
+  }
+  const groups = groupBy([...themes, ...taggedThemes(hymns)], themeId);
+  return [...groups].map(([id, group]) => ({
+    id: group[0].id ?? id,
+    name: cleanLine(group[0].name),
     hymnNumbers: [...new Set(group.flatMap(theme => theme.hymnNumbers))],
-  });
-  const own = themes.map(theme => {
-    const id = isString(theme.name) && themeId(theme.name);
-    const more = additions.get(id);
-    additions.delete(id);
-    return more ? joined([theme, ...more]) : listedTheme(theme);
-  });
-  return [...own, ...[...additions.values()].map(joined)];
+  }));
 }

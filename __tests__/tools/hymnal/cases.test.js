@@ -2,6 +2,7 @@
 import path from 'node:path';
 
 import {importBook} from '../../../tools/hymnal/importBook.js';
+import {summaryOf} from '../../../tools/hymnal/summary.js';
 import {briefly, failureOf} from './scratch.js';
 
 const pathOf = name => path.join(__dirname, 'cases', name);
@@ -10,6 +11,13 @@ const A = 'Canta la aurora+sobre el trigal';
 const B = 'Vuelve la barca+junto al juncal';
 const C = 'Duerme la aldea+bajo el nogal';
 const CORO = '<Brilla la lámpara+brilla otra vez>';
+
+const AURORA = 'La aurora canta+sobre el trigal.';
+const TARDE = 'La tarde duerme+junto al nogal.';
+const BARCA = 'Sale la barca+de madrugada.';
+const ALDEA = 'Duerme la aldea+bajo el pinar.';
+const CAMPO = 'Vamos al campo,+vamos allá.';
+const WHOLE = `La aurora: ${AURORA} <${CAMPO}> ${TARDE} <${CAMPO}>`;
 
 test.each([
   [
@@ -71,6 +79,57 @@ test.each([
     ],
     [/^1: .* no lyrics of its own/],
   ],
+  ['foreign-fields.json', ['1 Aurora: Canta la aurora'], []],
+  [
+    'lyrics-as-one-text.json',
+    [`1 ${WHOLE}`, `2 La barca: ${BARCA} Vuelve de noche,+vuelve cargada.`],
+    [],
+  ],
+  ['named-parts.json', [`1 ${WHOLE}`], []],
+  ['list-under-a-key.json', [`7 ${WHOLE}`, `9 La barca: ${BARCA}`], []],
+  ['list-of-lines.json', [`4 ${WHOLE}`], []],
+  ['escaped-line-ends.json', [`5 ${WHOLE}`], []],
+  ['bracket-labels.json', [`1 ${WHOLE}`, `2 La barca: ${BARCA}`], []],
+  ['lone-label-item.json', [`1 ${WHOLE}`], []],
+  [
+    'word-and-number',
+    [`42 La aurora canta: ${AURORA}`, `43 Sale la barca: ${BARCA}`],
+    [/^2: .* takes its first line/, /^2: .* takes its first line/],
+  ],
+  [
+    'label-as-heading',
+    [
+      `2 La barca: ${BARCA}`,
+      `14 La tarde: ${TARDE} <${CAMPO}>`,
+      `18 Arriba abajo: //Arriba, abajo, la aurora canta sobre el trigal.// ${CAMPO}`,
+      `47 La aldea: [MUJERES]+${ALDEA} [HOMBRES]+Brilla la luna+sobre el lugar.`,
+    ],
+    [/^1: stanza 2 will be shown as 1/],
+  ],
+  [
+    'mistyped-heading',
+    [
+      `27 La aurora: ${AURORA}`,
+      `28 La barca: ${BARCA}`,
+      `29 La aldea: ${ALDEA}`,
+    ],
+    [/^1: numbered 27 by its file name, though its own text says 28/],
+  ],
+  [
+    'empty-title',
+    [`198 La aurora: ${AURORA}`, `199 La barca de México: ${BARCA}`],
+    [],
+  ],
+  [
+    'stray-chordpro',
+    [
+      `1 La aurora: ${AURORA}`,
+      `2 La barca: ${BARCA}`,
+      `3 La aldea: ${ALDEA}`,
+      `4 La tarde: ${TARDE}`,
+    ],
+    [],
+  ],
 ])('%s', (name, hymns, listed) => {
   const {book, warnings} = importBook(pathOf(name));
   expect(
@@ -81,13 +140,51 @@ test.each([
   );
 });
 
+test.each([
+  [
+    'named-parts.json',
+    {lyricist: 'Autora de prueba, 1901', composer: 'Músico de prueba'},
+  ],
+  ['empty-title', {}],
+])('%s has the credits %j', (name, credits) => {
+  expect(importBook(pathOf(name)).book.hymns[0].credits).toEqual(credits);
+});
+
+test('the tags in JSON are themes', () => {
+  expect(importBook(pathOf('lyrics-as-one-text.json')).book.themes).toEqual([
+    {id: 'manana', name: 'Mañana', hymnNumbers: [1]},
+  ]);
+});
+
+test('the summary says that ids from 0 are left out, and numbers made up', () => {
+  const summary = summaryOf(importBook(pathOf('bracket-labels.json')));
+  expect(summary).toContain('Numbers made up: 2\n');
+  expect(summary).toContain('Fields left out: id\n');
+});
+
+test('a chorus that has swallowed its stanzas is listed', () => {
+  expect(importBook(pathOf('chorus-swallows-stanzas')).warnings).toEqual([
+    {
+      file: pathOf('chorus-swallows-stanzas/1 La aurora.xml'),
+      line: 2,
+      cause: 'hymn 1: its chorus has 16 lines; has it swallowed some stanzas?',
+    },
+  ]);
+});
+
+test('two broken files are named in one run', () => {
+  expect(
+    failureOf(pathOf('two-broken-files')).map(({file}) => path.basename(file)),
+  ).toEqual(['1 La aurora.xml', '2 La barca.xml']);
+});
+
 test('the names under @AUTHORS are lyricists', () => {
   const [hymn] = importBook(pathOf('repeat-marker.txt')).book.hymns;
   expect(hymn.credits).toEqual({lyricist: 'Anónimo'});
 });
 
 test.each([
-  ['foreign-fields.json', /"numero", "titulo", "versos".*"number", "title"/],
+  ['lettered-numbers.json', /whole numbers from 1, and these are not: 1a, 1b/],
   ['opensong', /OpenSong.*export them as OpenLyrics/],
 ])('%s gets one message', (name, message) => {
   expect(failureOf(pathOf(name))).toMatchObject([

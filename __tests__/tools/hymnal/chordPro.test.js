@@ -46,10 +46,13 @@ test('directives give the number, credits and themes', () => {
 test('whatever has words and is left out is told', () => {
   expect(
     causesOf(
-      warningsOf(read('{c: Más lento}/a [otra vez]/{sot}/e|-3-/{eot}')),
+      warningsOf(
+        read('{t: Otro}/{c: Más lento}/a [otra vez]/{sot}/e|-3-/{eot}'),
+      ),
     ).sort(),
   ).toEqual([
     '"[otra vez]" is left out as if it were a chord',
+    'a second title, "Otro", is left out; part songs with {new_song}',
     'this tablature or notation is left out',
     '{comment: Más lento} is left out',
   ]);
@@ -62,7 +65,7 @@ test('every mistake is named with its line', () => {
     expect.stringMatching(/^3: this is not valid ChordPro/),
     '4: {start_of_chorus} is never ended',
     expect.stringMatching(/^6: this is not valid ChordPro/),
-    '7: {sot} is never ended',
+    '7: {start_of_tab} is never ended',
   ]);
 });
 

@@ -137,6 +137,16 @@ describe('a book that replaces another', () => {
   };
   beforeEach(() => run([AURORA, BARCA]));
 
+  test('stops at a forgotten option, until --without', () => {
+    run([AURORA, BARCA], '--credits', 'Cedido');
+    const {status, stderr} = run([AURORA, BARCA]);
+    expect(status).toBe(1);
+    expect(stderr).toContain("would lose a publisher's notice; give --credits");
+    expect(contentOf('book.json')).toContain('Cedido');
+    expect(run([AURORA, BARCA], '--without', 'credits').status).toBe(0);
+    expect(contentOf('book.json')).not.toContain('Cedido');
+  });
+
   test('may correct titles and lines, and add hymns', () => {
     const corrected = [
       AURORA.replace('Aurora', 'Al amanecer'),

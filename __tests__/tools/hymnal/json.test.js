@@ -1,6 +1,7 @@
 import {generateBook} from '../../../tools/book/generate.js';
 import {sampleBook} from '../../../tools/book/sample.js';
 import {importBook} from '../../../tools/hymnal/importBook.js';
+import {summaryOf} from '../../../tools/hymnal/summary.js';
 import {scratchFolder} from './scratch.js';
 
 const {save, problemsOf} = scratchFolder();
@@ -11,7 +12,8 @@ test.each([
   ['the sample', sampleBook()],
   ['a generated book', generateBook(650)],
 ])('%s imports unchanged', (_, book) => {
-  expect(read(book)).toEqual({book, warnings: [], madeUp: 0});
+  const {fields, ...result} = read(book);
+  expect(result).toEqual({book, warnings: [], madeUp: 0});
 });
 
 test('a bare list is cleaned, completed and folded afresh', () => {
@@ -22,7 +24,6 @@ test('a bare list is cleaned, completed and folded afresh', () => {
       titleFolded: 'stale',
       firstLineFolded: 'stale',
       stanzas: ['1. Llegó  el día\r\n_(el día)__'],
-      coro: 'Mal llamado',
     },
   ]);
   expect(book).toEqual({
@@ -42,9 +43,7 @@ test('a bare list is cleaned, completed and folded afresh', () => {
       },
     ],
   });
-  expect(warnings).toMatchObject([
-    {cause: 'the unknown field "coro" is left out'},
-  ]);
+  expect(warnings).toEqual([]);
 });
 
 test('comments, trailing commas and quoted numbers change nothing', () => {
@@ -64,23 +63,21 @@ test('each bad record is named with its line', () => {
     {"number": 1, "title": "A", "stanzas": ["a"]},
     {"number": 1, "title": "B", "stanzas": ["b"]},
     {"number": "2a", "title": "C", "stanzas": ["c"]},
-    {"number": 3, "title": 3, "stanzas": "d", "credits": "e"},
+    {"number": 3, "title": "D", "stanzas": ["d"], "chorusAfter": {"2": 5}},
     {"number": 4, "title": "E", "stanzas": []},
-    null
+    {"number": 5, "title": "F", "stanzas": ["f"], "audioKey": 5}
   ], "themes": [
     {"name": "Salmos: gozo", "hymnNumbers": [1, 9]},
     {"name": "Sin himnos"}
   ]}`;
   expect(problemsOf('libro.json', text)).toEqual([
     '3: hymn 1 appears twice',
-    '4: hymn 2a: number must be a whole number from 1',
-    '5: hymn 3: title must be text',
-    '5: hymn 3: stanzas must be a list of one or more texts',
-    '5: hymn 3: credits must be an object of texts',
+    '4: hymn numbers are whole numbers from 1, and these are not: 2a',
+    expect.stringMatching(/^5: hymn 3: chorusAfter must be/),
     '6: hymn 4 has no lyrics',
-    '7: each of the hymns must be an object',
+    '7: hymn 5: audioKey must be text or null',
     '9: theme Salmos: gozo: there is no hymn 9',
-    '10: a theme must have an id, a name and hymnNumbers',
+    '10: a theme must have a name and hymnNumbers',
   ]);
 });
 
@@ -90,18 +87,36 @@ test.each([
     '3: this is not valid JSON: comma expected',
   ],
   ['', '1: this is not valid JSON: value expected'],
-  ['[{"number": {}}]', '1: hymn [object Object]: title must be text'],
-  ['null', '1: the book has no hymns'],
-  ['{\n"hymns": {}}', '2: hymns must be a list'],
-  ['{\n"about": "A"}', '2: about must be an object'],
+  [
+    '{"hymns": [{"letra": "a"}],\n"about": {"title": 1}}',
+    '2: about.title must be text',
+  ],
   ['[{"chorus": "a",\n"chorus": "b"}]', '2: "chorus" is given twice'],
   ['{"hymns": [1, 2],\n"hymns": []}', '2: "hymns" is given twice'],
 ])('%j is refused', (text, problem) => {
   expect(problemsOf('libro.json', text)).toContain(problem);
 });
 
-test('a list beside the hymns is not left out silently', () => {
-  expect(read({...generateBook(1), coros: []}).warnings).toMatchObject([
-    {cause: 'the unknown field "coros" is left out'},
-  ]);
+test("a hand-written record keeps the app's own optional fields", () => {
+  const own = {
+    number: 3,
+    title: 'Alba',
+    firstLine: 'Ven hoy',
+    stanzas: ['Canta ya', 'Ven hoy'],
+    chorus: 'Gloria a Dios',
+    chorusFirst: true,
+    chorusAfter: {2: null},
+    credits: {lyricist: 'A', composer: 'B', translator: 'C', tune: 'D'},
+    audioKey: '003',
+  };
+  expect(read([own]).book.hymns).toMatchObject([own]);
+});
+
+test('the summary says once what each field was read as, or that it was left out', () => {
+  const song = {titulo: 'Alba', letra: 'Canta ya', tono: 'G'};
+  const himnos = [1, 2].map(numero => ({numero, ...song}));
+  expect(summaryOf(read({himnos, coros: [{poema: 'Ven'}]}))).toContain(
+    '  Fields read: numero as number, titulo as title, letra as lyrics\n' +
+      '  Fields left out: tono, coros.poema\n',
+  );
 });

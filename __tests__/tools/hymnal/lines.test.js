@@ -74,12 +74,22 @@ describe.each([
     ['a|Coro (2 veces):~Z', 'a <(2 veces)+Z>'],
     ['a|Coro A~Z|b|Coro B~Y|c|Coro último~W', 'a <Z> b <Y> c <W>'],
     ['Letra: Anónimo~1.~LA~Ven~Repetir estrofa 1', 'Ven+[Repetir estrofa 1]'],
+    ['a|CORO:|Z~Y|b', 'a <Z+Y> b <Z+Y>'],
+    ['MUJERES~a|TODOS~b', '[MUJERES]+a [TODOS]+b'],
     ['a|CORO x2~Z', 'a <[x2]+Z>'],
     ['Mujeres:~a~Todos:~b|Se repite|c', '[Mujeres]+a+[Todos]+b+[Se repite] c'],
     ['[G]Can[D7/F#]ta [La] ya~[C] [G]~[Em]Ven[A]', 'Canta ya+Ven'],
   ])('%s is sung %s', (text, expected) => {
     expect(sung(text)).toBe(expected);
   });
+
+  test.each(['Desconocido', 'AUTOR DESCONOCIDO', 'Unknown'])(
+    '%s is credited with nothing',
+    name => {
+      const [hymn] = read(`Canta ya~Letra: ${name}~Música: Anónimo`).book.hymns;
+      expect(hymn.credits).toEqual({composer: 'Anónimo'});
+    },
+  );
 
   test.each([
     ['Página 12', "a page's footer"],

@@ -57,6 +57,44 @@ test.each([
   expect(numbered(...songs)).toEqual(expected);
 });
 
+test.each([
+  [
+    'two new songs have its title',
+    ['a, Río, r'],
+    ['x, Río, x', 'y, Río, y'],
+    ['2 x', '3 y'],
+  ],
+  [
+    'two old songs had its title',
+    ['a, Río, r', 'b, Río, s'],
+    ['x, Río, x'],
+    ['3 x'],
+  ],
+  [
+    'two old songs had its first line',
+    ['a, Río, r', 'b, Sol, r'],
+    ['x, Mar, r'],
+    ['3 r'],
+  ],
+])('a number is not handed on where %s', (_, before, after, expected) => {
+  numbered(...before);
+  expect(numbered(...after)).toEqual(expected);
+});
+
+test('a song that is known by one trait alone is listed', () => {
+  numbered('a, Río, Baja el río');
+  expect(
+    causesOf(importBook(folderOf('x, Río, Sube el río')).warnings),
+  ).toEqual(['taken for hymn 1, "Río", by its title alone']);
+});
+
+test('a namesake may not claim the number of a song that is still there', () => {
+  numbered('a, Río, r');
+  expect(causesOf(failureOf(folderOf('a, Río, r', 'b, 1. Río, s')))).toEqual([
+    expect.stringContaining('would name a different hymn: 1\n'),
+  ]);
+});
+
 test('a song that comes back has its old number', () => {
   numbered('a, Río, r', 'b, Sol, s');
   numbered('b, Sol, s', 'c, Alba, a');
@@ -83,7 +121,12 @@ describe('the number that a source gives', () => {
     [['a, 7 Sol', 'b, 100 Río'], '7 Sol; 100 Río'],
     [['a, 7 - Sol', 'b, 100 Río'], '7 Sol; 100 Río'],
     [['a, 100 Ovejas', 'b, Río', 'c, Sol'], '1 100 Ovejas; 2 Río; 3 Sol'],
-    [['a, Himno 45'], '45 Himno 45'],
+    [['sol, Himno 45'], '45 Sol'],
+    [['sol, Corito 7', 'rio, Corito 9'], '7 Sol; 9 Rio'],
+    [['H-007, Sol', 'rio, Río'], '7 Sol; 8 Río'],
+    [['a, Coro 7', 'b, Coro 9', 'c, 7 - Sol'], '7 Sol; 8 Coro 7; 9 Coro 9'],
+    [['a, Salmo 23', 'b, Salmo 100'], '1 Salmo 23; 2 Salmo 100'],
+    [['a, Isaías 53', 'b, Sol'], '1 Isaías 53; 2 Sol'],
     [['7-sol, Sol', '12-rio, Río'], '7 Sol; 12 Río'],
     [['12-rio, Río'], '12 Río'],
     [['a, #12 Río'], '12 Río'],

@@ -30,6 +30,8 @@ test.each([
   ['v1a=a v1b=b ca=X cb=Y v2=c', '', 'a+b <X+Y> c <X+Y>'],
   ['v1a=a v1b=b c=X', 'v1 c v1a v1b', 'a+b <X> a+b'],
   ['v1=a c1=X v2=b c2=Y b=c', 'v1 c1 v2 c1 b c2', 'a <X> b <X> c <Y>'],
+  ['v1=a v2=CORO: v3=X v4=b', '', 'a <X> b <X>'],
+  ['v1=a v2=Coro v3=b c=X', '', 'a <X> b <X>'],
   ['v1=a c=Coro<br/>X', '', 'a <X>'],
   ['v1=1<br/>a v2=Coro:X v3=Estrofa<br/>b', '', 'a <X> b <X>'],
   ['v1=a c=X<br/>2<br/>b', 'v1 c c', 'a <X> b <X>'],
@@ -134,7 +136,7 @@ test('the problems of every file are told at once, and no entity is read', () =>
     ),
   ).toEqual([
     `1.xml:1: hymn 1 appears twice, first in ${pathOf('libro/0.xml')}`,
-    '2.xml:1: hymn 12a: number must be a whole number from 1',
+    '2.xml:1: hymn numbers are whole numbers from 1, and these are not: 12a',
     '3.xml:1: hymn 3 has no lyrics',
     '4.xml:4: this is not valid XML: Missing end tag for element verse',
     "5.xml:4: this is not valid XML: Named entity isn't defined: &e;",

@@ -132,3 +132,24 @@ test('from a folder with a file for each hymn', () => {
     300,
   );
 });
+
+test('from JSON, with the lyrics as one text or as its lines', () => {
+  const forms = fc.constantFrom(
+    text => text,
+    text => text.split('\n'),
+    text => text.replaceAll('\n', '\\n'),
+    text => text.replaceAll('\n', '<br>\r\n'),
+  );
+  check(
+    fc.property(books, styles, forms, ({hymns}, style, form) => {
+      const songs = hymns.map(hymn => ({
+        numero: padded(hymn),
+        titulo: hymn.title,
+        letra: form(hymnAsText(hymn, {...style, heading: () => ''})),
+      }));
+      const source = save('libro.json', JSON.stringify(songs));
+      expect(importBook(source).book.hymns).toEqual(hymns);
+    }),
+    100,
+  );
+});

@@ -130,7 +130,11 @@ describe('a source is refused', () => {
   test.each(
     [
       ['libro.txt', '## 1. A\na\n'.repeat(20001), '20,000 hymns'],
-      ['libro.json', JSON.stringify(Array(20001).fill({})), '20,000 hymns'],
+      [
+        'libro.json',
+        JSON.stringify(Array(20001).fill({letra: 'a'})),
+        '20,000 hymns',
+      ],
       ['libro.cho', '{t: A}\na\n{ns}\n'.repeat(20001), '20,000 hymns'],
       ['libro.txt', '\n'.repeat(2e6), '2,000,000 lines'],
       ['libro.txt', `1. A\n${'a'.repeat(2001)}`, '2,000 characters'],
@@ -156,10 +160,17 @@ describe('a source is refused', () => {
   test.each([
     ['libro.DOCX', 'PK', /Word; save it as plain text/],
     ['libro.txt', '%PDF-1.4', /PDF; save it as plain text/],
-    ['libro.yml', '- title: Alba', /YAML; convert it to one JSON/],
-    ['libro/1.yaml', 'title: Alba', /YAML; convert it to one JSON/],
+    ['libro.yml', '- title: Alba', /YAML; export the songs as one JSON/],
+    ['libro/1.yaml', 'title: Alba', /YAML; export the songs as one JSON/],
     ['libro/Alba', '<song>\n <title>Alba', /OpenSong; .* as OpenLyrics/],
-    ['libro.json', '{"himnos": []}', /fields "himnos"; .* "stanzas"/],
+    ['libro.sql', 'INSERT INTO himnos', /a database; export the songs/],
+    ['libro.dat', 'SQLite format 3\0', /a database; export the songs/],
+    ['libro.ts', '1. Alba', /source code; export the songs/],
+    [
+      'libro/himnos.dart',
+      'final himnos = [];',
+      /source code; export the songs/,
+    ],
   ])('once, by the name of its format: %s', (name, text, message) => {
     save(name, text);
     expect(failureOf(pathOf(name.split('/')[0]))).toMatchObject([

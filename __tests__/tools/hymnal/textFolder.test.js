@@ -53,3 +53,33 @@ test('a README is skipped, and a file of several hymns is read as a book', () =>
   expect(outline(result)).toEqual(['1 Uno: a+b', '2 Dos: c+d']);
   expect(result.skipped).toEqual([readme]);
 });
+
+test('a file that is named by its number alone is titled by its first line', () => {
+  expect(outline(read('012.txt', 'Canta ya,/ven'))).toEqual([
+    '12 Canta ya: Canta ya,+ven',
+  ]);
+});
+
+test('a repeated number does not yield to file names that repeat too', () => {
+  save('libro/1 Alba.txt', 'Himno 5\n\nAlba\n\na');
+  expect(() => read('1 Río.txt', 'Himno 5|Río|b')).toThrow(
+    'hymn 5 appears twice',
+  );
+});
+
+test('a few text files beside ChordPro are skipped, and a numbered one is listed', () => {
+  save('libro/a.cho', '{t: 1. Alba}\nCanta ya\n{ns}\n{t: 2. Río}\nVen hoy');
+  save('libro/notas.txt', 'Para el ensayo');
+  const result = read('3 Sol.txt', 'Sale el sol');
+  expect(result.book.hymns).toHaveLength(2);
+  expect(result.warnings).toMatchObject([{file: pathOf('libro/3 Sol.txt')}]);
+});
+
+test('every broken file is named, however many are broken alike', () => {
+  const files = Array.from({length: 15}, (_, at) =>
+    save(`libro/${at + 1}.txt`, '\0'),
+  );
+  files.forEach(file =>
+    expect(() => importBook(pathOf('libro'))).toThrow(file),
+  );
+});

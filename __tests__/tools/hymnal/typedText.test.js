@@ -137,7 +137,7 @@ describe('a bare number', () => {
     const text = '11. A|a/b|11. B|a/b|12a. C|a/b|13. D|14. E|a/b';
     expect(problemsOf('libro.txt', typed(text))).toEqual([
       '6: hymn 11 appears twice',
-      '11: hymn 12a: number must be a whole number from 1',
+      '11: hymn numbers are whole numbers from 1, and these are not: 12a',
       '16: hymn 13 has no lyrics',
     ]);
   });
@@ -260,13 +260,14 @@ test('a book with no numbers at all is numbered by title', () => {
 
 test.each([
   ['a|Coro', 'this chorus is empty, and is left out'],
+  ['CANTO|Canta ya/Ven hoy', 'hymn 7: stanza 1 is only its title'],
   ['I/a|II', 'this stanza is empty, and is left out'],
   ['(Salmo 23:1-3)|a', '"(Salmo 23:1-3)" is left out as a Scripture reference'],
   ['G  D7  Em/a', '"G D7 Em" is left out as a key or chords'],
   ['Tono: Re|a', '"Tono: Re" is left out as a note for players'],
   [
     'a|Música de Sion',
-    '"Música de Sion" is kept as lyrics; write a credit like "Música: Nombre"',
+    'hymn 7: "Música de Sion" looks like a credit (write "Música: Nombre") left in the lyrics',
   ],
   [
     '1. a/b|NAVIDAD',

@@ -15,7 +15,11 @@ export function arrangeParts(parts, isExact) {
   for (const part of parts) {
     if (part.kind === 'chorus') {
       const after = part.forStanza <= count ? part.forStanza : stanzas.length;
-      written.push({...part, after});
+      // A chorus that has a field of its own may stand in the lyrics as well.
+      const isSame = other => textOf([other]) === textOf([part]);
+      if (!part.isApart || !written.some(isSame)) {
+        written.push({...part, after});
+      }
     } else {
       stanzas.push(textOf([part]));
     }

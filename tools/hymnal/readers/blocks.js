@@ -1,5 +1,4 @@
 import {fold} from '../../../logic/fold.js';
-import {STANZA_NUMBER} from '../cleanText.js';
 import {inBrackets, isDirection, isRepeat} from './directions.js';
 import {labelOf, romanNumber} from './labels.js';
 
@@ -12,6 +11,9 @@ const MARKER_KINDS = new Map([
   ['tags', 'tags'],
   ['authors', 'lyricist'],
 ]);
+
+// A stanza's typed number: "1)", "1.", "1.-", "1 - " or a "1" on its own.
+const STANZA_NUMBER = /^(\d{1,2})(?:\)|\.-?(?!\d)| ?[-–—] |$) ?/;
 
 // "(2)", "[2]", "-2-", "2:", "2º", "2-", "II." or a "2" before words, unlike "1 día".
 const LOOSE_NUMBER =

@@ -4,49 +4,32 @@ import {parseChordProLine} from './chordProLines.js';
 import {readHymnBody} from './hymnBody.js';
 import {labelOf} from './labels.js';
 import {isHymnLine} from './notLyrics.js';
-import {fieldNamed, songOf} from './songFields.js';
+import {fieldNamed, songOf, titleIn} from './songFields.js';
 
 const REMARK = /^(comment(_italic|_box)?|ci|cb|highlight|subtitle)$/;
 const FOR_PLAYERS_OR_PRINT =
   /^(key|time|tempo|capo|duration|year|album|ccli|sort\w+|define|chord|transpose|columns?|col|column_break|colb|new_(physical_)?page|npp?|pagetype|titles|diagrams|g|ng|grid|no_grid|image|\w+(font|size|colou?r))$/;
 const NEW_SONG = /^\{ ?(new_song|ns)\b.*\}$/i;
-const NOTATION = /^\{ ?(?:so([tg])|start_of_(tab|grid|abc|ly|svg))\b/i;
+const NOTATION = /^start_of_(tab|grid|abc|ly|svg)$/;
 const NOTATION_END = /^\{ ?(eo[tg]|end_of_(tab|grid|abc|ly|svg))\b/i;
-const KINDS = {chorus: 'chorus', verse: 'stanza'};
+const KINDS = {start_of_chorus: 'chorus', start_of_verse: 'stanza'};
 
-function withoutNotation(lines, report) {
-  let start = null;
-  const kept = lines.filter(line => {
-    if (start) {
-      start = NOTATION_END.test(line.text) ? null : start;
-      return false;
-    }
-    start = NOTATION.test(line.text) ? line : null;
-    if (start) {
-      report.warn(line.origin, 'this tablature or notation is left out');
-    }
-    return !start;
-  });
-  if (start) {
-    report.problem(start.origin, `${start.text} is never ended`);
-  }
-  return kept;
+function opening(kind, {origin, value}) {
+  const {rest, ...label} = labelOf(value) ?? {};
+  return {origin, opens: {...label, kind}};
 }
 
-// Sorts a song's lines into its `fields` and the `body` that readHymnBody takes.
-function sortLines(items, report) {
+function readSong(lines, report) {
   const fields = [];
   const body = [];
   let section = null;
+  // A song that says where its chorus returns has said where it does not.
+  let isExact = false;
   const checkEnded = () =>
     section &&
     report.problem(section.origin, `{${section.name}} is never ended`);
-  const opening = (kind, {origin, value}) => {
-    const {rest, ...label} = labelOf(value) ?? {};
-    return {origin, opens: {...label, kind}};
-  };
 
-  for (const item of items) {
+  function add(item) {
     const {origin, name, value} = item;
     const field = name && fieldNamed(name.replace(/^x_/, ''));
     if (name === undefined) {
@@ -55,14 +38,21 @@ function sortLines(items, report) {
     } else if (name.startsWith('start_of_')) {
       checkEnded();
       section = item;
-      body.push(
-        opening(KINDS[name.slice('start_of_'.length)] ?? 'other', item),
-      );
+      if (NOTATION.test(name)) {
+        report.warn(origin, 'this tablature or notation is left out');
+      }
+      body.push(opening(KINDS[name] ?? 'other', item));
     } else if (name.startsWith('end_of_')) {
       section = null;
       body.push({closes: true});
     } else if (name === 'chorus') {
+      isExact = true;
       body.push(opening('chorus', item), {closes: true});
+    } else if (field === 'title' && (titleIn(fields) ?? value) !== value) {
+      report.warn(
+        origin,
+        `a second title, "${value}", is left out; part songs with {new_song}`,
+      );
     } else if (field) {
       fields.push({field, value});
     } else if (REMARK.test(name) && isHymnLine(value)) {
@@ -71,31 +61,15 @@ function sortLines(items, report) {
       report.warn(origin, `{${name}${value && `: ${value}`}} is left out`);
     }
   }
-  checkEnded();
-  return {fields: fields.filter(({value}) => value), body};
-}
 
-function readSong(lines, report) {
-  const items = withoutNotation(lines, report).flatMap(line =>
-    parseChordProLine(line, report),
-  );
-  const {fields, body} = sortLines(items, report);
-  // A song that says where its chorus returns has said where it does not.
-  const isExact = items.some(({name}) => name === 'chorus');
-  const [title, second] = fields
-    .filter(({field}) => field === 'title')
-    .map(({value}) => value);
-  if (second && second !== title) {
-    report.warn(
-      lines[0].origin,
-      `a second title, "${second}", is left out; part songs with {new_song}`,
-    );
+  for (const line of lines) {
+    if (!NOTATION.test(section?.name) || NOTATION_END.test(line.text)) {
+      parseChordProLine(line, report).forEach(add);
+    }
   }
-  return songOf(
-    lines[0].origin,
-    fields,
-    readHymnBody(body, report, blocks => ({blocks, isExact})),
-  );
+  checkEnded();
+  const read = readHymnBody(body, report, blocks => ({blocks, isExact}));
+  return songOf(lines[0].origin, fields, read);
 }
 
 /** The songs in a ChordPro file, as draft hymns. */

@@ -1,23 +1,11 @@
 import {cleanLine} from '../cleanText.js';
 import {chordSheet} from '../libraries.cjs';
+import {chordsIn} from './chords.js';
 import {isDirection} from './directions.js';
 import {labelOf} from './labels.js';
 
 // Bar lines, rests and the like, which stand between brackets as chords do.
 const CHORD_SIGN = /^(N\.?C\.?|[^\p{L}]*)$/iu;
-
-// Parsing a chord is slow, and a book has few different ones.
-const knownChords = new Set();
-
-function isChord(name) {
-  if (
-    !knownChords.has(name) &&
-    (CHORD_SIGN.test(name) || chordSheet().Chord.parse(name))
-  ) {
-    knownChords.add(name);
-  }
-  return knownChords.has(name);
-}
 
 function lyricsOf(item, origin, report) {
   const {ChordLyricsPair, Comment} = chordSheet();
@@ -32,7 +20,7 @@ function lyricsOf(item, origin, report) {
   if (isDirection(item.chords)) {
     return `[${item.chords}]${item.lyrics ?? ''}`;
   }
-  if (!isChord(item.chords.replace(/[()]/g, ''))) {
+  if (!CHORD_SIGN.test(item.chords) && !chordsIn(item.chords)) {
     report.warn(origin, `"[${item.chords}]" is left out as if it were a chord`);
   }
   return item.lyrics ?? '';
@@ -45,9 +33,6 @@ function lyricsOf(item, origin, report) {
  */
 export function parseChordProLine(line, report) {
   const {text, origin} = line;
-  if (text.startsWith('#')) {
-    return [];
-  }
   if (!/[[{\\]/.test(text) || (/^\[[^\]]*\]:?$/.test(text) && labelOf(text))) {
     return [line];
   }

@@ -60,9 +60,7 @@ export const withoutInlineChords = line =>
  * counts only where a key stands, or among chords that are typed the same way.
  */
 export function chordLines(lines) {
-  const read = lines
-    .filter(line => line.text)
-    .map(line => ({line, ...chordsIn(line.text)}));
+  const read = lines.map(line => ({line, ...chordsIn(line.text)}));
   const [first, second] = read;
   const hasKey =
     first?.count <= 1 &&

@@ -2,10 +2,13 @@ import {fold} from '../../../logic/fold.js';
 
 const ROLES = [
   [/^(letra y musica|musica y letra)$/, ['lyricist', 'composer']],
-  [/^(letra|texto|autor(a|es)?|words|lyrics)$/, ['lyricist']],
-  [/^(musica|melodia|compositora?|arreglo|arr|music)$/, ['composer']],
+  [/^(letra|texto|autor(a|es)?|authors?|lyricist|words|lyrics)$/, ['lyricist']],
   [
-    /^(tr|trad|traduccion|traducid[oa]|traductora?|translation)$/,
+    /^(musica?|melodia|compos(itora?|er)|arr(eglo|anger|angement)?)$/,
+    ['composer'],
+  ],
+  [
+    /^(tr|trad|traduccion|traducid[oa]|traductora?|translat(ion|or))$/,
     ['translator'],
   ],
   [/^(tonada|tune)$/, ['tune']],
@@ -18,6 +21,10 @@ const LABEL =
 // "Letra de" or "Traducido por". "Música de Sion" could be lyrics.
 const SPELLED_OUT =
   /^(letra(?: y m[uú]sica)?|traduc\p{L}+|m[uú]sica(?! de))(?: de:?| por:?| [-–—]) /iu;
+
+// Programs fill an empty credit in so. "Anónimo" is what a hymnal prints, and stays.
+const NO_ONE =
+  /^((autor|author) )?(desconocid[oa]|unknown( author)?)$|^sin autor$/;
 
 /** The roles that a label such as "Letra y música" names, if any. */
 export const rolesOf = label =>
@@ -59,7 +66,9 @@ export function creditsIn(typed, firstRole) {
 /** A Hymn record's credits, from `[role, name]` pairs. */
 export function joinCredits(pairs) {
   const credits = {};
-  for (const [role, name] of pairs) {
+  for (const [role, name] of pairs.filter(
+    pair => !NO_ONE.test(fold(pair[1])),
+  )) {
     const isAnother = credits[role] && credits[role] !== name;
     credits[role] = isAnother ? `${credits[role]}; ${name}` : name;
   }

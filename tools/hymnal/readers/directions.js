@@ -13,13 +13,9 @@ const REPEAT = new RegExp(
 const MANNER = new RegExp(
   `^(discante( coral)?|(al )?unisono|solista|duo|damas|varones|instrumental|sol(o|amente) ${PART}|${PART} solamente)$`,
 );
-// Without a colon, "Todos" or "Hermanos" is as likely to be sung.
+// Without a colon or capitals, "Todos" or "Hermanos" is as likely to be sung.
 const SINGERS =
   /^(todos|hombres|mujeres|caballeros|herman[ao]s|ninos|congregacion|solo)$/;
-
-// Spares most lines the folding.
-const LIKELY =
-  /:$|\d|bis|repit|repet|disca|sono|s[oó]l[oai]|d[uú]o|damas|varo|instr/i;
 
 /** Whether a line is wholly in brackets, as an echo or a direction is. */
 export const isAside = line => ASIDE.test(line);
@@ -28,14 +24,14 @@ export const isAside = line => ASIDE.test(line);
 export const isRepeat = line => REPEAT.test(fold(line));
 
 export function isDirection(line) {
-  if (!LIKELY.test(line) || /^[/¡¿]|[,;!?/]$/.test(line)) {
+  if (/^[/¡¿]|[,;!?/]$/.test(line)) {
     return false;
   }
   const words = fold(line);
   return (
     REPEAT.test(words) ||
     MANNER.test(words) ||
-    (line.endsWith(':') && SINGERS.test(words))
+    (/:$|^\p{Lu}+$/u.test(line) && SINGERS.test(words))
   );
 }
 

@@ -37,18 +37,12 @@ export function findHeadings(lines, report) {
   for (const {line, lead} of doubts) {
     const {text, origin} = lines[line.index];
     const advice = `write "HIMNO ${line.number} -" for a hymn, or "Estrofa ${line.number}:" for a stanza`;
-    if (lead === 0) {
-      report.problem(
-        origin,
-        `"${text}" may start a hymn or a stanza; ${advice}`,
-      );
-    } else {
-      const readAs = chosen.has(line) ? 'a hymn' : 'a stanza';
-      report.warn(
-        origin,
-        `"${text}" is read as ${readAs}, but could be either; ${advice}`,
-      );
-    }
+    const readAs = chosen.has(line) ? 'a hymn' : 'a stanza';
+    const [tell, doubt] =
+      lead === 0
+        ? [report.problem, 'may start a hymn or a stanza']
+        : [report.warn, `is read as ${readAs}, but could be either`];
+    tell(origin, `"${text}" ${doubt}; ${advice}`);
   }
   return headings;
 }

@@ -1,174 +1,87 @@
-import {isListOf, isObject, isString, isText} from '../../../logic/shapes.js';
-import {originFinder, readText} from '../files.js';
-import {jsonParser} from '../libraries.cjs';
-import {checkLimit, withinDepth} from '../limits.js';
-import {refuse} from '../report.js';
-import {numberedTitle} from './numberedTitle.js';
-import {readVerses} from './verses.js';
+// Whatever takes a value from an entry notes there what it was `readAs`.
+import {isText} from '../../../logic/shapes.js';
+import {checkLimit} from '../limits.js';
+import {listOf, refuse} from '../report.js';
+import {itemFor, readJsonFile, valueOf} from './jsonFile.js';
+import {holdsWords} from './jsonLyrics.js';
+import {readJsonSong, titleOf} from './jsonSong.js';
+import {kindNamed} from './labels.js';
+import {hymnNumber, numberedTitle} from './numberedTitle.js';
 
-const BOOK_FIELDS = new Set(['about', 'hymns', 'themes']);
+// What stands under a name for lyrics is a part of a song, unless it has a title.
+const isSongIn = (list, entry) =>
+  entry.items.some(item => item.field === 'lyrics' && holdsWords(item)) &&
+  !(list.field === 'lyrics' && kindNamed(titleOf(entry)?.text ?? '1'));
 
-const MOST_NAMED = 12;
+// The songs in each list of them, at any depth. A list may be an object, whose
+// keys are then the songs' ids or names.
+function songsIn(list) {
+  const items = list.items.filter(item => item.text || item.items.length > 0);
+  const isList =
+    list.type === 'array' || items.every(item => item.type === 'object');
+  if (!isList || !items.some(item => isSongIn(list, item))) {
+    return items.flatMap(songsIn);
+  }
+  for (const song of items) {
+    const field = /^\d+$/.test(song.name) ? 'id' : 'key';
+    song.items.unshift({name: 'each key', field, text: song.name, items: []});
+    song.isSong = true;
+  }
+  return items;
+}
 
-const HYMN_FIELDS = new Set([
-  'number',
-  'title',
-  'titleFolded',
-  'firstLine',
-  'firstLineFolded',
-  'stanzas',
-  'chorus',
-  'chorusFirst',
-  'chorusAfter',
-  'credits',
-  'audioKey',
-]);
+// A database's own ids start at 0 or run far past any hymnal, and yield to numbers.
+const areNumberedById = songs =>
+  songs.every(song => /^0*[1-9]\d{0,3}$/.test(itemFor(song, 'id')?.text)) &&
+  !songs.some(song => itemFor(song, 'number')) &&
+  !songs.every(song => numberedTitle(titleOf(song)?.text ?? ''));
 
-// Spreadsheets export a number as "45".
-const unquoted = value =>
-  isString(value) && /^\d+$/.test(value) ? Number(value) : value;
+// Each value under an entry, as `[path, readAs]`. A song's paths start at the song.
+function fieldsIn({name, text, items, readAs, isSong}, above) {
+  const path = isSong ? '' : [above, name].filter(Boolean).join('.');
+  return readAs || text
+    ? [[path, readAs]]
+    : items.flatMap(item => fieldsIn(item, path));
+}
 
-// JSON.parse cannot say on which line a value or a mistake is, and takes no
-// comment or trailing comma.
-function parseWithOffsets(file, text) {
-  const {parseTree, printParseErrorCode} = jsonParser();
-  const errors = [];
-  const tree = withinDepth(file, () =>
-    parseTree(text, errors, {allowTrailingComma: true}),
+function themeOf(entry) {
+  const {id, name, hymnNumbers} = valueOf(entry) ?? {};
+  const {origin} = entry;
+  entry.readAs = 'themes';
+  return isText(name) && Array.isArray(hymnNumbers)
+    ? {id, name, hymnNumbers: hymnNumbers.map(hymnNumber), origin}
+    : refuse(origin, 'a theme must have a name and hymnNumbers');
+}
+
+/** Reads JSON into a draft, with the `fields` that were `read` and `leftOut`. */
+export function readJson(file, {encoding}, report) {
+  const root = readJsonFile(file, encoding);
+  const [about, themes] = ['about', 'themes'].map(key =>
+    root.items.find(({name, text}) => name === key && !text),
   );
-  if (errors.length > 0) {
-    // Any later errors are mostly echoes of the first.
-    const [{error, offset}] = errors;
-    const reason = printParseErrorCode(error).replace(/\B[A-Z]/g, ' $&');
-    const cause = `this is not valid JSON: ${reason.toLowerCase()}`;
-    refuse(originFinder(file, text)(offset), cause);
+  const songs = songsIn(root);
+  checkLimit('hymns', songs.length, {file});
+  if (areNumberedById(songs)) {
+    songs.forEach(song => (itemFor(song, 'id').field = 'number'));
   }
-  return tree;
-}
+  const hasNumbers = theme => valueOf(theme)?.hymnNumbers;
+  const listed = themes?.items.some(hasNumbers) ? themes.items : [];
+  const draft = {
+    origin: (about ?? root).origin,
+    about: about && valueOf(Object.assign(about, {readAs: 'about'})),
+    hymns: songs.map(song => readJsonSong(song, report)),
+    themes: listed.flatMap(theme => report.attempt(() => themeOf(theme), [])),
+  };
 
-// Only the last of two equal keys is kept, which would lose hymns.
-function checkKeys(tree, originOf) {
-  const seen = new Set();
-  for (const [key] of tree.children.map(property => property.children)) {
-    if (seen.has(key.value)) {
-      refuse(originOf(key), `"${key.value}" is given twice`);
-    }
-    seen.add(key.value);
-  }
-}
-
-function knownFields({origin, value}, fields, report) {
-  const known = Object.entries(value).filter(([name]) => {
-    if (!fields.has(name)) {
-      report.warn(origin, `the unknown field "${name}" is left out`);
-    }
-    return fields.has(name);
-  });
-  return Object.fromEntries(known);
-}
-
-// Another program's JSON would fail in the same ways at every hymn.
-function refuseForeign(origin, values, known) {
-  const found = [...new Set(values.flatMap(Object.keys))];
-  if (found.some(name => !known.has(name))) {
-    const names = found.slice(0, MOST_NAMED).map(name => `"${name}"`);
+  const [read, leftOut] = [new Set(), new Set()];
+  fieldsIn(root).forEach(([path, field]) =>
+    field ? read.add(`${path} as ${field}`) : leftOut.add(path),
+  );
+  if (draft.hymns.every(hymn => hymn.stanzas.length === 0)) {
     refuse(
-      origin,
-      `this JSON has the fields ${names.join(', ')}; the importer wants a list of hymns, bare or under "hymns", each with "number", "title" and "stanzas" (a list of texts), and perhaps "chorus"`,
+      root.origin,
+      `no field holds a song's lyrics (found: ${listOf([...leftOut])}); the importer wants a list of songs, each with a field such as "letra" or "lyrics"`,
     );
   }
-}
-
-const isOurs = ({number, title, stanzas}) =>
-  isString(title) &&
-  isListOf(stanzas, isString) &&
-  (number !== undefined || numberedTitle(title));
-
-function draftOf({origin, value}, report) {
-  const hymn = {
-    ...knownFields({origin, value}, HYMN_FIELDS, report),
-    // A record states its number: a missing one is a mistake, not a request.
-    number: unquoted(value.number) ?? null,
-    origin,
-  };
-  const {number, stanzas, chorus, firstLine, firstLineFolded} = hymn;
-  const credits = hymn.credits ?? {};
-  const isSound =
-    isListOf(stanzas, isText) && isString(chorus ?? '') && isObject(credits);
-  // The importer's own output has been read once, and must not change.
-  if (!isSound || (firstLine && isString(firstLineFolded))) {
-    return hymn;
-  }
-  const verses = stanzas.map(text => ({name: 'v', origin, text}));
-  const body = readVerses(
-    [...verses, {name: 'c', origin, text: chorus ?? ''}],
-    report,
-  );
-  return {
-    ...hymn,
-    ...body,
-    credits: {...body.credits, ...credits},
-    songbooks: number === null ? [] : [{number}],
-  };
-}
-
-/** Reads `{about, hymns, themes}`, or a bare list of Hymn records, as a draft. */
-export function readJson(file, {encoding}, report) {
-  const text = readText(file, encoding);
-  const tree = parseWithOffsets(file, text);
-  const isBareList = tree.type === 'array';
-  // The tree's own values have no prototype, so a message could not name one.
-  const json = jsonParser().parse(text);
-  const book = isBareList ? {hymns: json} : json;
-  const nodeOf = key => jsonParser().findNodeAtLocation(tree, [key]);
-  const originOf = node => originFinder(file, text)(node?.offset ?? 0);
-  if (tree.type === 'object') {
-    checkKeys(tree, originOf);
-    if (!nodeOf('hymns')) {
-      refuseForeign(originOf(tree), [json], BOOK_FIELDS);
-    }
-    knownFields({origin: originOf(tree), value: json}, BOOK_FIELDS, report);
-  }
-
-  const objectsIn = (key, node) => {
-    if (!node) {
-      return [];
-    }
-    if (node.type !== 'array') {
-      report.problem(originOf(node), `${key} must be a list`);
-      return [];
-    }
-    checkLimit('hymns', node.children.length, {file});
-    const originAt = originFinder(file, text);
-    return node.children.flatMap((child, index) => {
-      const item = {origin: originAt(child.offset), value: book[key][index]};
-      if (!isObject(item.value)) {
-        report.problem(item.origin, `each of the ${key} must be an object`);
-        return [];
-      }
-      checkKeys(child, originOf);
-      return [item];
-    });
-  };
-
-  const about = book?.about ?? {};
-  const origin = originOf(nodeOf('about'));
-  if (!isObject(about)) {
-    report.problem(origin, 'about must be an object');
-  }
-  const items = objectsIn('hymns', isBareList ? tree : nodeOf('hymns'));
-  const values = items.map(item => item.value);
-  if (!values.some(isOurs)) {
-    refuseForeign(items[0]?.origin, values, HYMN_FIELDS);
-  }
-  return {
-    origin,
-    about: isObject(about) ? about : {},
-    hymns: items.map(item => draftOf(item, report)),
-    themes: objectsIn('themes', nodeOf('themes')).map(item => ({
-      ...item.value,
-      hymnNumbers: item.value.hymnNumbers?.map?.(unquoted),
-      origin: item.origin,
-    })),
-  };
+  return {...draft, fields: {read: [...read], leftOut: [...leftOut]}};
 }

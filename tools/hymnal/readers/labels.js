@@ -30,9 +30,6 @@ const LABEL = new RegExp(
   ].join(''),
 );
 
-// Spares most lines the folding.
-const HAS_NAME = new RegExp(`${Object.values(NAMES).join('|')}|^pre`, 'i');
-
 // "Coro: words", "(Coro) words", "Coro.- words", "CORO Words" or "Coro (lento)".
 const WITH_WORDS = [
   /^([^:]*):(.*)$/,
@@ -82,12 +79,23 @@ function readLabel(head, rest) {
  * words. Any other line gives undefined.
  */
 export function labelOf(text) {
-  if (!HAS_NAME.test(text)) {
-    return undefined;
-  }
   const splits = WITH_WORDS.map(form => form.exec(text)).filter(Boolean);
   return [
     !text.includes(':') && readLabel(text, ''),
     ...splits.map(([, head, rest]) => readLabel(head, rest.trim())),
   ].find(Boolean);
+}
+
+const LETTERS = {v: 'Estrofa', c: 'Coro', b: 'Puente', p: 'Precoro'};
+
+/** A part's short name, such as "v1" or "[C]", as a label. Other text stays. */
+export const spelledOut = name =>
+  name.replace(/(?<=^\[?)[vcbp](?=\d*\]?$)/i, letter => LETTERS[fold(letter)]);
+
+/** The kind of part that a name such as "2", "v2" or "Coro" gives, if any. */
+export function kindNamed(name) {
+  const {kind, rest} = labelOf(spelledOut(name)) ?? {};
+  return /^0?[1-9]\d*\W?$/.test(name) || romanNumber(name)
+    ? 'stanza'
+    : !rest && kind;
 }

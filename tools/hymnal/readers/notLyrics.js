@@ -2,7 +2,7 @@
 import {chordLines, hasInlineChord, withoutInlineChords} from './chords.js';
 import {creditsIn} from './credits.js';
 import {isDirection} from './directions.js';
-import {labelOf} from './labels.js';
+import {labelOf, spelledOut} from './labels.js';
 
 const COPYRIGHT = /^(©|copyright |\(c\) \d{4})/i;
 const SCRIPTURE = /^\(?([123] ?|I+ )?\p{L}+\.? \d+:\d[\d,;:\-– ]*\)?\.?$/u;
@@ -27,19 +27,6 @@ export const leftOutAs = text =>
 const isHeadnote = text =>
   /^(\d+|I)\W*$/.test(text) || leftOutAs(text) || creditsIn(text).length > 0;
 
-const LIKE_CREDIT =
-  /^(letra|m[uú]sica|tonada|autora?|trad|arr)( ?:$|\.? (de )?(?=\S))/i;
-
-function checkForCredit({text, origin}, report) {
-  const [label] = LIKE_CREDIT.exec(text) ?? [];
-  if (label && /^(\p{Lu}|$)/u.test(text.slice(label.length))) {
-    report.warn(
-      origin,
-      `"${text}" is kept as lyrics; write a credit like "Música: Nombre"`,
-    );
-  }
-}
-
 /**
  * Whether a comment is read as one of the hymn's lines. Converters take the "//"
  * that opens a repeat for the start of a comment, so one that closes it is sung.
@@ -48,6 +35,12 @@ export const isHymnLine = comment =>
   /(?<!:)\/\//.test(comment) ||
   isDirection(comment) ||
   Boolean(labelOf(comment) ?? creditsIn(comment)[0]);
+
+// "[C]" is a chord, except in a hymn that also has "[V1]".
+const withLabelsSpelledOut = lines =>
+  lines.some(({text}) => /^\[v\d*\]$/i.test(text))
+    ? lines.map(line => ({...line, text: line.text && spelledOut(line.text)}))
+    : lines;
 
 // "[Sol]" may be an echo, so it is a chord only in a hymn that has a sure one.
 function withoutChordsAmongWords(lines, report) {
@@ -65,7 +58,7 @@ function withoutChordsAmongWords(lines, report) {
 
 /** A hymn's lines as those that are `sung`, `creditPairs` and a `copyright`. */
 export function sortOutLyrics(typed, report) {
-  const lines = withoutChordsAmongWords(typed, report);
+  const lines = withoutChordsAmongWords(withLabelsSpelledOut(typed), report);
   const sung = [];
   const creditPairs = [];
   const notices = [];
@@ -86,7 +79,6 @@ export function sortOutLyrics(typed, report) {
         `"${text}" is left out as ${what ?? 'a key or chords'}`,
       );
     } else {
-      checkForCredit(line, report);
       sung.push(line);
     }
   }

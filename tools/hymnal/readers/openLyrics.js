@@ -1,16 +1,10 @@
 import {cleanLine} from '../cleanText.js';
 import {checkLimit} from '../limits.js';
+import {rolesOf} from './credits.js';
 import {isHymnLine} from './notLyrics.js';
-import {hymnNumber} from './numberedTitle.js';
 import {songOf} from './songFields.js';
 import {readVerses} from './verses.js';
 import {elementsAt, nameOf, readXml} from './xml.js';
-
-const ROLES = new Map([
-  ['music', 'composer'],
-  ['arrangement', 'composer'],
-  ['translation', 'translator'],
-]);
 
 const textOf = element => cleanLine(element.text);
 
@@ -123,20 +117,15 @@ export function readOpenLyrics(file, {encoding}, report) {
     {field: 'title', value: preferred(property('titles', 'title'))[0]},
     {field: 'copyright', value: property('copyright').map(textOf).join(' ')},
     ...property('authors', 'author').map(author => ({
-      field: ROLES.get(author.attributes.type) ?? 'lyricist',
+      field: rolesOf(author.attributes.type ?? '')?.[0] ?? 'lyricist',
       value: textOf(author),
     })),
+    ...property('songbooks', 'songbook').map(({attributes}) => ({
+      field: 'number',
+      value: attributes.entry?.trim(),
+      songbook: attributes.name,
+    })),
   ];
-  return [
-    {
-      ...songOf(origin, fields, body),
-      songbooks: property('songbooks', 'songbook')
-        .filter(({attributes}) => attributes.entry?.trim())
-        .map(({attributes: {name, entry}}) => ({
-          name,
-          number: hymnNumber(entry.trim()),
-        })),
-      tags: [...preferred(property('themes', 'theme')), ...body.tags],
-    },
-  ];
+  const tags = [...preferred(property('themes', 'theme')), ...body.tags];
+  return [songOf(origin, fields, {...body, tags})];
 }

@@ -1,9 +1,12 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
-import {isHidden, listFolder, nameInWords, statOf} from '../files.js';
-import {groupBy} from '../groupBy.js';
+import {uniqBy} from 'es-toolkit/array';
+import {sumBy} from 'es-toolkit/math';
+
+import {isShown, listFolder, nameInWords, statOf} from '../files.js';
 import {checkLimit, withinDepth} from '../limits.js';
-import {formatRefusal} from '../otherFormats.js';
+import {checkFormat} from '../otherFormats.js';
 import {refuse} from '../report.js';
 import {readChordPro} from './chordPro.js';
 import {readOpenLyrics} from './openLyrics.js';
@@ -23,30 +26,26 @@ const ABOUT_THE_BOOK =
 
 const NO_SONG = 'there is no text, Markdown, OpenLyrics or ChordPro song here';
 
-// A hidden "._song.xml" is what macOS leaves beside a file, and holds no song.
-const isShown = file => !isHidden({name: path.basename(file)});
-
 export const isSongFile = file =>
-  (OPEN_LYRICS.test(file) || CHORD_PRO.test(file)) && isShown(file);
+  OPEN_LYRICS.test(file) || CHORD_PRO.test(file);
 
 const isTextSong = file =>
-  TEXT.test(file) && isShown(file) && !ABOUT_THE_BOOK.test(path.basename(file));
+  TEXT.test(file) && !ABOUT_THE_BOOK.test(path.basename(file));
+
+const sizeOf = file => fs.statSync(file, {throwIfNoEntry: false})?.size ?? 0;
 
 const filesIn = folder =>
   listFolder(folder).flatMap(entry => {
     const file = path.join(folder, entry.name);
     if (entry.isDirectory()) {
-      return isHidden(entry) ? [] : filesIn(file);
+      return isShown(entry) ? filesIn(file) : [];
     }
     return file;
   });
 
 // A file's songs, or null if it is XML of another kind.
 function songsIn(file, options, report) {
-  const refusal = formatRefusal(file);
-  if (refusal) {
-    refuse({file}, refusal);
-  }
+  checkFormat(file);
   const [, read] = READERS.find(([name]) => name.test(file));
   const songs = withinDepth(file, () => read(file, options, report));
   return songs?.length === 1
@@ -54,44 +53,39 @@ function songsIn(file, options, report) {
     : songs;
 }
 
-// A Map from each of `files` that is meant as songs to those songs.
-function readAll(files, origin, options, report) {
-  checkLimit('hymns', files.length, origin);
-  const bytes = files.reduce((sum, file) => sum + statOf(file).size, 0);
-  checkLimit('bytes', bytes, origin);
-  const byFile = new Map();
-  let count = 0;
-  for (const file of files) {
-    const songs = report.attempt(() => songsIn(file, options, report), []);
-    if (songs) {
-      byFile.set(file, songs);
-      checkLimit('hymns', (count += songs.length), origin);
-    }
-  }
-  return byFile;
-}
-
-// The format that most of a folder's files are in is what its owner meant.
-function whyNoSongs(files) {
-  const refusals = files.map(formatRefusal).filter(Boolean);
-  const groups = [...groupBy(refusals, refusal => refusal).values()];
-  return groups.sort((a, b) => b.length - a.length)[0]?.[0] ?? NO_SONG;
-}
-
 /** Reads a song file, or those at any depth in a folder, into a draft. */
 export function readSongFiles(source, options, report) {
   const origin = {file: source};
   const files = statOf(source).isDirectory() ? filesIn(source) : [source];
-  const read = test => readAll(files.filter(test), origin, options, report);
-  // Beside OpenLyrics or ChordPro, a text file is a note about the songs.
-  const formatted = read(isSongFile);
-  const byFile = formatted.size > 0 ? formatted : read(isTextSong);
-  if (byFile.size === 0) {
-    report.problem(origin, whyNoSongs(files));
+  const hymns = [];
+  const skipped = new Set(files);
+  function readAll(chosen) {
+    checkLimit('hymns', chosen.length, origin);
+    checkLimit('bytes', sumBy(chosen, sizeOf), origin);
+    for (const file of chosen) {
+      const songs = report.attempt(() => songsIn(file, options, report), []);
+      if (songs) {
+        skipped.delete(file);
+        checkLimit('hymns', hymns.push(...songs), origin);
+      }
+    }
   }
-  return {
-    origin,
-    hymns: [...byFile.values()].flat(),
-    skipped: files.filter(file => !byFile.has(file)),
-  };
+
+  const shown = files.filter(name => isShown({name}));
+  readAll(shown.filter(isSongFile));
+  // Beside OpenLyrics or ChordPro, text files are notes, unless they are the most.
+  const texts = shown.filter(isTextSong);
+  if (uniqBy(texts, nameInWords).length > hymns.length) {
+    readAll(texts);
+  }
+  if (skipped.size === files.length) {
+    checkFormat(source, files);
+    refuse(origin, NO_SONG);
+  }
+  for (const file of texts.filter(each => skipped.has(each))) {
+    if (/^\d/.test(path.basename(file))) {
+      report.warn({file}, 'skipped, as text beside OpenLyrics or ChordPro');
+    }
+  }
+  return {origin, hymns, skipped: [...skipped]};
 }

@@ -1,11 +1,11 @@
 import {fold} from '../../../logic/fold.js';
-import {nameInWords} from '../files.js';
 import {createReport} from '../report.js';
 import {chordsIn} from './chords.js';
-import {creditsIn} from './credits.js';
+import {isDirection} from './directions.js';
 import {findHeadings} from './headings.js';
-import {labelOf, romanNumber} from './labels.js';
+import {romanNumber} from './labels.js';
 import {readMarkdown} from './markdown.js';
+import {isHymnLine} from './notLyrics.js';
 import {isSpacing, isUpperCase, numberedLines} from './numberedLines.js';
 import {readPlainText, readTypedBody} from './plainText.js';
 import {fieldNamed, songOf, titleIn} from './songFields.js';
@@ -33,7 +33,7 @@ function headingOf(lines, statedTitle) {
   const [{text = ''} = {}, below = {text: ''}] = lines.slice(index);
   const standsOut = isUpperCase(text) && !isUpperCase(below.text);
   const [numbered] = numberedLines(lines);
-  if (numbered?.index === index) {
+  if (numbered?.index === index && !numbered.isLabel) {
     const {number, title, isMarked, standsAlone} = numbered;
     const isSetApart =
       title && (standsAlone || numbered.hasTitleBelow || standsOut);
@@ -46,10 +46,10 @@ function headingOf(lines, statedTitle) {
     (numbered?.index === index + 1 && numbered.number === 1);
   const isTitle = statedTitle
     ? fold(text) === fold(statedTitle)
-    : !labelOf(text) &&
+    : !isHymnLine(text) &&
+      !isDirection(`${text}:`) &&
       !romanNumber(fold(text)) &&
-      !chordsIn(text)?.isSure &&
-      creditsIn(text).length === 0;
+      !chordsIn(text)?.isSure;
   return isSetApart && isTitle ? {title: text, titleIndex: index} : undefined;
 }
 
@@ -80,16 +80,13 @@ export function readTextSong(file, options, report) {
     mayBeTitle && heading.title && heading.number && !stated
       ? {title: lines[index].text.replace(/^#+ ?/, '')}
       : heading;
-  const name = nameInWords(file).replace(/\p{L}/u, first =>
-    first.toUpperCase(),
-  );
   return [
     songOf(
       {file, line: 1},
       [
         ...fields,
         {field: 'number', value: `${number}`},
-        {field: 'title', value: title || name},
+        {field: 'title', value: title},
       ],
       readTypedBody(lines.slice(titleIndex + 1), report),
     ),

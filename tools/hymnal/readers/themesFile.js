@@ -1,4 +1,3 @@
-import {isHymnNumber} from '../../../logic/shapes.js';
 import {readLines} from '../files.js';
 
 // "Navidad: 1". A name with no digit may also end in "=", "," or " - ", or stand
@@ -21,40 +20,28 @@ const itemsOf = list =>
     .filter(Boolean);
 
 // Ranges are cut from the book's own numbers, so a mistyped end costs nothing.
-function rangeReader(hymns, report) {
-  const numbers = hymns
-    .map(hymn => hymn.number)
-    .filter(isHymnNumber)
-    .sort((a, b) => a - b);
-  const positions = new Map(numbers.map((number, index) => [number, index]));
-
-  return (item, name, origin) => {
-    const [, first, last = first] = RANGE.exec(item) ?? [];
-    const [from, to] = [Number(first), Number(last)];
-    const causes =
-      from <= to
-        ? [...new Set([from, to])]
-            .filter(end => !positions.has(end))
-            .map(end => `there is no hymn ${end}`)
-        : [`"${item}" is not a whole number or a rising range`];
-    if (causes.length > 0) {
-      causes.forEach(cause =>
-        report.problem(origin, `theme ${name}: ${cause}`),
-      );
-      return [];
-    }
-    const found = numbers.slice(positions.get(from), positions.get(to) + 1);
-    if (found.length <= to - from) {
-      report.warn(origin, `theme ${name}: the book has gaps within ${item}`);
-    }
-    return found;
-  };
+function numbersIn(item, {name, origin}, numbers, report) {
+  const [, first, last = first] = RANGE.exec(item) ?? [];
+  const [from, to] = [Number(first), Number(last)];
+  if (from === to) {
+    return from;
+  }
+  if (!(from < to)) {
+    const cause = `"${item}" is not a whole number or a rising range`;
+    report.problem(origin, `theme ${name}: ${cause}`);
+    return [];
+  }
+  const between = numbers.filter(number => number > from && number < to);
+  if (between.length < to - from - 1) {
+    report.warn(origin, `theme ${name}: the book has gaps within ${item}`);
+  }
+  return [from, ...between.sort((a, b) => a - b), to];
 }
 
-/** Reads lines such as "Navidad: 101-120, 305" as themes of a draft's hymns. */
+/** Reads lines such as "Navidad: 101-120, 305", each as a draft theme. */
 export function readThemesFile(file, {encoding, hymns}, report) {
-  const readRange = rangeReader(hymns, report);
-  const entries = [];
+  const numbers = hymns.map(hymn => hymn.number);
+  const themes = [];
   const lines = readLines(file, encoding).flatMap(({text: typed, origin}) =>
     typed
       .replace(/(^| )#(?!\d).*/, '')
@@ -65,25 +52,23 @@ export function readThemesFile(file, {encoding, hymns}, report) {
   for (const {text, origin} of lines) {
     const [, name, list] =
       NAMED.map(form => form.exec(text)).find(Boolean) ?? [];
-    if (/^#?\d[^:]*$/.test(text) && entries.length > 0) {
-      entries.at(-1).lists.push({origin, list: text});
+    if (/^#?\d[^:]*$/.test(text) && themes.length > 0) {
+      themes.push({origin, name: themes.at(-1).name, items: itemsOf(text)});
     } else if (name) {
-      entries.push({origin, name: name.trim(), lists: [{origin, list}]});
+      themes.push({origin, name: name.trim(), items: itemsOf(list)});
     } else if (text) {
       report.problem(origin, 'write a theme like "Navidad: 101-120, 305"');
     }
   }
 
-  if (entries.length === 0) {
+  if (themes.length === 0) {
     report.problem({file}, 'this file names no theme');
   }
-  return entries.map(({origin, name, lists}) => {
-    if (lists.every(({list}) => itemsOf(list).length === 0)) {
-      report.problem(origin, `theme ${name} names no hymns`);
+  return themes.map(({items, ...theme}, index) => {
+    if (items.length === 0 && themes[index + 1]?.name !== theme.name) {
+      report.problem(theme.origin, `theme ${theme.name} names no hymns`);
     }
-    const hymnNumbers = lists.flatMap(line =>
-      itemsOf(line.list).flatMap(item => readRange(item, name, line.origin)),
-    );
-    return {origin, name, hymnNumbers};
+    const read = item => numbersIn(item, theme, numbers, report);
+    return {...theme, hymnNumbers: items.flatMap(read)};
   });
 }

@@ -1,11 +1,10 @@
 // OpenLyrics names verses "v1", "c" and so on, and the pieces of one "v1a", "v1b".
-import {cleanLine} from '../cleanText.js';
+import {linesAt} from '../files.js';
 import {groupBy} from '../groupBy.js';
 import {checkLimit} from '../limits.js';
 import {withDirection} from './blocks.js';
 import {readHymnBody} from './hymnBody.js';
-
-const CHORUS = /^(c|coro|chorus|estribillo|refrain) ?\d*$/;
+import {kindNamed, labelOf} from './labels.js';
 
 // Programs disagree on whether a lone chorus is "c" or "c1".
 const wholeOf = name =>
@@ -56,17 +55,16 @@ function withPiecesJoined(blocks) {
   return joined;
 }
 
-function linesOf(verse) {
-  const {name, origin} = verse;
-  checkLimit('blockLength', verse.text.length, origin);
-  const texts = verse.text.split('\n').map(cleanLine).filter(Boolean);
-  const opens = CHORUS.test(wholeOf(name)) && {kind: 'chorus'};
-  texts.forEach(text => checkLimit('lineLength', text.length, origin));
-  return [
-    ...(opens ? [{opens, origin, verse}] : []),
-    ...texts.map(text => ({text, origin, verse})),
-    {closes: true},
-  ];
+const isChorus = ({name}) => kindNamed(wholeOf(name)) === 'chorus';
+
+function linesOf(verse, index, verses) {
+  const {text, origin} = verse;
+  checkLimit('blockLength', text.length, origin);
+  const opening = isChorus(verse) ? [{opens: {kind: 'chorus'}, origin}] : [];
+  const lines = linesAt(origin, text).filter(line => line.text);
+  // A verse that is only "CORO:" heads the next, unless the chorus has a verse.
+  const closes = !labelOf(text.trim()) || verses.some(isChorus);
+  return [...opening, ...lines, {closes}].map(line => ({...line, verse}));
 }
 
 /**

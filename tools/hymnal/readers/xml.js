@@ -7,22 +7,17 @@ import {refuse} from '../report.js';
  * entity that would name a file or an address is a mistake like any other.
  */
 export function readXml(file, encoding) {
-  const text = readText(file, encoding);
   // Editors let blank lines in above the declaration, where XML allows none.
-  const body = text.trimStart();
-  const above = text.slice(0, text.length - body.length).split('\n').length - 1;
-  const originOf = ({start}) => ({
-    file,
-    line: above + originFinder(file, body)(start).line,
-  });
+  const text = readText(file, encoding).replace(/^(\s+)(<\?xml.*?>)/, '$2$1');
+  const originOf = ({start}) => originFinder(file, text)(start);
   try {
-    return {root: xml().parseXml(body, {includeOffsets: true}).root, originOf};
+    return {root: xml().parseXml(text, {includeOffsets: true}).root, originOf};
   } catch (error) {
     if (!error.line) {
       throw error;
     }
     const [cause] = error.message.split(/ \(line \d+/);
-    refuse({file, line: above + error.line}, `this is not valid XML: ${cause}`);
+    refuse({file, line: error.line}, `this is not valid XML: ${cause}`);
   }
 }
 
