@@ -100,7 +100,7 @@ test.describe('counting taps', () => {
     ).toBe(2);
     await expect
       .poll(() => page.evaluate(() => window.shared?.match(/^\w+/gm)))
-      .toEqual(['Domingo', ...SUNDAY.map(String)]);
+      .toEqual(['Domingo', ...SUNDAY.map(String), 'http']);
   });
 });
 
@@ -145,3 +145,54 @@ for (const [width, height] of [
     expect(await app.byId('pad.key.1').boundingBox()).toEqual(before);
   });
 }
+
+test('two thumbs that overlap both count, however slowly they lift', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.tap('pad.open');
+  const session = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const thumbOn = async (digit, id) => {
+    const {x, y} = await app.byId(`pad.key.${digit}`).boundingBox();
+    return {x: x + 20, y: y + 20, id};
+  };
+  const [four, five] = [await thumbOn(4, 0), await thumbOn(5, 1)];
+  await send('touchStart', four);
+  await send('touchStart', four, five);
+  await page.waitForTimeout(350);
+  await send('touchEnd', five);
+  await send('touchEnd');
+  await app.byId('pad.key.0').tap();
+  await expect(app.byId('pad.dialled')).toHaveText(/^450\D/);
+});
+
+test('Forward retraces Back, to the hymn with its list and the collection beneath', async ({
+  app,
+  page,
+}) => {
+  const go = async steps => {
+    await app.settle();
+    await page.evaluate(count => history.go(count), steps);
+  };
+  await app.launch(SAVED);
+  await app.tap(...TO_SUNDAY, 'collection.row.7');
+  await app.scrollToStanza(3);
+  for (const steps of [-1, -1, 1, 1]) {
+    await go(steps);
+  }
+  await expect(app.byId('hymn.position')).toHaveText('2 de 6');
+  await app.expectAtTop(3);
+
+  await dial(app, 2);
+  await go(-4);
+  await expect(app.byId('home.daily')).toBeVisible();
+  await go(4);
+  await app.expectHymn(2);
+  await go(-1);
+  await expect(app.byId('hymn.position')).toHaveText('2 de 6');
+  await go(-1);
+  await expect(app.byId('collection.header')).toHaveText('Domingo');
+});

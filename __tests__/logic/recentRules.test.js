@@ -3,12 +3,9 @@ import fc from 'fast-check';
 import {entryOf, heldPlace, withOpen, withPlace} from '../../logic/history.js';
 import {partOfPlace, placeOfPart, sungOrder} from '../../logic/hymnLayout.js';
 import {withDialled} from '../../logic/hymnStack.js';
-import {
-  hyphenateLongWords,
-  linesToHold,
-  SOFT_HYPHEN,
-} from '../../logic/hyphenate.js';
+import {hyphenateLongWords, SOFT_HYPHEN} from '../../logic/hyphenate.js';
 import {peekingCardWidth} from '../../logic/stripLayout.js';
+import {titleLines} from '../../logic/titleLines.js';
 
 describe('a saved place', () => {
   const left = new Date('2027-01-10T16:00:00Z');
@@ -121,6 +118,6 @@ test.each([
   ['la barca sobre el mar', 2],
   ['LA BARCA SOBRE EL MAR', 3],
   ['incomprensible', Infinity],
-])('in lines of twelve letters, "%s" takes %d', (title, lines) => {
-  expect(linesToHold(title, 12)).toBe(lines);
+])('in lines of six ems, "%s" takes %d', (title, lines) => {
+  expect(titleLines(title, 6)).toBe(lines);
 });

@@ -14,12 +14,14 @@ const labelOf = ({kind, index}) =>
 
 /**
  * A hymn in a list, by its `number` and an `excerpt` from excerptOf. `handle`
- * sits at its end, outside the part that opens it.
+ * sits at its end, outside the part that opens it. If it `isBrief` its title grows
+ * less, so that a service's hymns can be seen together.
  */
 export function HymnRow({
   number,
   excerpt,
   handle,
+  isBrief,
   isChecked,
   textSize,
   ...props
@@ -28,10 +30,16 @@ export function HymnRow({
   const {title, line, part} = excerpt;
   return (
     <View style={styles.row}>
-      <Tappable style={styles.opener} {...props}>
+      <Tappable
+        style={[styles.opener, handle && styles.besideHandle]}
+        {...props}>
         <Text style={[styles.number, NUMBER_SIZE[textSize]]}>{number}</Text>
         <View style={styles.words}>
-          <Text style={[styles.title, TITLE_SIZE[textSize]]}>
+          <Text
+            style={[
+              styles.title,
+              (isBrief ? BRIEF_SIZE : TITLE_SIZE)[textSize],
+            ]}>
             <Marked spans={title} />
           </Text>
           {line && (
@@ -61,13 +69,14 @@ const NUMBER_SIZE = forEachTextSize(points => {
   return {fontSize, minWidth: Math.round(fontSize * 1.85)};
 });
 
-const sizeByLyrics = share =>
+const sizeByLyrics = pointsFor =>
   forEachTextSize(points => ({
-    fontSize: Math.round(points * share),
-    lineHeight: Math.round(points * share * 1.37),
+    fontSize: Math.round(pointsFor(points)),
+    lineHeight: Math.round(pointsFor(points) * 1.37),
   }));
-const TITLE_SIZE = sizeByLyrics(1);
-const LINE_SIZE = sizeByLyrics(0.85);
+const TITLE_SIZE = sizeByLyrics(points => points);
+const BRIEF_SIZE = sizeByLyrics(points => points / 2 + 9);
+const LINE_SIZE = sizeByLyrics(points => points * 0.85);
 
 const useStyles = themed(palette =>
   StyleSheet.create({
@@ -85,6 +94,7 @@ const useStyles = themed(palette =>
       minHeight: 60,
       padding: SPACE.m,
     },
+    besideHandle: {paddingRight: 0},
     number: {
       color: palette.accent,
       fontVariant: ['tabular-nums'],

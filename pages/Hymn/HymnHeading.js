@@ -3,22 +3,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {selectTextSize} from '../../data/store/settings';
-import {linesToHold} from '../../logic/hyphenate';
+import {titleLines} from '../../logic/titleLines';
 import {SPACE, TITLE_BAR_BUTTON} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
-import {
-  BAR_TEXT_GROWTH,
-  forEachTextSize,
-  lettersToFill,
-  serifTitle,
-} from '../../styles/type';
+import {BAR_TEXT_GROWTH, forEachTextSize, serifTitle} from '../../styles/type';
 
 // Two lines of the largest are no taller than the bar's buttons.
 const BAR_TITLE = forEachTextSize(points => serifTitle(points / 3 + 12));
 const BAR_LINES = 2;
 const WHOLE_TITLE = forEachTextSize(serifTitle);
 // A number of three digits and the pad's button, which grow with the system's text.
-const BESIDE_TITLE = 140;
+const BESIDE_TITLE = 132;
 
 /** By an estimate, since measuring the bar would delay the hymn's first frame. */
 function useFitsBar(title, size) {
@@ -27,8 +22,9 @@ function useFitsBar(title, size) {
   const growth = Math.min(fontScale, BAR_TEXT_GROWTH);
   const room =
     width - left - right - TITLE_BAR_BUTTON.minWidth - BESIDE_TITLE * growth;
-  const letters = lettersToFill(room, BAR_TITLE[size].fontSize * growth);
-  return linesToHold(title, letters) <= BAR_LINES;
+  return (
+    titleLines(title, room / growth / BAR_TITLE[size].fontSize) <= BAR_LINES
+  );
 }
 
 /** A hymn's number and what fits of its title, in the title bar. */

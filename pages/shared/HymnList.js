@@ -34,6 +34,7 @@ export const OpeningRow = memo(function Row({
   return (
     <HymnRow
       excerpt={excerpt}
+      isBrief={Boolean(list)}
       number={number}
       onPress={() => (onChoose ? onChoose(number) : openHymn(number, {list}))}
       testID={`${listID}.row.${number}`}
