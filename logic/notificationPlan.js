@@ -1,12 +1,11 @@
-import moment from 'moment';
-
 const DAYS_AHEAD = 30;
 
 /** Names the local day of `date`. It is also the id of that day's notification. */
 export const dayOf = date => date.toDateString();
 
 /** The next 30 moments at which the wall clock reads `time`, one for each day. */
-export function notificationDates(now, time) {
+export async function notificationDates(now, time) {
+  const {default: moment} = await import('moment');
   const [hour, minute] = time.split(':').map(Number);
   return Array.from({length: DAYS_AHEAD + 1}, (_, days) =>
     moment(now)
