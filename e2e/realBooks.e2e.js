@@ -1,3 +1,6 @@
+import {maxBy} from 'es-toolkit';
+import fc from 'fast-check';
+
 import {sungOrder} from '../logic/hymnLayout.js';
 import {expect, test} from './support/app.js';
 import {BOOKS, hasRealBooks} from './support/books.js';
@@ -19,17 +22,25 @@ test.describe('on the real book', () => {
 
 const HYMN_COUNTS = {real: 634, chordPro: 119, openLyrics: 18};
 
+/** The longest and a seeded few. Jest draws them all, and so does FULL_SWEEP=1. */
+const someOf = hymns =>
+  new Set([
+    maxBy(hymns, hymn => JSON.stringify(sungOrder(hymn)).length),
+    ...fc.sample(fc.noBias(fc.constantFrom(...hymns)), {seed: 45, numRuns: 15}),
+  ]);
+
 for (const [book, count] of Object.entries(HYMN_COUNTS)) {
   test.describe(`the ${count} hymns of the ${book} book`, () => {
     test.use({book});
 
-    test('each open with all of their lines', async ({app, page}) => {
+    test('open with all of their lines', async ({app, page}) => {
       test.setTimeout(600000);
       const {hymns} = BOOKS[book]();
       expect(hymns).toHaveLength(count);
       await app.launch();
       await app.tap('tab.search');
-      for (const hymn of hymns) {
+      const tried = process.env.FULL_SWEEP ? hymns : [...someOf(hymns)];
+      for (const hymn of tried) {
         const lines = sungOrder(hymn).flatMap(part => part.lines);
         await app.byId('search.input').fill(String(hymn.number));
         await page.keyboard.press('Enter');
@@ -48,7 +59,9 @@ for (const [book, count] of Object.entries(HYMN_COUNTS)) {
         );
         await app.byId('nav.back').dispatchEvent('click');
       }
-      expect(await app.stored('history')).toHaveLength(Math.min(count, 50));
+      expect(await app.stored('history')).toHaveLength(
+        Math.min(tried.length, 50),
+      );
     });
   });
 }
