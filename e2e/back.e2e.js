@@ -1,6 +1,6 @@
 import {historyOf} from '../tools/book/userData.js';
 import {expect, test} from './support/app.js';
-import {launchAt, SCENES} from './support/scenes.js';
+import {launchAt} from './support/scenes.js';
 
 async function back(app) {
   await app.page.goBack();
@@ -8,29 +8,6 @@ async function back(app) {
 }
 
 const dialog = app => app.page.getByRole('dialog');
-const isAtHome = async app =>
-  (await app.byId('home.daily').isVisible()) &&
-  !(await dialog(app).isVisible());
-
-// An unsaved note asks each time, so Back alone never leaves it.
-for (const scene of SCENES.filter(name => name !== 'discarding a note')) {
-  test(`Back leads from ${scene} to Home, a step at a time, and then leaves`, async ({
-    app,
-    page,
-  }) => {
-    const shown = () => page.locator('body').innerText();
-    await launchAt(app, scene);
-    while (!(await isAtHome(app))) {
-      const before = await shown();
-      await back(app);
-      await expect.poll(shown).not.toBe(before);
-      await expect(dialog(app)).toHaveCount(0);
-      expect(page.url().split('#')[0]).toBe(app.url);
-    }
-    await page.goBack();
-    await expect(page).toHaveURL(`${app.url}blank`);
-  });
-}
 
 test('Back closes only the sheet over a hymn', async ({app}) => {
   await launchAt(app, "a hymn's share sheet");

@@ -1,24 +1,35 @@
-import {DOUBLE_TAP_MS} from '../logic/secondTap.js';
-import {driverFor, expect, test} from './support/app.js';
-import {launchAt, SCENES} from './support/scenes.js';
+// Jest double-taps every control, in __tests__/pages/doubleTap.test.js. Only a
+// browser knows what the first tap leaves under the finger.
+import {uniqBy} from 'es-toolkit';
 
-// Each quick tap on these counts, so a double tap equals two slow ones.
-const REPEATABLE = /^(hymn\.fontSize|pad\.key\.\d|pad\.erase)$/;
-const SLOW_GAP_MS = DOUBLE_TAP_MS + 200;
+import {expect, test} from './support/app.js';
+import {launchAt} from './support/scenes.js';
+import {isRepeatable, kindOf, SCENES} from './support/ways.js';
 
-/** Runs in the page: the centre of each control that a finger can reach. */
-function findControls() {
-  const controls = document.querySelectorAll(
-    'button, a, [role=tab], [role=switch], [role=radio], [role=checkbox], [role=link]',
-  );
-  return [...controls].flatMap(control => {
-    const {left, top, width, height} = control.getBoundingClientRect();
-    const [x, y] = [left + width / 2, top + height / 2];
-    const name = control.dataset.testid ?? control.textContent;
-    return control.contains(document.elementFromPoint(x, y))
-      ? {name, x, y}
-      : [];
-  });
+/**
+ * Runs in the page: the centre of each control that a finger can reach, among
+ * those that are new since the last call, or else those with the `wanted` name.
+ */
+function findControls(wanted) {
+  const nameOf = control => control.dataset.testid ?? control.textContent;
+  const earlier = window.controls ?? [];
+  window.controls = [
+    ...document.querySelectorAll(
+      'button:enabled, a, [role=tab], [role=switch], [role=checkbox], [role=link]',
+    ),
+  ];
+  return window.controls
+    .filter(control =>
+      wanted ? nameOf(control) === wanted : !earlier.includes(control),
+    )
+    .flatMap(control => {
+      control.scrollIntoView({block: 'nearest'});
+      const {left, top, width, height} = control.getBoundingClientRect();
+      const [x, y] = [left + width / 2, top + height / 2];
+      return control.contains(document.elementFromPoint(x, y))
+        ? {name: nameOf(control), x, y}
+        : [];
+    });
 }
 
 /** Runs in the page and its frames: notes what would leave the app. */
@@ -36,7 +47,7 @@ function recordExits() {
   };
 }
 
-/** Runs in the page: what is shown, stored and sent, without dates and new ids. */
+/** Runs in the page: what is shown, stored and sent. */
 function outcome() {
   // How many rows a list has drawn below the screen depends on timing.
   const shown = [...document.querySelectorAll('[data-testid], [dir]')]
@@ -50,62 +61,55 @@ function outcome() {
         dir === 'auto' && textContent,
       ].join(),
     );
-  const stored = Object.entries(localStorage)
-    .sort()
-    .join('\n')
-    .replace(/\d{4}-\d\d-\d\dT[\d:.]+Z|[\da-f-]{36}/g, '…');
-  return {shown, stored, exits: window.exits};
-}
-
-/** Taps at each of `times`. Each touch carries its time, so a slow machine changes nothing. */
-async function tapAt(page, {x, y}, times) {
-  const session = await page.context().newCDPSession(page);
-  await page.waitForTimeout(DOUBLE_TAP_MS);
-  const start = Date.now();
-  for (const time of times) {
-    await page.waitForTimeout(start + time - Date.now());
-    const send = (type, touchPoints) =>
-      session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints,
-        timestamp: (start + time) / 1000,
-      });
-    await send('touchStart', [{x, y}]);
-    await send('touchEnd', []);
-  }
+  return {shown, stored: {...localStorage}, exits: window.exits};
 }
 
 for (const scene of SCENES) {
-  test(`a double tap on any control of ${scene} does what one tap does`, async ({
+  test(`the second half of a double tap does nothing on ${scene}`, async ({
     app,
-    browser,
+    page,
   }) => {
-    test.setTimeout(600000);
-    async function afterTaps(control, times) {
-      const page = await browser.newPage();
-      await page.addInitScript(recordExits);
-      const fresh = await driverFor(page, app.url);
-      await launchAt(fresh, scene);
-      await tapAt(page, control, times);
-      await fresh.settle();
-      return page;
+    test.slow();
+    const session = await page.context().newCDPSession(page);
+    // Each touch carries its time, so the second can wait for the first to take effect.
+    async function tapAt({x, y}, time) {
+      const send = (type, touchPoints) =>
+        session.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints,
+          timestamp: time / 1000,
+        });
+      await send('touchStart', [{x, y}]);
+      await send('touchEnd', []);
     }
 
-    await launchAt(app, scene);
-    const controls = await app.page.evaluate(findControls);
+    await page.addInitScript(recordExits);
+    await launchAt(app, scene, {
+      onTheWay: () => page.evaluate(findControls),
+    });
+    const controls = await page.evaluate(findControls);
     expect(controls).not.toEqual([]);
-    for (const control of controls) {
-      const meant = REPEATABLE.test(control.name) ? [0, SLOW_GAP_MS] : [0];
-      const pages = await Promise.all(
-        [meant, [0, 100], [0, 400]].map(times => afterTaps(control, times)),
-      );
-      await expect(async () => {
-        const [wanted, ...doubled] = await Promise.all(
-          pages.map(page => page.evaluate(outcome)),
-        );
-        expect(doubled, control.name).toEqual([wanted, wanted]);
-      }).toPass({timeout: 10000});
-      await Promise.all(pages.map(page => page.close()));
+    const names = controls
+      .map(({name}) => name)
+      // A tune opens nothing, and its bar changes by itself.
+      .filter(name => !isRepeatable(name) && name !== 'hymn.listen');
+
+    for (const [turn, name] of uniqBy(names, kindOf).entries()) {
+      if (turn > 0) {
+        await page.goto(`${app.url}blank`);
+        await page.evaluate(() => localStorage.clear());
+        await launchAt(app, scene);
+      }
+      const [spot] = await page.evaluate(findControls, name);
+      await app.waitToTap(spot);
+      const start = Date.now();
+      await tapAt(spot, start);
+      await app.settle();
+      const afterOne = await page.evaluate(outcome);
+      await tapAt(spot, start + 100);
+      await tapAt(spot, start + 400);
+      await app.settle();
+      expect(await page.evaluate(outcome), name).toEqual(afterOne);
     }
   });
 }
@@ -123,7 +127,7 @@ test('a slow finger presses any control, once', async ({app}) => {
   await launchAt(app, 'a hymn');
   await app.finger.press(app.byId('hymn.fontSize'), 900);
   await app.settle();
-  await expect(app.byId('hymn.fontSize')).toContainText('Letra L');
+  await expect(app.byId('hymn.fontSize')).toContainText('Tamaño L');
 });
 
 test('a double tap leaves the focus in the field that it opened', async ({

@@ -16,10 +16,7 @@ const untilUnchanged = () =>
     }).observe(document, {childList: true, subtree: true});
   });
 
-export async function driverFor(page, url) {
-  await page.route(`${url}blank`, route =>
-    route.fulfill({contentType: 'text/html', body: ''}),
-  );
+export function driverFor(page, url) {
   // Covered screens stay in the page, so only what shows counts.
   const byId = testID => page.getByTestId(testID).filter({visible: true});
 
@@ -48,13 +45,18 @@ export async function driverFor(page, url) {
       await byId('home.daily').waitFor();
     },
     stored: key =>
-      page.evaluate(name => JSON.parse(localStorage.getItem(name))?.data, key),
+      page.evaluate(name => {
+        const folder = new URL('.', location.href).pathname;
+        const prefix = localStorage.firstFolder === folder ? '' : folder;
+        return JSON.parse(localStorage.getItem(prefix + name))?.data;
+      }, key),
 
     async tap(...testIDs) {
       for (const testID of testIDs) {
         await tapDeliberately(byId(testID));
       }
     },
+    waitToTap: tapDeliberately.waitToTap,
     async search(query) {
       await app.tap('tab.search');
       await byId('search.input').fill(query);
@@ -75,7 +77,10 @@ export async function driverFor(page, url) {
       }
       await app.tap('tab.home');
     },
-    settle: () => page.evaluate(untilUnchanged),
+    async settle() {
+      await byId('later.waiting').waitFor({state: 'hidden'});
+      await page.evaluate(untilUnchanged);
+    },
     /** Scrolls a stanza as high as it goes, and tells whether that is the top. */
     async scrollToStanza(stanza) {
       await byId(`hymn.stanza.${stanza}`).evaluate(async part => {

@@ -6,15 +6,19 @@ import {DOUBLE_TAP_MS, FINGER_WIDTH} from '../../logic/secondTap.js';
  */
 export function deliberateTapper(page) {
   let last = null;
-  return async locator => {
-    // Unlike a plain scroll into view, this tries again if the element is redrawn.
-    await locator.click({trial: true});
-    const box = await locator.boundingBox();
-    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  async function waitToTap({x, y}) {
     if (last && Math.hypot(x - last.x, y - last.y) <= FINGER_WIDTH + 2) {
       await page.waitForTimeout(last.at + DOUBLE_TAP_MS + 20 - Date.now());
     }
+  }
+  async function tap(locator) {
+    // Unlike a plain scroll into view, this tries again if the element is redrawn.
+    await locator.click({trial: true});
+    const box = await locator.boundingBox();
+    const spot = {x: box.x + box.width / 2, y: box.y + box.height / 2};
+    await waitToTap(spot);
     await locator.click();
-    last = {x, y, at: Date.now()};
-  };
+    last = {...spot, at: Date.now()};
+  }
+  return Object.assign(tap, {waitToTap});
 }

@@ -16,6 +16,8 @@ export default async function servePreviews() {
   for (const name of process.env.E2E_BOOKS?.split(',') ?? Object.keys(BOOKS)) {
     const out = path.join(folder, name);
     await buildPreview({out, book: BOOKS[name]()});
+    // A page of the same site, from which a test fills storage.
+    fs.writeFileSync(path.join(out, 'blank.html'), '');
     process.env[`PREVIEW_URL_${name}`] = `${server.url}${name}/`;
     process.env[`PREVIEW_FOLDER_${name}`] = out;
   }
