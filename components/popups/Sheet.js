@@ -41,8 +41,11 @@ export function useFocusInSheet() {
   return field;
 }
 
-/** A popup at the foot of the screen. It shows for as long as it is mounted. */
-export function Sheet({title, onClose, testID, children}) {
+/**
+ * A popup at the foot of the screen, which shows for as long as it is mounted.
+ * Its `footer` stays in view while the rest scrolls.
+ */
+export function Sheet({title, footer, onClose, testID, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(false);
@@ -68,11 +71,9 @@ export function Sheet({title, onClose, testID, children}) {
           />
           <View
             onAccessibilityEscape={onClose}
-            style={styles.sheet}
+            style={[styles.sheet, {paddingBottom: insets.bottom}]}
             testID={testID}>
-            <ScrollView
-              contentContainerStyle={{paddingBottom: insets.bottom + SPACE.s}}
-              keyboardShouldPersistTaps="handled">
+            <ScrollView keyboardShouldPersistTaps="handled">
               <View style={styles.header}>
                 <Prose kind="heading" style={styles.title}>
                   {title}
@@ -86,6 +87,7 @@ export function Sheet({title, onClose, testID, children}) {
               </View>
               <IsShownContext value={isShown}>{children}</IsShownContext>
             </ScrollView>
+            {footer}
           </View>
         </KeyboardAvoidingView>
       </TapSurface>
@@ -98,8 +100,8 @@ export function SheetBody({children}) {
   return <View style={useStyles().body}>{children}</View>;
 }
 
-export function SheetButtons({children}) {
-  return <View style={useStyles().buttons}>{children}</View>;
+export function SheetButtons({style, children}) {
+  return <View style={[useStyles().buttons, style]}>{children}</View>;
 }
 
 const useStyles = themed(palette =>
@@ -122,7 +124,7 @@ const useStyles = themed(palette =>
       paddingLeft: SPACE.l,
     },
     title: {flex: 1, fontSize: 20},
-    body: {gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s},
+    body: {gap: SPACE.m, padding: SPACE.l, paddingTop: SPACE.s},
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap',
