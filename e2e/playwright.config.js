@@ -1,6 +1,19 @@
+import {existsSync} from 'node:fs';
+
 import {defineConfig} from '@playwright/test';
 
 import {chromiumOptions} from '../tools/chromium.js';
+
+// Debian's headless shell does a test with little over half of the whole browser's
+// work. It has no notifications and installs nothing, which these files need.
+const NEEDS_WHOLE_BROWSER = '{notification,offline}.e2e.js';
+
+const whole = chromiumOptions();
+const shellPath = `${whole.executablePath}-headless-shell`;
+const shell = {
+  ...whole,
+  ...(existsSync(shellPath) && {executablePath: shellPath}),
+};
 
 export default defineConfig({
   testMatch: '*.e2e.js',
@@ -10,14 +23,18 @@ export default defineConfig({
   // Synthetic touches can miss on a busy machine. A retried test is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
-  workers: '50%',
+  // A test waits for about as long as it works.
+  workers: '100%',
   reporter: 'list',
   timeout: 90000,
   expect: {timeout: 10000},
+  projects: [
+    {testIgnore: NEEDS_WHOLE_BROWSER, use: {launchOptions: shell}},
+    {testMatch: NEEDS_WHOLE_BROWSER, use: {launchOptions: whole}},
+  ],
   use: {
     actionTimeout: 15000,
     hasTouch: true,
-    launchOptions: chromiumOptions(),
     locale: 'es-MX',
     // The tests of the offline copy allow them.
     serviceWorkers: 'block',
