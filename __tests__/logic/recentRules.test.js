@@ -118,6 +118,6 @@ test.each([
   ['la barca sobre el mar', 2],
   ['LA BARCA SOBRE EL MAR', 3],
   ['incomprensible', Infinity],
-])('in lines of six ems, "%s" takes %d', (title, lines) => {
-  expect(titleLines(title, 6)).toBe(lines);
+])('in lines of 7.5 ems, "%s" takes %d', (title, lines) => {
+  expect(titleLines(title, 7.5)).toBe(lines);
 });

@@ -198,13 +198,19 @@ describe('stepping', () => {
     expect(player.stop).toHaveBeenCalledTimes(1);
   });
 
-  test('goes on from a hymn that has just left its list', async () => {
-    await tap('tab.favorites', 'favorites.row.2', 'hymn.favorite');
-    expect(position()).toHaveTextContent('Not in the list');
-    await tap('hymn.next');
-    expectHymn(3);
-    expect(position()).toHaveTextContent('2 of 2');
-  });
+  test.each([
+    ['hymn.next', 3, '2 of 2'],
+    ['hymn.previous', 1, '1 of 2'],
+  ])(
+    '%s goes on from a hymn that has just left its list',
+    async (button, number, said) => {
+      await tap('tab.favorites', 'favorites.row.2', 'hymn.favorite');
+      expect(position()).toHaveTextContent('Not in the list');
+      await tap(button);
+      expectHymn(number);
+      expect(position()).toHaveTextContent(said);
+    },
+  );
 
   test.each([
     ['its card', () => tap('home.recent.card.1')],
