@@ -3,16 +3,22 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
 import {loadTexts} from './data/hymnal/texts.web';
+import {loadLaterScript} from './device/builtFiles.web';
 import {keepOfflineCopy, listenForInstallOffer} from './device/offlineCopy.web';
-import {language} from './logic/localization';
 
 // Saving the app for offline use must not compete with drawing its first screen.
 const SAVE_DELAY_MS = 1000;
 
-document.documentElement.lang = language;
+async function fetchTheRest() {
+  // A page that needs this script says so if it failed, and asks again.
+  await loadLaterScript().catch(() => {});
+  // Only now, so that the worker finds that script in the browser's cache.
+  keepOfflineCopy();
+}
+
 listenForInstallOffer();
 AppRegistry.registerComponent(name, () => App);
 loadTexts().then(() => {
   AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
-  setTimeout(keepOfflineCopy, SAVE_DELAY_MS);
+  setTimeout(fetchTheRest, SAVE_DELAY_MS);
 });

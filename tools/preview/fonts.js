@@ -36,22 +36,26 @@ function lettersUsed({book}) {
 export const ICON_FONT = {
   family: 'MaterialIcons-Regular',
   style: 'normal',
+  display: 'block',
   source: `${ICONS}/fonts/MaterialIcons.ttf`,
   characters: content =>
     String.fromCodePoint(...Object.values(iconsNamed(content))),
 };
 
+// Lyrics are drawn in a system font until theirs arrives. An icon cannot be.
 export const FONTS = [
   ICON_FONT,
   {
     family: 'Literata',
     style: 'normal',
+    display: 'swap',
     source: `${LITERATA}/400Regular/Literata_400Regular.ttf`,
     characters: lettersUsed,
   },
   {
     family: 'Literata',
     style: 'italic',
+    display: 'swap',
     source: `${LITERATA}/400Regular_Italic/Literata_400Regular_Italic.ttf`,
     characters: lettersUsed,
   },
