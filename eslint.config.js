@@ -1,5 +1,6 @@
 const js = require('@eslint/js');
 const reactNative = require('@react-native/eslint-config/flat');
+const compat = require('eslint-plugin-compat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
@@ -29,6 +30,18 @@ const withGlobals = (files, ...sets) => ({
   files,
   languageOptions: {globals: Object.assign({}, ...sets)},
 });
+
+// The oldest browsers, as docs/links.md gives them.
+const APP_BROWSERS = ['ios_saf 14', 'safari 14', 'chrome 85', 'firefox 79'];
+// Some of them lack these, and the app works without.
+const OPTIONAL_IN_BROWSERS = [
+  'BroadcastChannel',
+  'Notification',
+  'navigator.locks',
+  'navigator.permissions',
+  'navigator.storage',
+  'navigator.wakeLock',
+];
 
 module.exports = [
   {ignores: ['build/', 'dist/', 'android/', 'ios/']},
@@ -97,6 +110,12 @@ module.exports = [
         },
       ],
     },
+  },
+  {
+    files: ['**/*.web.js', 'tools/preview/worker.js'],
+    plugins: {compat},
+    settings: {browsers: APP_BROWSERS, polyfills: OPTIONAL_IN_BROWSERS},
+    rules: {'compat/compat': 'error'},
   },
   withGlobals(['**/*.web.js'], globals.browser),
   withGlobals(['tools/**', 'e2e/**'], globals.node, globals.browser),
