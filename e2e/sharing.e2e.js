@@ -10,12 +10,14 @@ async function printed(page, html) {
   return execFileSync('pdfinfo', ['-'], {input, encoding: 'utf8'});
 }
 
-const markupOf = hymns =>
+const markupOf = (hymns, noteFor) =>
   pdfMarkup({
     title: 'Prueba',
-    entries: hymns.map(hymn => ({hymn})),
+    entries: hymns.map(hymn => ({hymn, note: noteFor?.(hymn)})),
     labelOf: String,
   });
+
+const noteOf = length => ''.padEnd(length, 'Ensayar en re mayor, sin prisa. ');
 
 test('check 8, check 9: a note shows as text, is not shared, and goes when emptied', async ({
   app,
@@ -68,10 +70,34 @@ test('check 10: a collection of three prints as three A4 pages', async ({
   );
 });
 
-test("the real book's 634 hymns print as 634 pages", async ({page}) => {
+test("the real book's 634 hymns, each with a note, print as 634 pages", async ({
+  page,
+}) => {
   test.skip(!hasRealBooks, 'needs the real hymnbooks');
-  expect(await printed(page, markupOf(BOOKS.real().hymns))).toMatch(
-    /Pages: +634\n/,
+  expect(
+    await printed(
+      page,
+      markupOf(BOOKS.real().hymns, () => noteOf(200)),
+    ),
+  ).toMatch(/Pages: +634\n/);
+});
+
+test('notes of any length print on the pages planned for them', async ({
+  page,
+}) => {
+  const notes = [
+    noteOf(1000),
+    noteOf(3000).toUpperCase(),
+    noteOf(5000),
+    'Sol\n'.repeat(60),
+  ];
+  const html = markupOf(
+    BOOKS.sample().hymns,
+    ({number}) => notes[number % notes.length],
+  );
+  const planned = html.match(/<section>/g).length;
+  expect(await printed(page, html)).toMatch(
+    new RegExp(`Pages: +${planned}\\n`),
   );
 });
 

@@ -26,7 +26,7 @@ p { margin: 0 }
 .stanza > b { float: left; margin-left: -${PRINT.stanzaIndent}pt }
 .chorus { padding-left: ${PRINT.chorusIndent}pt; font-style: italic }
 .columns p { padding-left: ${PRINT.wrapIndent}pt; text-indent: -${PRINT.wrapIndent}pt }
-.note { margin-top: ${PRINT.partGap}pt; white-space: pre-wrap }`;
+.note { margin-top: ${PRINT.partGap}pt; white-space: pre-wrap; tab-size: 1 }`;
 
 const paragraphs = lines =>
   lines.map(line => `<p>${escape(line)}</p>`).join('');
@@ -39,14 +39,17 @@ const columnMarkup = parts => `<div>${parts.map(partMarkup).join('')}</div>`;
 function hymnMarkup({hymn, note}, labelOf) {
   const heading = hymnHeading(hymn);
   const credits = creditLines(hymn, labelOf);
-  const pages = pdfPages({heading, credits, parts: sungOrder(hymn)}).map(
-    columns =>
-      `<h1>${escape(heading)}</h1><div class="columns">${columns.map(columnMarkup).join('')}</div>`,
-  );
-  const noteMarkup = note
-    ? `<p class="note"><b>${labelOf('note')}:</b> ${escape(note)}</p>`
-    : '';
-  return `<section>${pages.join('</section><section>')}${paragraphs(credits)}${noteMarkup}</section>`;
+  const noteMarkup = text =>
+    text
+      ? `<p class="note"><b>${labelOf('note')}:</b> ${escape(text)}</p>`
+      : '';
+  const pageMarkup = page =>
+    `<section><h1>${escape(heading)}</h1>` +
+    `<div class="columns">${page.columns.map(columnMarkup).join('')}</div>` +
+    `${paragraphs(page.credits)}${noteMarkup(page.note)}</section>`;
+  return pdfPages({heading, credits, note, parts: sungOrder(hymn)})
+    .map(pageMarkup)
+    .join('');
 }
 
 /**

@@ -18,16 +18,48 @@ const hymnParts = fc.array(
   {minLength: 1, maxLength: 30, size: 'max'},
 );
 
-test('every part is printed once, whole and in order, and no page is blank', () => {
+const notes = fc
+  .array(fc.constantFrom('re ', 'SOL, ', 'despacio', '\nla', '🎵', '\tfa'), {
+    maxLength: 900,
+    size: 'max',
+  })
+  .map(pieces => pieces.join(''));
+
+test('every part, credit and note is printed once, whole and in order, and no page is blank', () => {
   fc.assert(
-    fc.property(hymnParts, parts => {
-      const pages = pdfPages({heading: '1. Título', parts, credits: []});
-      expect(pages.flat(2)).toEqual(parts);
-      expect(pages.filter(([left]) => left.length === 0)).toEqual([]);
+    fc.property(hymnParts, fc.option(notes), (parts, note) => {
+      const credits = ['Letra: anónima'];
+      const pages = pdfPages({heading: '1. Título', parts, credits, note});
+      expect(pages.flatMap(page => page.columns.flat())).toEqual(parts);
+      expect(pages.flatMap(page => page.credits)).toEqual(credits);
+      expect(pages.map(page => page.note?.toWellFormed()).join('')).toBe(
+        note ?? '',
+      );
+      expect(
+        pages.filter(page => !page.columns[0]?.length && !page.note),
+      ).toEqual([]);
     }),
     RUNS,
   );
 });
+
+test.each([
+  ['no note', undefined, [1]],
+  ['a short note', 'En re mayor. '.repeat(15), [2]],
+  ['a long note', 'en re mayor. '.repeat(120), [2]],
+  ['that note in capitals', 'EN RE MAYOR. '.repeat(120), [1, 0]],
+  ['a note of many lines', 'Sol\n'.repeat(60), [1, 0, 0]],
+])(
+  'a hymn that fills a page, with %s, has these columns on its pages',
+  (_, note, columns) => {
+    const parts = Array(6).fill({
+      kind: 'stanza',
+      lines: Array(7).fill('Canta el alba'),
+    });
+    const pages = pdfPages({heading: '1. Título', parts, credits: [], note});
+    expect(pages.map(page => page.columns.length)).toEqual(columns);
+  },
+);
 
 test('no name, note, title, line or credit can add markup', () => {
   const tagsWith = text =>
