@@ -77,10 +77,11 @@ test.describe('the index of the lyrics', () => {
     app,
     page,
   }) => {
-    await page.route(INDEX, route => route.abort(), {times: 1});
+    await page.route(INDEX, route => route.abort());
     await app.launch();
     await app.search(line);
     await expect(app.byId('search.list')).toContainText('Conéctese a internet');
+    await page.unroute(INDEX);
     await page.keyboard.press('Space');
     await expect(app.byId('search.row.45')).toContainText(`Coro: ${line}`);
   });
