@@ -7,13 +7,15 @@ import {Notice} from './Notice';
 
 /**
  * A screen: its title bar, its content, any message, and its `footer`, which is
- * beside the content if `isFooterAtSide`.
+ * beside the content if `isFooterAtSide`. Content whose own buttons must stay at
+ * the foot asks for `isNoticeOnTop`.
  */
 export function Page({
   children,
   footer,
   hasKeyboard,
   isFooterAtSide,
+  isNoticeOnTop,
   style,
   ...titleBar
 }) {
@@ -33,8 +35,9 @@ export function Page({
         <TitleBar {...titleBar} />
         <View style={[styles.fill, isFooterAtSide && styles.row]}>
           <View style={[styles.fill, clearance]}>
+            {isNoticeOnTop && <Notice />}
             {children}
-            <Notice />
+            {!isNoticeOnTop && <Notice />}
           </View>
           {footer}
         </View>
