@@ -101,7 +101,7 @@ const useStyles = themed(palette =>
       flexWrap: 'wrap',
       gap: 6,
       paddingHorizontal: SPACE.m,
-      paddingTop: SPACE.s,
+      paddingVertical: SPACE.s,
       // A browser would take two thumbs for a pinch, and zoom.
       touchAction: 'pan-y',
     },
