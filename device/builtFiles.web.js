@@ -4,12 +4,12 @@
 // so that the browser refuses half a file, or a host's error page.
 
 // The browser may have cached the failure, and a query gets past that.
-export const askTwice = (ask, {name, integrity}) =>
+const askTwice = (ask, {name, integrity}) =>
   ask(name, {integrity}).catch(() => ask(`${name}?${Date.now()}`, {integrity}));
 
 export const fetchBuiltFile = file => askTwice(fetch, file);
 
-export const runScript = (src, {integrity}) =>
+const runScript = (src, {integrity}) =>
   new Promise((onload, onerror) => {
     const script = document.createElement('script');
     document.head.append(

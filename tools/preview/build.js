@@ -11,6 +11,7 @@ import {cutFont, FONTS, iconsNamed} from './fonts.js';
 import {lyricPieces} from './lyricPieces.js';
 import {ICON_PIXELS, MANIFEST_FILE, webManifest} from './manifest.js';
 import {previewPage} from './page.js';
+import {bundlePolyfills} from './plainView.js';
 import {PAGE_FILE, workerScript} from './workerScript.js';
 
 // Chrome then compiles the script on another thread as it downloads, and not
@@ -43,6 +44,7 @@ export async function buildPreview({
   fonts = FONTS,
   isLocal = false,
 }) {
+  const polyfills = await bundlePolyfills();
   const packed = packForBrowser(book);
   const app = await bundleForBrowser(entry, writeModule(packed.source));
   const worker = await bundleForBrowser('tools/preview/worker.js');
@@ -56,6 +58,7 @@ export async function buildPreview({
   }
 
   const notices = licenceNotices([
+    ...polyfills.files,
     ...app.modules.keys(),
     ...worker.modules.keys(),
   ]);
@@ -74,6 +77,7 @@ export async function buildPreview({
     'js',
     `${COMPILE_HINT}\nObject.assign(self, ${globals});\n${app.code}`,
   );
+  const polyfillFile = add('polyfills', 'js', polyfills.code);
   const faces = [];
   for (const font of fonts) {
     const name = add(font.family, 'woff2', await cutFont(font, content));
@@ -94,6 +98,7 @@ export async function buildPreview({
       fonts: faces,
       icon: icons[0].name,
       lyrics,
+      polyfills: polyfillFile,
       script,
     });
   // The id names the build's offline files, so any change must change it.
