@@ -49,7 +49,7 @@ test('Back returns to the list where it was left', async ({app}) => {
 test.describe('the index of the lyrics', () => {
   // A service worker would fetch the index by itself, out of the test's sight.
   test.use({book: 'sample', serviceWorkers: 'block'});
-  const INDEX = /\/words\.\w+\.json$/;
+  const INDEX = /\/words\.\w+\.json/;
   const hymn = BOOKS.sample().hymns.find(({number}) => number === 45);
   const line = hymn.chorus.split('\n')[1];
 
