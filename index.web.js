@@ -4,6 +4,7 @@ import {App} from './App';
 import {name} from './app.json';
 import {loadTexts} from './data/hymnal/texts.web';
 import {loadLaterScript} from './device/builtFiles.web';
+import {keepClearOfKeyboard} from './device/keyboard.web';
 import {keepOfflineCopy, listenForInstallOffer} from './device/offlineCopy.web';
 
 // Saving the app for offline use must not compete with drawing its first screen.
@@ -17,6 +18,7 @@ async function fetchTheRest() {
 }
 
 listenForInstallOffer();
+keepClearOfKeyboard();
 AppRegistry.registerComponent(name, () => App);
 loadTexts().then(() => {
   AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
