@@ -1,7 +1,8 @@
 // The page's own script. It is compiled to ES5, and calls only what ES5 has.
 /* global BUILD */
+import {hymnInAddress} from '../../../logic/addresses.js';
 import {element, language, say} from './dom.js';
-import {loadApp} from './loadApp.js';
+import {loadApp, loadFonts} from './loadApp.js';
 import {startReader} from './reader.js';
 
 // With its files on the device the app is moments away, and the view would flash.
@@ -36,6 +37,9 @@ if (!isOnDevice) {
   explain('loading');
 }
 loadApp(BUILD, explain);
+if (window.FontFace) {
+  loadFonts(BUILD.fonts, !isOnDevice && hymnInAddress(location.hash) !== null);
+}
 
 window.plainView = {
   close() {

@@ -1,5 +1,4 @@
-// The page's first job is to fetch the app. Past the test of its syntax, this file
-// may call whatever the app's browsers have.
+// Past the test of the app's syntax, this may call whatever its browsers have.
 
 function canParseApp() {
   try {
@@ -39,17 +38,21 @@ const runScript = (address, hasRun) =>
     document.head.append(script);
   });
 
-// A font that is only preloaded is not decoded until text needs it, and that text
-// is then laid out twice.
-function loadFont({family, name, style, display}) {
-  const sources = `url("${name}"),url("${uncached(name)}")`;
-  const font = new FontFace(family, sources, {style, display});
-  document.fonts.add(font);
-  font.load().catch(() => {});
+/** With `areLyricsFirst`, the fonts of text are fetched only once it is drawn. */
+export function loadFonts(fonts, areLyricsFirst) {
+  fonts.forEach(({family, name, style, display}) => {
+    const sources = `url("${name}"),url("${uncached(name)}")`;
+    const font = new FontFace(family, sources, {style, display});
+    document.fonts.add(font);
+    if (!areLyricsFirst || display !== 'swap') {
+      // Text that is drawn before its font is decoded is laid out twice.
+      font.load().catch(() => {});
+    }
+  });
 }
 
 /** Calls `onFailure` with 'old', 'cut' or 'failed' if the app cannot start. */
-export function loadApp({book, fonts, polyfills, script}, onFailure) {
+export function loadApp({book, polyfills, script}, onFailure) {
   if (!canParseApp()) {
     onFailure('old');
     return;
@@ -60,7 +63,6 @@ export function loadApp({book, fonts, polyfills, script}, onFailure) {
     : insist(name => runScript(name, hasBuiltIns), polyfills).then(runApp);
   window.bookBytes = insist(name => fetchBytes(name, book.size), book.name);
   Promise.all([hasRun, window.bookBytes]).catch(() => onFailure('cut'));
-  fonts.forEach(loadFont);
 
   function onFault({filename, reason}) {
     // Hosts and chat apps add scripts of their own, whose faults are not the app's.
