@@ -96,3 +96,29 @@ test('two books in two folders of one host each keep their own data', async ({
     expect(copy.notes).toMatchObject([{hymnNumber: 12, body: note}]);
   }
 });
+
+test("a new install leaves the values of the host's other pages alone", async ({
+  app,
+  page,
+}) => {
+  const theirs = {
+    favorites: '["sermón"]',
+    history: 'sermón',
+    'notes.1': 'sermón',
+    'damaged.history.1': 'sermón',
+  };
+  await page.goto(`${app.url}blank`);
+  await page.evaluate(values => Object.assign(localStorage, values), theirs);
+  await app.launch();
+  await app.tap('home.daily.open', 'hymn.favorite', 'nav.back');
+  const download = page.waitForEvent('download');
+  await app.tap('tab.settings', 'settings.backup');
+  const copy = fs.readFileSync(await (await download).path(), 'utf8');
+  expect(JSON.parse(copy).favorites).toHaveLength(1);
+  expect(copy).not.toContain('sermón');
+
+  const folder = new URL(app.url).pathname;
+  const stored = await page.evaluate(() => Object.entries(localStorage));
+  const outside = stored.filter(([key]) => !key.startsWith(folder));
+  expect(Object.fromEntries(outside)).toEqual(theirs);
+});
