@@ -1,5 +1,7 @@
 // How a restored copy joins what the device has. Nothing of the device's is
 // dropped or reordered, and joining the same copy again changes nothing.
+import {chunk} from 'es-toolkit/array/chunk';
+
 import {createNamer, joinCollections, MOST_HYMNS} from './collections.js';
 import {HISTORY_LIMIT} from './history.js';
 
@@ -59,20 +61,13 @@ export function withStandIns(collections, items, name) {
 /** Each collection with its hymns, and as several if it has too many. */
 const versionsIn = ({collections, items}) =>
   joinCollections(collections, items).flatMap(({hymnNumbers, ...rest}) =>
-    Array.from(
-      {length: Math.ceil(hymnNumbers.length / MOST_HYMNS) || 1},
-      (_, part) => ({
-        ...rest,
-        hymnNumbers: hymnNumbers.slice(
-          part * MOST_HYMNS,
-          (part + 1) * MOST_HYMNS,
-        ),
-      }),
+    (hymnNumbers.length > 0 ? chunk(hymnNumbers, MOST_HYMNS) : [[]]).map(
+      part => ({...rest, hymnNumbers: part}),
     ),
   );
 
-// A version is known by its hymns in order, with its name or its first id. Each
-// device may have had to add to that id, and to the name.
+// A version is known by its hymns in order, with its name or its id. An id loses
+// any + that it gained on arriving where it was taken.
 const marksOf = ({id, name, hymnNumbers}) => [
   `${hymnNumbers} id ${id.replace(/\++$/, '')}`,
   `${hymnNumbers} name ${name}`,

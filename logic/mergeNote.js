@@ -3,8 +3,8 @@ import {looksEmpty} from './typedText.js';
 // These lines travel inside notes, between devices of either language. So they
 // are part of the stored format, and not phrases that may be reworded.
 const FROM_COPY = {
-  es: '— Lo que sigue viene de una copia —',
-  en: '— What follows is from a copy —',
+  es: '(Lo que sigue es de una copia)',
+  en: '(What follows is from a copy)',
 };
 
 const isGap = line =>

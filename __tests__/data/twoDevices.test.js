@@ -19,7 +19,7 @@ import {disk} from '../../jest/disk';
 
 const localization = require('../../logic/localization');
 
-const LINES = ['En Sol', 'En Sol mayor', 'Lento', 'Juan 3:16 🎵', '— Coro —'];
+const LINES = ['En Sol', 'En Sol mayor', 'Lento', 'Juan 3:16 🎵', '(Coro)'];
 const LONG_LINES = ['la '.repeat(900).trim(), 'mi '.repeat(900).trim()];
 
 const anyText = fc

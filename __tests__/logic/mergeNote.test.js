@@ -1,7 +1,7 @@
 import {mergeNote} from '../../logic/mergeNote.js';
 
-const ES = '— Lo que sigue viene de una copia —';
-const EN = '— What follows is from a copy —';
+const ES = '(Lo que sigue es de una copia)';
+const EN = '(What follows is from a copy)';
 
 test.each([
   ['another text', 'En Sol', 'En Re', 'En Re'],
@@ -15,7 +15,7 @@ test.each([
     'Coro\n G C',
   ],
   ['text from a third device', 'a', `b\n\n${EN}\na\n\nc`, 'b\n\nc'],
-  ['a line like the mark', 'a', '— Coro —', '— Coro —'],
+  ['a line like the mark', 'a', '(Coro)', '(Coro)'],
 ])('%s is added under the mark', (_, mine, theirs, added) => {
   expect(mergeNote(mine, theirs, 'es')).toBe(`${mine}\n\n${ES}\n${added}`);
   expect(mergeNote(mine, theirs, 'en')).toBe(`${mine}\n\n${EN}\n${added}`);

@@ -12,6 +12,7 @@ import {
   relaunch,
   tap,
   type,
+  wait,
 } from '../../jest/app';
 import {disk} from '../../jest/disk';
 import {bridge, never, shareSheet} from '../../jest/native';
@@ -81,7 +82,7 @@ test('a note that differs keeps both texts, with no question', async () => {
   await openHymn(1);
   await tap('hymn.note');
   expect(screen.getByTestId('note.input').props.value).toBe(
-    `Mía\n\n— What follows is from a copy —\n${version1.notes[0].body}`,
+    `Mía\n\n(What follows is from a copy)\n${version1.notes[0].body}`,
   );
 });
 
@@ -165,6 +166,15 @@ test.each([
   await openSettings();
   await pick(changes);
   expect(sheet()).toHaveTextContent(warning);
+});
+
+test('the message about a wrong file waits on its own page, and on no other', async () => {
+  await openSettings();
+  await pick({version: 2});
+  await wait(60000);
+  expect(screen.getByTestId('notice')).toBeVisible();
+  await tap('tab.home');
+  expect(screen.queryByTestId('notice')).toBeNull();
 });
 
 test('the message about a wrong file goes when a right one is picked', async () => {

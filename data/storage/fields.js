@@ -1,5 +1,7 @@
 // What a record's `salvage` is built from. A field is a function that gives the
 // usable form of any value, or undefined if it has none.
+import {uniqBy} from 'es-toolkit/array/uniqBy';
+
 import {asList, isObject} from '../../logic/shapes';
 
 // Deeper than any format, and far from what would overflow the stack.
@@ -34,16 +36,9 @@ export const objectOf =
     return needed.every(name => name in kept) ? kept : undefined;
   };
 
-/** A list of such objects. Of two that share their `id` field, the first is kept. */
-export const listOf =
-  (fields, [id, ...needed]) =>
-  (data, options) => {
-    const kept = new Map();
-    for (const found of asList(data)) {
-      const entry = objectOf(fields, [id, ...needed])(found, options);
-      if (entry && !kept.has(entry[id])) {
-        kept.set(entry[id], entry);
-      }
-    }
-    return [...kept.values()];
-  };
+/** A list of such objects. Of two alike in the first needed field, one is kept. */
+export const listOf = (fields, needed) => (data, options) => {
+  const salvage = objectOf(fields, needed);
+  const entries = asList(data).map(entry => salvage(entry, options));
+  return uniqBy(entries.filter(Boolean), entry => entry[needed[0]]);
+};

@@ -4,7 +4,6 @@ import {useDispatch} from 'react-redux';
 import {ActionButton} from '../../components/buttons/ActionButton';
 import {MenuRow} from '../../components/lists/MenuRow';
 import {Sheet, SheetBody, SheetButtons} from '../../components/popups/Sheet';
-import {Busy} from '../../components/text/Busy';
 import {Prose} from '../../components/text/Prose';
 import {pickCopy, restoreCopy} from '../../data/store/restore';
 import {say} from '../../logic/localization';
@@ -47,48 +46,37 @@ function Summary({
   );
 }
 
-function RestoreSheet({picked, onClose}) {
-  const dispatch = useDispatch();
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function restore() {
-    setIsBusy(true);
-    await dispatch(restoreCopy(picked.copy));
-    onClose();
-  }
-
-  return (
-    <Sheet onClose={onClose} testID="restore" title={say('restore.title')}>
-      {isBusy ? (
-        <Busy message={say('restore.busy')} />
-      ) : (
-        <Summary onClose={onClose} onConfirm={restore} picked={picked} />
-      )}
-    </Sheet>
-  );
-}
-
 export function RestoreRow() {
   const dispatch = useDispatch();
-  const [isOpening, setIsOpening] = useState(false);
+  const [progress, setProgress] = useState(null);
   const [picked, setPicked] = useState(null);
+  const close = () => setPicked(null);
 
   async function pick() {
-    setPicked(await dispatch(pickCopy(() => setIsOpening(true))));
-    setIsOpening(false);
+    setPicked(await dispatch(pickCopy(() => setProgress('restore.opening'))));
+    setProgress(null);
+  }
+
+  async function restore() {
+    close();
+    setProgress('restore.busy');
+    await dispatch(restoreCopy(picked.copy));
+    setProgress(null);
   }
 
   return (
     <>
       <MenuRow
-        detail={isOpening && say('restore.opening')}
+        detail={progress && say(progress)}
         glyph="settings-backup-restore"
         label={say('restore.title')}
         onPress={pick}
         testID="settings.restore"
       />
       {picked && (
-        <RestoreSheet onClose={() => setPicked(null)} picked={picked} />
+        <Sheet onClose={close} testID="restore" title={say('restore.title')}>
+          <Summary onClose={close} onConfirm={restore} picked={picked} />
+        </Sheet>
       )}
     </>
   );

@@ -17,8 +17,8 @@ function NoticeIfFocused({notice}) {
     [dispatch, notice],
   );
   useEffect(() => {
-    if (isFocused && !notice.staysOpen) {
-      const timer = setTimeout(close, SHOWN_FOR_MS);
+    if (isFocused) {
+      const timer = notice.staysOpen ? null : setTimeout(close, SHOWN_FOR_MS);
       return () => {
         clearTimeout(timer);
         if (!notice.follows) {
