@@ -82,21 +82,24 @@ export function NoteEditor({number, navigation}) {
           testID="note.counter">
           {`${text.length} / ${LONGEST_NOTE}`}
         </Prose>
-        {saved !== '' && (
+        {/* They wrap together: a row higher is where their questions confirm. */}
+        <View style={styles.buttons}>
+          {saved !== '' && (
+            <ActionButton
+              kind="quiet"
+              label={say('actions.delete')}
+              onPress={() => setSheet('delete')}
+              testID="note.delete"
+            />
+          )}
           <ActionButton
-            kind="quiet"
-            label={say('actions.delete')}
-            onPress={() => setSheet('delete')}
-            testID="note.delete"
+            label={say('actions.save')}
+            onPress={() =>
+              draft.isStale ? setSheet('replace') : finishWith(text)
+            }
+            testID="note.save"
           />
-        )}
-        <ActionButton
-          label={say('actions.save')}
-          onPress={() =>
-            draft.isStale ? setSheet('replace') : finishWith(text)
-          }
-          testID="note.save"
-        />
+        </View>
       </View>
       {sheet === 'delete' && (
         <ConfirmSheet
@@ -141,6 +144,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    maxWidth: '100%',
   },
   counter: {flexGrow: 1},
 });

@@ -13,6 +13,7 @@ export function NotePage({navigation, route}) {
   return (
     <Page
       hasKeyboard
+      isNoticeOnTop
       onBack={navigation.goBack}
       title={say('note.title', {number})}>
       <OnceRead records={records}>
