@@ -85,12 +85,12 @@ test('a chorus stays at the top through rotations', async ({app, page}) => {
   }
 });
 
-// On the taller screen, stanza 4 is at the top when the hymn is at its foot.
-for (const [height, stanza] of [
-  [844, 4],
-  [700, 5],
+// Each is the first part that starts on screen when the hymn is at its foot.
+for (const [height, part] of [
+  [844, 'stanza.4'],
+  [700, 'chorus.4'],
 ]) {
-  test(`at the foot of 205, ${height} high, stanza ${stanza} survives a new size and a restart`, async ({
+  test(`at the foot of 205, ${height} high, ${part} survives a new size and a restart`, async ({
     app,
     page,
   }) => {
@@ -99,11 +99,12 @@ for (const [height, stanza] of [
     await app.card(205).click();
     expect(await app.scrollToStanza(5)).toBe(false);
     await app.tap('hymn.fontSize');
-    await app.expectAtTop(stanza);
+    await expectAtTop(app.byId(`hymn.${part}`));
     await app.settle();
     await app.launch();
     await app.card(205).click();
-    await app.expectAtTop(stanza);
+    await expectAtTop(app.byId(`hymn.${part}`));
+    await expect(app.byId('hymn.stanza.5')).toBeInViewport({ratio: 1});
   });
 }
 
