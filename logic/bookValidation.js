@@ -43,23 +43,15 @@ const HYMN_FIELDS = [
   ['audioKey', 'text or null', isTextOrNull],
 ];
 
-const causesOf = problems => problems.map(problem => problem.cause);
-
-/** What is wrong with one Hymn record, as `{field, cause}`. */
-export function hymnProblemsWithField(hymn) {
+/** What is wrong with one Hymn record, as sentences. */
+export function hymnProblems(hymn) {
   if (!isObject(hymn)) {
-    return [{cause: 'a hymn must be an object'}];
+    return ['a hymn must be an object'];
   }
   return HYMN_FIELDS.filter(([name, , test]) => !test(hymn[name], hymn)).map(
-    ([field, expected]) => ({
-      field,
-      cause: `hymn ${hymn.number}: ${field} must be ${expected}`,
-    }),
+    ([field, expected]) => `hymn ${hymn.number}: ${field} must be ${expected}`,
   );
 }
-
-/** The same as sentences. Empty when the record is sound. */
-export const hymnProblems = hymn => causesOf(hymnProblemsWithField(hymn));
 
 function themeProblems(theme, numbers) {
   if (
@@ -74,63 +66,37 @@ function themeProblems(theme, numbers) {
       .filter(number => !numbers.has(number))
       .map(number => `theme ${theme.name}: there is no hymn ${number}`),
     ...repeats(theme.hymnNumbers).map(
-      ([, number]) => `theme ${theme.name}: hymn ${number} is listed twice`,
+      number => `theme ${theme.name}: hymn ${number} is listed twice`,
     ),
   ];
 }
 
-// Each value that came earlier too, as `[index, value]`.
+// Each value that came earlier too.
 function repeats(values) {
-  const seen = new Set();
-  const found = [];
-  values.forEach((value, index) => {
-    if (seen.has(value)) {
-      found.push([index, value]);
-    }
-    seen.add(value);
-  });
-  return found;
+  const unseen = new Set(values);
+  return values.filter(value => !unseen.delete(value));
 }
 
-function themeProblemsWithIndex(themes, numbers) {
+function themeListProblems(themes, numbers) {
   if (!Array.isArray(themes)) {
-    return [{cause: 'themes must be a list'}];
+    return ['themes must be a list'];
   }
-  const known = new Set(numbers);
+  const ids = themes.map(theme => theme?.id);
   return [
-    ...themes.flatMap((theme, themeIndex) =>
-      themeProblems(theme, known).map(cause => ({themeIndex, cause})),
-    ),
-    ...repeats(themes.map(theme => theme?.id)).map(([themeIndex, id]) => ({
-      themeIndex,
-      cause: `theme ${id} appears twice`,
-    })),
+    ...themes.flatMap(theme => themeProblems(theme, numbers)),
+    ...repeats(ids).map(id => `theme ${id} appears twice`),
   ];
 }
 
-/**
- * What is wrong with a book apart from the inside of its Hymn records, as
- * `{cause}`, with a `numberIndex` or `themeIndex` where one entry is at fault.
- */
-export function outlineProblemsWithIndex({about, numbers, themes}) {
-  const general = [
+/** What is wrong with a book, apart from the inside of its Hymn records. */
+export const outlineProblems = ({about, numbers, themes}) =>
+  [
+    ...repeats(numbers).map(number => `hymn ${number} appears twice`),
     !isText(about?.title) && 'about.title must be text',
     !isString(about?.credits ?? '') && 'about.credits must be text',
     numbers.length === 0 && 'the book has no hymns',
-  ];
-  return [
-    ...repeats(numbers).map(([numberIndex, number]) => ({
-      numberIndex,
-      cause: `hymn ${number} appears twice`,
-    })),
-    ...general.filter(Boolean).map(cause => ({cause})),
-    ...themeProblemsWithIndex(themes, numbers),
-  ];
-}
-
-/** The same as sentences. Empty when the outline is sound. */
-export const outlineProblems = outline =>
-  causesOf(outlineProblemsWithIndex(outline));
+    ...themeListProblems(themes, new Set(numbers)),
+  ].filter(Boolean);
 
 /** What is wrong with a whole `{about, hymns, themes}` book. */
 export function bookProblems(book) {
