@@ -6,9 +6,10 @@ export const userPath = file =>
   file && path.resolve(process.env.INIT_CWD ?? '.', file);
 
 /** Runs `main` with the parsed options, and turns a failure into one message. */
-export async function runCommand(options, main) {
+export async function runCommand(options, main, settings) {
   try {
-    await main(parseArgs({options}).values);
+    const {values, positionals} = parseArgs({options, ...settings});
+    await main(values, positionals);
   } catch (error) {
     console.error(error.message);
     if (error.code?.startsWith?.('ERR_PARSE_ARGS')) {

@@ -10,7 +10,9 @@ import {properNames} from './properNames.js';
 import {listOf, refuse} from './report.js';
 import {collectThemes} from './themes.js';
 
-function checkRecord(record, origin, report) {
+function checkedRecord(hymn, names, report) {
+  const {origin} = hymn;
+  const record = hymnRecord(hymn, names);
   const causes =
     record.stanzas.length > 0
       ? hymnProblems(record)
@@ -20,6 +22,7 @@ function checkRecord(record, origin, report) {
     checkLimit('blockLength', text.length, origin);
     checkLimit('blockLines', text.split('\n').length, origin);
   }
+  return record;
 }
 
 // The hymns whose numbers are whole. A book with lettered ones has many of them.
@@ -52,11 +55,9 @@ function wellNumbered(hymns, report) {
  */
 export function assembleBook(draft, report) {
   const names = properNames(draft.hymns.flatMap(lyricsOf));
-  const hymns = wellNumbered(draft.hymns, report).map(hymn => {
-    const record = hymnRecord(hymn, names);
-    report.attempt(() => checkRecord(record, hymn.origin, report));
-    return record;
-  });
+  const hymns = wellNumbered(draft.hymns, report).flatMap(hymn =>
+    report.attempt(() => checkedRecord(hymn, names, report), []),
+  );
   const book = {
     about: aboutRecord(draft),
     hymns: hymns.sort((a, b) => a.number - b.number),

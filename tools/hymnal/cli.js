@@ -1,14 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {parseArgs} from 'node:util';
 
-import {userPath} from '../command.js';
+import {runCommand, userPath} from '../command.js';
 import {IMPORTED_BOOK} from '../paths.cjs';
 import {isReadOnly, writeJsonFiles} from './files.js';
 import {importBook} from './importBook.js';
 import {numbersBeside} from './numbering.js';
 import {checkReplacement} from './replacedBook.js';
-import {describeAll, ImportFailure, refuse} from './report.js';
+import {describeAll, refuse} from './report.js';
 import {summaryOf} from './summary.js';
 
 const USAGE = `Usage: npm run hymnal -- SOURCE [options]
@@ -40,11 +39,6 @@ const OPTIONS = {
   without: {type: 'string', multiple: true},
   help: {type: 'boolean', short: 'h'},
 };
-
-function fail(message) {
-  console.error(message);
-  process.exitCode = 1;
-}
 
 // A book written elsewhere can take its numbers along. The bundled book cannot:
 // git ignores it, and its numbers must outlive the clone.
@@ -95,27 +89,17 @@ function importAndSave(source, values) {
   }
 }
 
-try {
-  const {values, positionals} = parseArgs({
-    options: OPTIONS,
-    allowPositionals: true,
-  });
+function main(values, sources) {
   if (values.help) {
     console.log(USAGE);
   } else if (
-    positionals.length !== 1 ||
-    [...positionals, ...Object.values(values)].includes('')
+    sources.length !== 1 ||
+    [...sources, ...Object.values(values)].includes('')
   ) {
-    fail(USAGE);
+    throw new Error(USAGE);
   } else {
-    importAndSave(userPath(positionals[0]), values);
-  }
-} catch (error) {
-  if (error instanceof ImportFailure) {
-    fail(`${error.message}\n\nNothing was imported.`);
-  } else if (error.code?.startsWith('ERR_PARSE_ARGS')) {
-    fail(`${error.message}\n\n${USAGE}`);
-  } else {
-    throw error;
+    importAndSave(userPath(sources[0]), values);
   }
 }
+
+runCommand(OPTIONS, main, {allowPositionals: true});

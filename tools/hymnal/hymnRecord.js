@@ -3,6 +3,7 @@ import {mapValues} from 'es-toolkit/object';
 import {fold} from '../../logic/fold.js';
 import {isString} from '../../logic/shapes.js';
 import {cleanLine, cleanLyrics} from './cleanText.js';
+import {checkLimit} from './limits.js';
 import {readableTitle} from './readableTitle.js';
 import {isAside} from './readers/directions.js';
 
@@ -20,6 +21,7 @@ export const firstLineOf = hymn =>
 /** A draft hymn as a Hymn record. `names` are the words that keep a capital. */
 export function hymnRecord(draft, names) {
   const {number, chorusFirst, chorusAfter} = draft;
+  checkLimit('lineLength', draft.title.length, draft.origin);
   const title = readableTitle(cleanLine(draft.title), names);
   const firstLine = cleanLyrics(firstLineOf(draft)) ?? title;
   return {

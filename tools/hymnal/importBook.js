@@ -35,11 +35,6 @@ export function importBook(source, options = {}) {
   const {encoding, themes, audio} = options;
   const report = createReport();
   const {skipped, fields, ...draft} = readSource(source, options, report);
-  if (draft.hymns.length === 0) {
-    // Whatever kept the hymns out says more than that there are none.
-    report.failOnProblems();
-  }
-
   const stated = withStatedNumbers(draft.hymns, report);
   const {hymns, ...numbering} = giveNumbers(stated, source, options, report);
   const readThemes = () => readThemesFile(themes, {encoding, hymns}, report);

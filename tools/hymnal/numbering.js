@@ -53,9 +53,8 @@ export function giveNumbers(hymns, source, options, report) {
     song.number = old && !displaced.has(old) ? old.number : ++highest;
     entries.set(song.number, song);
     if (traits?.length === 1) {
-      warn(
-        `taken for hymn ${old.number}, "${old.title}", by its ${traits} alone`,
-      );
+      const by = traits[0].replace('firstLine', 'first line');
+      warn(`taken for hymn ${old.number}, "${old.title}", by its ${by} alone`);
     }
     if (stated.length > 0) {
       warn(

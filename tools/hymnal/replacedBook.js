@@ -13,10 +13,15 @@ const ADDITIONS = [
   ['audio', 'recordings', ({hymns}) => hymns.some(hymn => hymn?.audioKey)],
 ];
 
-const withLyrics = hymns =>
+// A book has no files: there, the number says where a hymn was.
+const comparable = hymns =>
   hymns
     .filter(hymn => hymnProblems(hymn).length === 0)
-    .map(hymn => ({...hymn, lyrics: lyricsOf(hymn).join('\n')}));
+    .map(hymn => ({
+      ...hymn,
+      file: `${hymn.number}`,
+      lyrics: lyricsOf(hymn).join('\n'),
+    }));
 
 /** Refuses a `book` that loses more of the one in `file` than `options` allow. */
 export function checkReplacement(file, book, options) {
@@ -26,7 +31,7 @@ export function checkReplacement(file, book, options) {
     return;
   }
   const report = createReport();
-  const [old, now] = [before.hymns, book.hymns].map(withLyrics);
+  const [old, now] = [before.hymns, book.hymns].map(comparable);
   if (!options.renumber) {
     checkNumbersKept(file, recognise(old, now).displaced, report);
   }

@@ -41,7 +41,8 @@ const byOrigin = (a, b) =>
 /** Something the user can put right. `problems` holds `{file, line, cause}`. */
 export class ImportFailure extends Error {
   constructor(problems) {
-    super(describeAll(problems, {namesEachFile: true}));
+    const told = describeAll(problems, {namesEachFile: true});
+    super(`${told}\n\nNothing was imported.`);
     this.name = 'ImportFailure';
     this.problems = problems;
   }

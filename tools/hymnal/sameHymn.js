@@ -1,24 +1,16 @@
 // Which hymns are those of an earlier import, give or take corrections. Each is
-// `{number, title, firstLine}`, with its `file` where a numbers file is compared,
-// and its `lyrics` where a book is.
+// `{number, title, firstLine, file}`, with its `lyrics` if those were kept.
 import {fold} from '../../logic/fold.js';
 import {groupBy} from './groupBy.js';
 
-const TRAITS = {
-  title: hymn => hymn.title,
-  'first line': hymn => hymn.firstLine,
-  // A book has no files: there, the number says where a hymn was.
-  file: hymn => hymn.file ?? `${hymn.number}`,
-};
-
 // How a hymn is known again after a correction or a move, the surest way first.
 const LIKENESSES = [
-  ['title', 'first line', 'file'],
-  ['title', 'first line'],
+  ['title', 'firstLine', 'file'],
+  ['title', 'firstLine'],
   ['title', 'file'],
-  ['first line', 'file'],
+  ['firstLine', 'file'],
   ['title'],
-  ['first line'],
+  ['firstLine'],
   ['file'],
 ];
 
@@ -41,7 +33,7 @@ function shareOfWords(...both) {
 // Where the lyrics are known, they must bear a likeness out.
 const lyricsAgree = (old, hymn, traits) =>
   traits.includes('title')
-    ? traits.includes('first line') ||
+    ? traits.includes('firstLine') ||
       !old.lyrics?.includes('\n') ||
       shareOfWords(old, hymn) >= LEAST_SHARED_BY_NAMESAKE
     : !old.lyrics || shareOfWords(old, hymn) >= LEAST_SHARED;
@@ -55,7 +47,7 @@ export function recognise(earlier, hymns) {
   const known = new Map();
   const free = new Set(earlier);
   for (const traits of LIKENESSES) {
-    const keyOf = hymn => traits.map(name => fold(TRAITS[name](hymn))).join();
+    const keyOf = hymn => traits.map(name => fold(hymn[name])).join();
     const earlierByKey = groupBy(earlier, keyOf);
     for (const [key, group] of groupBy(hymns, keyOf)) {
       const alike = earlierByKey.get(key) ?? [];

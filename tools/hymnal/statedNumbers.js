@@ -1,7 +1,5 @@
 // The number that a source gives a song: in a field, in its title or in its file's
 // name. "100 LA BARCA" is hymn 100 only in a book that numbers its titles so.
-import {upperFirst} from 'es-toolkit/string';
-
 import {fold} from '../../logic/fold.js';
 import {cleanLine} from './cleanText.js';
 import {groupBy} from './groupBy.js';
@@ -75,12 +73,9 @@ function claimsOf(title, fields, inTitle, inName) {
   return [...fields, ...titles, ...names];
 }
 
-// A song with no title but its number takes its file's name, or its first line.
+// A song with no title but its number takes its first line.
 function titleOf(hymn, claims, report) {
-  const wordsIn = (source, whole = '') =>
-    claims.find(claim => claim.source === source)?.title ?? whole;
-  const title =
-    wordsIn(TITLE, hymn.title) || upperFirst(wordsIn(FILE_NAME, hymn.fileName));
+  const {title} = claims.find(claim => claim.source === TITLE) ?? hymn;
   if (!title) {
     report.warn(hymn.origin, 'it has no title, and takes its first line');
   }
@@ -124,10 +119,7 @@ export function withStatedNumbers(hymns, report) {
         `numbered ${chosen.number} by ${chosen.source}, though ${rival.source} says ${rival.number}`,
       );
     }
-    return {
-      ...hymn,
-      number: chosen.number,
-      title: titleOf(hymn, claims, report),
-    };
+    const title = titleOf(hymn, claims, report);
+    return {...hymn, number: chosen.number, title};
   });
 }

@@ -58,6 +58,11 @@ test('whatever has words and is left out is told', () => {
   ]);
 });
 
+test('tablature inside a chorus does not end it', () => {
+  const {book} = read('a/{soc}/X/{sot}/e|-3-/{eot}/Y/{eoc}');
+  expect(briefly(book.hymns[0])).toBe('a <X+Y>');
+});
+
 test('every mistake is named with its line', () => {
   expect(
     problemsOf('canto.cho', song('a/b [C c/{soc}/X/{c: sin cerrar/{sot}/d')),

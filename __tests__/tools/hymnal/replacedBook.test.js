@@ -36,7 +36,7 @@ test.each(Object.keys(ALL))(
 
 test('all that was forgotten is told at once', () => {
   expect(replace({without: ['themes']})).toThrow(
-    /^.*--credits.*\n.*--audio.*$/,
+    /^.*--credits.*\n.*--audio.*\n\n/,
   );
 });
 

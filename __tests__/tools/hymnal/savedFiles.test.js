@@ -135,6 +135,11 @@ describe('a source is refused', () => {
         JSON.stringify(Array(20001).fill({letra: 'a'})),
         '20,000 hymns',
       ],
+      [
+        'libro.json',
+        `[{"titulo": "${'A'.repeat(2001)}", "letra": "a"}]`,
+        '2,000 characters',
+      ],
       ['libro.cho', '{t: A}\na\n{ns}\n'.repeat(20001), '20,000 hymns'],
       ['libro.txt', '\n'.repeat(2e6), '2,000,000 lines'],
       ['libro.txt', `1. A\n${'a'.repeat(2001)}`, '2,000 characters'],

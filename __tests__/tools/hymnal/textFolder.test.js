@@ -83,3 +83,16 @@ test('every broken file is named, however many are broken alike', () => {
     expect(() => importBook(pathOf('libro'))).toThrow(file),
   );
 });
+
+test("a title that could be a sung line is listed, unless it is the file's name", () => {
+  save('libro/7-la-barca.txt', 'La barca\n\nSale la barca');
+  expect(read('8-el-sol.txt', 'Canta ya|Sale el sol').warnings).toMatchObject([
+    {cause: '"Canta ya" is read as the title; is it sung?'},
+  ]);
+});
+
+test('a name in lower case is numbered like the others', () => {
+  save('libro/1 Alba.txt', 'a\nb');
+  save('libro/2 Sol.txt', 'c\nd');
+  expect(outline(read('7 la barca.txt', 'e/f')).at(-1)).toBe('7 La barca: e+f');
+});

@@ -23,11 +23,11 @@ function readSong(lines, report) {
   const fields = [];
   const body = [];
   let section = null;
+  let notation = null;
   // A song that says where its chorus returns has said where it does not.
   let isExact = false;
-  const checkEnded = () =>
-    section &&
-    report.problem(section.origin, `{${section.name}} is never ended`);
+  const checkEnded = start =>
+    start && report.problem(start.origin, `{${start.name}} is never ended`);
 
   function add(item) {
     const {origin, name, value} = item;
@@ -35,12 +35,12 @@ function readSong(lines, report) {
     if (name === undefined) {
       // Inside a section, a blank line is only spacing.
       body.push(...(section && !item.text ? [] : [item]));
+    } else if (NOTATION.test(name)) {
+      notation = item;
+      report.warn(origin, 'this tablature or notation is left out');
     } else if (name.startsWith('start_of_')) {
-      checkEnded();
+      checkEnded(section);
       section = item;
-      if (NOTATION.test(name)) {
-        report.warn(origin, 'this tablature or notation is left out');
-      }
       body.push(opening(KINDS[name] ?? 'other', item));
     } else if (name.startsWith('end_of_')) {
       section = null;
@@ -63,20 +63,21 @@ function readSong(lines, report) {
   }
 
   for (const line of lines) {
-    if (!NOTATION.test(section?.name) || NOTATION_END.test(line.text)) {
+    if (!notation) {
       parseChordProLine(line, report).forEach(add);
+    } else if (NOTATION_END.test(line.text)) {
+      notation = null;
     }
   }
-  checkEnded();
+  [section, notation].forEach(checkEnded);
   const read = readHymnBody(body, report, blocks => ({blocks, isExact}));
   return songOf(lines[0].origin, fields, read);
 }
 
 /** The songs in a ChordPro file, as draft hymns. */
 export function readChordPro(file, {encoding}, report) {
-  const lines = readLines(file, encoding);
   const songs = [[]];
-  for (const line of lines) {
+  for (const line of readLines(file, encoding)) {
     if (NEW_SONG.test(line.text)) {
       songs.push([]);
     } else if (line.text ? !line.text.startsWith('#') : songs.at(-1).length) {

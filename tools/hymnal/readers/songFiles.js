@@ -12,13 +12,10 @@ import {readChordPro} from './chordPro.js';
 import {readOpenLyrics} from './openLyrics.js';
 import {readTextSong} from './textSong.js';
 
-const OPEN_LYRICS = /\.xml$/i;
-const CHORD_PRO = /\.(cho|chopro|chordpro|chord|crd|pro)$/i;
 const TEXT = /\.(txt|text|md|markdown)$/i;
 const READERS = [
-  [OPEN_LYRICS, readOpenLyrics],
-  [CHORD_PRO, readChordPro],
-  [TEXT, readTextSong],
+  [/\.xml$/i, readOpenLyrics],
+  [/\.(cho|chopro|chordpro|chord|crd|pro)$/i, readChordPro],
 ];
 
 const ABOUT_THE_BOOK =
@@ -26,8 +23,7 @@ const ABOUT_THE_BOOK =
 
 const NO_SONG = 'there is no text, Markdown, OpenLyrics or ChordPro song here';
 
-export const isSongFile = file =>
-  OPEN_LYRICS.test(file) || CHORD_PRO.test(file);
+export const isSongFile = file => READERS.some(([name]) => name.test(file));
 
 const isTextSong = file =>
   TEXT.test(file) && !ABOUT_THE_BOOK.test(path.basename(file));
@@ -46,10 +42,12 @@ const filesIn = folder =>
 // A file's songs, or null if it is XML of another kind.
 function songsIn(file, options, report) {
   checkFormat(file);
-  const [, read] = READERS.find(([name]) => name.test(file));
+  const read = READERS.find(([name]) => name.test(file))?.[1] ?? readTextSong;
   const songs = withinDepth(file, () => read(file, options, report));
+  const fileName = nameInWords(file);
+  const asTitle = fileName.replace(/\p{L}/u, first => first.toUpperCase());
   return songs?.length === 1
-    ? [{...songs[0], fileName: nameInWords(file)}]
+    ? [{...songs[0], fileName, title: songs[0].title || asTitle}]
     : songs;
 }
 

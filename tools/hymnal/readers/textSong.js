@@ -1,4 +1,5 @@
 import {fold} from '../../../logic/fold.js';
+import {nameInWords} from '../files.js';
 import {createReport} from '../report.js';
 import {chordsIn} from './chords.js';
 import {isDirection} from './directions.js';
@@ -80,15 +81,17 @@ export function readTextSong(file, options, report) {
     mayBeTitle && heading.title && heading.number && !stated
       ? {title: lines[index].text.replace(/^#+ ?/, '')}
       : heading;
-  return [
-    songOf(
-      {file, line: 1},
-      [
-        ...fields,
-        {field: 'number', value: `${number}`},
-        {field: 'title', value: title},
-      ],
-      readTypedBody(lines.slice(titleIndex + 1), report),
-    ),
-  ];
+  // Only a blank line or capitals set such a title apart, as they may a sung line.
+  const named = fold(nameInWords(file)).replace(/^\D*\d+ ?/, '');
+  const isGuess = title && index === undefined && !stated;
+  const origin = {file, line: 1};
+  if (isGuess && named.includes(' ') && named !== fold(title)) {
+    report.warn(origin, `"${title}" is read as the title; is it sung?`);
+  }
+  fields.push(
+    {field: 'number', value: `${number}`},
+    {field: 'title', value: title},
+  );
+  const body = readTypedBody(lines.slice(titleIndex + 1), report);
+  return [songOf(origin, fields, body)];
 }
