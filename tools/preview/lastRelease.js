@@ -7,14 +7,17 @@ import path from 'node:path';
 import {promisify} from 'node:util';
 
 import {shortHash} from '../book/pack.js';
-import {BUILD, ROOT} from '../paths.cjs';
+import {ROOT} from '../paths.cjs';
 
 export const LAST_RELEASE = {version: '2.0.0', commit: '6736598'};
+
+// A build takes minutes and never changes, so every clone on a machine shares it.
+const BUILT = path.join(os.tmpdir(), `hymnal-release-${LAST_RELEASE.commit}`);
 
 /** Resolves to a folder with that release's browser build of `book`. */
 export async function buildLastRelease(book) {
   const text = JSON.stringify(book);
-  const out = path.join(BUILD, LAST_RELEASE.version, shortHash(text));
+  const out = path.join(BUILT, shortHash(text));
   if (fs.existsSync(path.join(out, 'sw.js'))) {
     return out;
   }
@@ -26,7 +29,7 @@ export async function buildLastRelease(book) {
     const hymnal = path.join(cwd, 'book.json');
     fs.writeFileSync(hymnal, text);
     // Its own install step would also build the package, which is not needed.
-    await run('npm', 'ci', '--include=dev', '--ignore-scripts');
+    await run('npm', 'ci', '--include=dev', '--ignore-scripts', '--no-audit');
     await run('npx', 'patch-package');
     await run(
       'node',
