@@ -104,6 +104,8 @@ async function inTurn(call) {
 const onceSetUp = command => inTurn(() => (isSetUp ? command() : undefined));
 
 export const player = {
+  /** Called within the tap on Listen, for a browser's sake. */
+  prepare() {},
   /** Plays `uri`, going on from where it was paused if it is already loaded. */
   play(uri, title) {
     wantedUri = uri;

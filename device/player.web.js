@@ -19,6 +19,8 @@ audio.addEventListener('timeupdate', () =>
 );
 
 export const player = {
+  // WebKit plays only shortly after a tap, unless the element was loaded in one.
+  prepare: () => audio.load(),
   async play(uri) {
     if (audio.src !== uri) {
       audio.src = uri;

@@ -1,16 +1,21 @@
-import {onAppReturn} from './appState';
+// The browser drops the lock whenever the page is hidden, and WebKit refuses one
+// until the page has been touched. A touch that scrolls has no `pointerup`.
+const CHANCES = ['visibilitychange', 'pointerup', 'touchend'];
+
+// A browser may refuse, as on low battery. The hymn still shows.
+const renewed = lock =>
+  lock && !lock.released
+    ? lock
+    : navigator.wakeLock?.request('screen').catch(() => null);
 
 export function holdScreenAwake() {
-  let lock;
-  const request = () => {
-    // A browser may refuse, as on low battery. The hymn still shows.
-    lock = navigator.wakeLock?.request('screen').catch(() => null);
+  let held = Promise.resolve(renewed(null));
+  const renew = () => {
+    held = held.then(renewed);
   };
-  request();
-  // The browser drops the lock whenever the page is hidden.
-  const stopListening = onAppReturn(request);
+  CHANCES.forEach(event => document.addEventListener(event, renew, true));
   return () => {
-    stopListening();
-    lock?.then(sentinel => sentinel?.release());
+    CHANCES.forEach(event => document.removeEventListener(event, renew, true));
+    held.then(lock => lock?.release());
   };
 }

@@ -25,6 +25,7 @@ export const notifier = {
 };
 
 export const player = {
+  prepare() {},
   play: async () => player.emit({status: 'playing'}),
   pause: async () => player.emit({status: 'paused'}),
   stop: jest.fn(async () => {}),

@@ -74,6 +74,7 @@ const updatePlayed = update => async (dispatch, getState) => {
 
 const startAudio = hymn => dispatch => {
   dispatch(stopAudio());
+  player.prepare();
   current = {controller: new AbortController()};
   dispatch(audioChanged({hymnNumber: hymn.number, status: 'loading'}));
 
