@@ -5,8 +5,12 @@ import {useDispatch, useSelector} from 'react-redux';
 import {SizeChoice} from '../../components/inputs/SizeChoice';
 import {MenuRow} from '../../components/lists/MenuRow';
 import {ConfirmSheet} from '../../components/popups/ConfirmSheet';
+import {aboutBook} from '../../data/hymnal/book';
 import {clearHistory} from '../../data/store/history';
 import {changeSettings, selectTextSize} from '../../data/store/settings';
+import {shareAsText} from '../../data/store/sharing';
+import {NOTIFIES_ONLY_WHILE_OPEN} from '../../device/notifier';
+import {WEB_ADDRESS} from '../../device/webAddress';
 import {say} from '../../logic/localization';
 import {COLUMN, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
@@ -39,6 +43,23 @@ function TextSizeSetting() {
   );
 }
 
+function InviteRow() {
+  const dispatch = useDispatch();
+  const text = say('invite.text', {
+    title: aboutBook.title,
+    address: WEB_ADDRESS,
+  });
+  return (
+    <MenuRow
+      detail={say('invite.detail')}
+      glyph="share"
+      label={say('invite.label')}
+      onPress={() => dispatch(shareAsText(text))}
+      testID="settings.invite"
+    />
+  );
+}
+
 function ClearHistorySetting() {
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
@@ -67,13 +88,15 @@ export function SettingsPage({navigation}) {
   return (
     <Page title={say('tabs.settings')}>
       <ScrollView contentContainerStyle={useStyles().column}>
-        <NotificationSetting />
+        {!NOTIFIES_ONLY_WHILE_OPEN && <NotificationSetting />}
         <TextSizeSetting />
         <OfflineSetting />
+        {WEB_ADDRESS && <InviteRow />}
         <View>
           <BackupRow testID="settings.backup" />
           <RestoreRow />
         </View>
+        {NOTIFIES_ONLY_WHILE_OPEN && <NotificationSetting />}
         <View>
           <ClearHistorySetting />
           <MenuRow
