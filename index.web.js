@@ -5,7 +5,10 @@ import {name} from './app.json';
 import {loadTexts} from './data/hymnal/texts.web';
 import {loadLaterScript} from './device/builtFiles.web';
 import {keepClearOfKeyboard} from './device/keyboard.web';
-import {keepOfflineCopy, listenForInstallOffer} from './device/offlineCopy.web';
+import {
+  keepOfflineFiles,
+  listenForInstallOffer,
+} from './device/offlineFiles.web';
 
 // Saving the app for offline use must not compete with drawing its first screen.
 const SAVE_DELAY_MS = 1000;
@@ -14,7 +17,7 @@ async function fetchTheRest() {
   // A page that needs this script says so if it failed, and asks again.
   await loadLaterScript().catch(() => {});
   // Only now, so that the worker finds that script in the browser's cache.
-  keepOfflineCopy();
+  keepOfflineFiles();
 }
 
 listenForInstallOffer();

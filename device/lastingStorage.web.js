@@ -1,3 +1,4 @@
+// Plain HTTP has no `navigator.storage`, and neither has Safari before 15.2.
 import {once} from 'es-toolkit/function';
 
 /**
@@ -5,6 +6,9 @@ import {once} from 'es-toolkit/function';
  * since Firefox puts the question to the user.
  */
 export const askForLastingStorage = once(() => {
-  // Plain HTTP lacks it, and so does Safari before 15.2.
   navigator.storage?.persist?.().catch(() => {});
 });
+
+/** The browser's answer, whether it gave it in this launch or an earlier one. */
+export const isStorageLasting = async () =>
+  (await navigator.storage?.persisted?.().catch(() => false)) ?? false;

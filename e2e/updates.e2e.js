@@ -1,3 +1,4 @@
+// A few sequences in a real browser. __tests__/tools/preview/worker.test.js has many.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import fs from 'node:fs';
@@ -6,92 +7,55 @@ import {createInterface} from 'node:readline';
 
 import {generateBook} from '../tools/book/generate.js';
 import {ROOT} from '../tools/paths.cjs';
-import {expect, folderOf, openWindow, READY, test} from './support/offline.js';
+import {serveFolder} from '../tools/preview/server.js';
+import {
+  expect,
+  folderOf,
+  NOT_READY,
+  openWindow,
+  READY,
+  test,
+} from './support/offline.js';
+import {
+  countKeptBooks,
+  expectDataIntact,
+  expectSampleToWork,
+  install,
+  lookForUpdate,
+  NEW_COUNT,
+  OLD_COUNT,
+} from './support/updating.js';
 
-const [OLD_COUNT, NEW_COUNT] = [41, 650];
-const WAITING = 'Hay una versión nueva';
-
-const FIRST_RELEASE_DATA = JSON.parse(
-  fs.readFileSync(path.join(ROOT, '__tests__/data/formatVersion1.json')),
-);
-
-/** Installs the sample over what the first release stored, then uploads another book. */
-async function installThenUpload(context, host) {
-  const app = await openWindow(context, `${host.url}blank.html`);
-  await app.page.evaluate(stored => {
-    for (const [key, value] of Object.entries(stored)) {
-      localStorage.setItem(key, JSON.stringify(value));
-    }
-  }, FIRST_RELEASE_DATA);
-  await app.page.goto(host.url);
-  await app.expectStatus(READY);
-  host.folder = folderOf('generated');
-  return app;
-}
-
-async function expectDataIntact(app) {
-  await app.tap('tab.home');
-  await expect(app.byId('home.recent.card.7')).toBeVisible();
-  await app.tap('tab.favorites');
-  await expect(app.byId('favorites.row.2')).toBeVisible();
-  await app.tap('tab.collections');
-  await app.page.getByText('Domingo <b>/🎵').click();
-  await expect(app.byId(/^collection\.row\.\d+$/)).toHaveText([
-    /^3/,
-    /^1/,
-    /^2/,
-  ]);
-  await app.tap('collection.row.1');
-  await expect(app.page.getByText('En "Sol"')).toBeVisible();
-}
-
-/** Returns to the app, which looks for an update, and gives its worker's fate. */
-const lookForUpdate = ({page}) =>
-  page.evaluate(async () => {
-    const registration = await navigator.serviceWorker.ready;
-    return new Promise(resolve => {
-      registration.addEventListener('updatefound', () =>
-        registration.installing.addEventListener('statechange', ({target}) =>
-          resolve(target.state),
-        ),
-      );
-      document.dispatchEvent(new Event('visibilitychange'));
-    });
-  });
-
-/** Leaves the app for as long as a browser takes to change workers, and returns. */
-async function relaunchOffline({page}, host) {
-  await page.goto(new URL('/elsewhere', host.url).href);
-  const hasChanged = async scope => {
-    const {active, waiting} =
-      await navigator.serviceWorker.getRegistration(scope);
-    return !waiting && active.state === 'activated';
-  };
-  await expect
-    .poll(() => page.evaluate(hasChanged, host.url), {timeout: 45000})
-    .toBe(true);
-  host.stop();
-  await page.goto(host.url);
-}
-
-test('an update waits for a launch with no other window open, and keeps the data', async ({
+test('a second window takes a corrected book, and the first keeps working on its own', async ({
   context,
   host,
 }) => {
-  const reader = await installThenUpload(context, host);
+  const reader = await install(context, host);
+  await expect(reader.byId('settings.update')).toBeHidden();
   await reader.tap('tab.favorites', 'favorites.row.2');
   const lyrics = await reader.byId('hymn.lyrics').elementHandle();
 
+  host.folder = folderOf('generated');
   const other = await openWindow(context, host.url);
-  await other.expectStatus(WAITING);
-  await other.page.reload();
-  await other.expectHymnCount(OLD_COUNT);
-  expect(await lyrics.isVisible()).toBe(true);
-
-  await reader.page.close();
-  await relaunchOffline(other, host);
+  await other.expectUpdate();
+  host.stop();
+  await other.clearHttpCache();
+  await Promise.all([
+    other.page.waitForEvent('load'),
+    other.tap('settings.update'),
+  ]);
   await other.expectHymnCount(NEW_COUNT);
+  await other.expectStatus(READY);
+  await expect(other.byId('settings.update')).toBeHidden();
   await expectDataIntact(other);
+
+  expect(await lyrics.isVisible()).toBe(true);
+  await reader.tap('nav.back');
+  await expectSampleToWork(reader);
+  await reader.expectUpdate();
+  await reader.page.reload();
+  await reader.expectHymnCount(NEW_COUNT);
+  await expect.poll(() => countKeptBooks(reader)).toBe(1);
 });
 
 const oldPage = () =>
@@ -99,69 +63,96 @@ const oldPage = () =>
 
 const FAULTS = {
   'a download that is cut halfway': ['book.', () => 'cut'],
+  'a file that is half uploaded': ['book.', bytes => bytes.subarray(0, 1e5)],
   'a file that is not uploaded yet': ['words.', () => null],
-  'a file that is half uploaded': ['app.', bytes => bytes.subarray(0, 1e5)],
   'a page that the host has yet to replace': ['index.', oldPage],
 };
 
-for (const [fault, [prefix, spoil]] of Object.entries(FAULTS)) {
-  test(`${fault} leaves the old version working, and a later try succeeds`, async ({
-    context,
-    host,
-  }) => {
-    // The browser then keeps each wrong answer, too.
-    host.cacheControl = 'max-age=31536000';
-    let app = await installThenUpload(context, host);
+test('half an upload leaves the old build working, and the whole one replaces it', async ({
+  context,
+  host,
+}) => {
+  // The browser then keeps each wrong answer, too.
+  host.cacheControl = 'max-age=31536000';
+  const app = await install(context, host);
+  host.folder = folderOf('generated');
+  for (const [fault, [prefix, spoil]] of Object.entries(FAULTS)) {
     host.alter = (name, bytes) =>
       name.startsWith(prefix) ? spoil(bytes) : bytes;
-    expect(await lookForUpdate(app)).toBe('redundant');
-    await app.page.close();
+    expect(await lookForUpdate(app), fault).toBe('redundant');
+  }
+  host.alter = () => 'cut';
+  await app.page.reload();
+  await app.expectHymnCount(OLD_COUNT);
+  await app.expectStatus(READY);
 
-    host.alter = () => 'cut';
-    app = await openWindow(context, host.url);
-    await app.expectHymnCount(OLD_COUNT);
-    await expectDataIntact(app);
-    await app.page.close();
+  // Some hosts add to each page that they serve.
+  host.alter = (name, bytes) =>
+    name === 'index.html' ? `${bytes}<!-- hosted -->` : bytes;
+  await app.page.reload();
+  await app.expectUpdate();
+  await app.relaunchWithout(host);
+  await app.expectHymnCount(NEW_COUNT);
+  await expectDataIntact(app);
+});
 
-    // Some hosts add to each page that they serve.
-    host.alter = (name, bytes) =>
-      name === 'index.html' ? `${bytes}<!-- hosted -->` : bytes;
-    app = await openWindow(context, host.url);
-    await app.expectStatus(WAITING);
-    await relaunchOffline(app, host);
-    await app.expectHymnCount(NEW_COUNT);
-  });
-}
+test('an empty sw.js is not called ready, and one visit to the whole host mends it', async ({
+  context,
+  host,
+}) => {
+  const app = await install(context, host);
+  host.alter = (name, bytes) => (name === 'sw.js' ? Buffer.alloc(0) : bytes);
+  await app.tap('tab.home');
+  await app.expectStatus(NOT_READY);
 
-test('the preview command shows its new build at once', async ({
+  // With no window open, the empty worker takes the good one's place.
+  await app.page.goto(new URL('/elsewhere', host.url).href);
+  const isWaiting = async scope =>
+    Boolean((await navigator.serviceWorker.getRegistration(scope)).waiting);
+  await expect
+    .poll(() => app.page.evaluate(isWaiting, host.url), {timeout: 45000})
+    .toBe(false);
+
+  host.alter = (name, bytes) => bytes;
+  await app.page.goto(host.url);
+  await app.expectStatus(READY);
+  await app.relaunchWithout(host);
+  await expectDataIntact(app);
+});
+
+test('the preview command shows the server’s build at once, and the saved one without it', async ({
   context,
 }, testInfo) => {
   test.setTimeout(300000);
   const bookFile = testInfo.outputPath('book.json');
-  let port = '0';
-  for (const count of [20, 30]) {
-    fs.writeFileSync(bookFile, JSON.stringify(generateBook(count)));
-    const server = spawn(
-      process.execPath,
-      ['tools/preview/start.js', '--port', port],
-      {
-        cwd: ROOT,
-        env: {...process.env, HYMNAL_BOOK: bookFile},
-        stdio: ['ignore', 'pipe', 'inherit'],
-      },
-    );
-    const exited = once(server, 'exit');
-    try {
-      const url = await addressPrintedBy(server);
-      port = new URL(url).port;
-      const app = await openWindow(context, url);
-      await app.expectHymnCount(count);
-      await app.expectStatus(READY);
-    } finally {
-      server.kill();
-      await exited;
-    }
+  fs.writeFileSync(bookFile, JSON.stringify(generateBook(20)));
+  const command = spawn(
+    process.execPath,
+    ['tools/preview/start.js', '--port', '0'],
+    {
+      cwd: ROOT,
+      env: {...process.env, HYMNAL_BOOK: bookFile},
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  const exited = once(command, 'exit');
+  let app;
+  try {
+    app = await openWindow(context, await addressPrintedBy(command));
+    await app.expectStatus(READY);
+  } finally {
+    command.kill();
+    await exited;
   }
+  await app.page.reload();
+  await app.expectHymnCount(20);
+
+  const server = await serveFolder(
+    folderOf('sample'),
+    Number(new URL(app.page.url()).port),
+  );
+  await app.page.reload();
+  await app.expectHymnCount(OLD_COUNT).finally(server.close);
 });
 
 async function addressPrintedBy({stdout}) {

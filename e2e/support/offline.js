@@ -7,6 +7,7 @@ import {startHost} from './staticHost.js';
 export {expect};
 
 export const READY = 'Listo para usar sin conexión';
+export const NOT_READY = 'Todavía necesita internet';
 
 export const folderOf = book => process.env[`PREVIEW_FOLDER_${book}`];
 
@@ -29,6 +30,20 @@ export async function openWindow(context, url) {
       await expect(byId('settings.offline')).toContainText(text, {
         timeout: 30000,
       });
+    },
+    async expectUpdate() {
+      await app.tap('tab.settings');
+      await byId('settings.update').waitFor({timeout: 30000});
+    },
+    async clearHttpCache() {
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Network.clearBrowserCache');
+    },
+    /** Starts again with only the offline files to go on. */
+    async relaunchWithout(host) {
+      host.stop();
+      await app.clearHttpCache();
+      await page.reload();
     },
     /** Tells the builds apart as a reader would, by the book that About names. */
     async expectHymnCount(count) {

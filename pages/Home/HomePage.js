@@ -8,6 +8,7 @@ import {PadButton} from '../Pad/PadButton';
 import {RecentStrip} from '../Recent/RecentStrip';
 import {Page} from '../shared/Page';
 import {DailyCard} from './DailyCard';
+import {InstallOffer} from './InstallOffer';
 
 export function HomePage() {
   return (
@@ -16,6 +17,7 @@ export function HomePage() {
         <RecentStrip />
         <View style={styles.column}>
           <DailyCard />
+          <InstallOffer />
           {aboutBook.sample && (
             <Prose kind="aside" style={styles.sample} testID="home.sample">
               {say('home.sample')}

@@ -1,26 +1,34 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 
 import {MenuRow} from '../../components/lists/MenuRow';
-import {offlineState, onOfflineChange} from '../../device/offlineCopy.web';
+import {
+  checkOfflineFiles,
+  offlineState,
+  onOfflineChange,
+  takeUpdate,
+} from '../../device/offlineFiles.web';
 import {say} from '../../logic/localization';
+import {InstallRows} from '../shared/InstallRows.web';
 
 const GLYPHS = {
   unsupported: 'cloud-off',
   saving: 'downloading',
   failed: 'cloud-off',
   ready: 'offline-pin',
-  updateWaiting: 'offline-pin',
 };
 
-// Only Apple's browsers have `standalone`.
-const STEPS = 'standalone' in navigator ? 'install.iPhone' : 'install.menu';
+function check() {
+  checkOfflineFiles();
+}
 
 export function OfflineSetting() {
-  const {status, install, isInstalled} = useSyncExternalStore(
+  const {status, hasUpdate} = useSyncExternalStore(
     onOfflineChange,
     offlineState,
   );
+  useFocusEffect(check);
   return (
     <View>
       <MenuRow
@@ -30,16 +38,17 @@ export function OfflineSetting() {
         role="status"
         testID="settings.offline"
       />
-      {!isInstalled && status !== 'unsupported' && (
+      {hasUpdate && (
         <MenuRow
-          detail={say(install ? 'install.offer' : STEPS)}
-          glyph="add-to-home-screen"
-          label={say('install.label')}
-          leadsOn={Boolean(install)}
-          onPress={install}
-          testID="settings.install"
+          detail={say('update.detail')}
+          glyph="refresh"
+          label={say('update.label')}
+          leadsOn
+          onPress={takeUpdate}
+          testID="settings.update"
         />
       )}
+      <InstallRows testID="settings.install" />
     </View>
   );
 }

@@ -47,7 +47,6 @@ export async function buildPreview({
   const polyfills = await bundlePolyfills();
   const packed = packForBrowser(book);
   const app = await bundleForBrowser(entry, writeModule(packed.source));
-  const worker = await bundleForBrowser('tools/preview/worker.js');
 
   const files = {...packed.files};
   // With its hash in its name, no cache can give one build another's file.
@@ -57,11 +56,7 @@ export async function buildPreview({
     return name;
   }
 
-  const notices = licenceNotices([
-    ...polyfills.files,
-    ...app.modules.keys(),
-    ...worker.modules.keys(),
-  ]);
+  const notices = licenceNotices([...polyfills.files, ...app.modules.keys()]);
   const content = {book, ownCode: codeOutsideLibraries(app)};
   // What the script needs to know, and only the finished bundle can tell.
   const globals = JSON.stringify({
@@ -110,6 +105,6 @@ export async function buildPreview({
     ...(book.about?.sample && sampleTunes()),
     ...lyrics.files,
     ...files,
-    'sw.js': workerScript(worker.code, {buildID, files, isLocal}),
+    'sw.js': workerScript({buildID, files, isLocal}),
   });
 }

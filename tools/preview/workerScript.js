@@ -1,20 +1,17 @@
-import {createHash} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
 
-import {shortHash} from '../book/pack.js';
+import {integrityOf} from '../book/pack.js';
+import {ROOT} from '../paths.cjs';
 
 export const PAGE_FILE = 'index.html';
 
-function precacheEntry([name, contents]) {
-  const hash = shortHash(contents);
-  const revision = name.includes(hash) ? null : hash;
-  const digest = createHash('sha256').update(contents).digest('base64');
-  return name === PAGE_FILE
-    ? {url: './', revision}
-    : {url: name, revision, integrity: `sha256-${digest}`};
-}
-
-/** The text of `sw.js`: the worker's `code`, under the list of `files` to keep. */
-export function workerScript(code, {buildID, files, isLocal}) {
-  const entries = Object.entries(files).map(precacheEntry);
-  return `self.build = ${JSON.stringify({buildID, entries, isLocal})};\n${code}`;
+/** The text of `sw.js`: worker.js as it is, under the list of `files` to keep. */
+export function workerScript({buildID, files, isLocal}) {
+  const checked = Object.keys(files)
+    .filter(name => name !== PAGE_FILE)
+    .map(name => ({name, integrity: integrityOf(files[name])}));
+  const build = {buildID, files: [...checked, {name: './'}], isLocal};
+  const code = fs.readFileSync(path.join(ROOT, 'tools/preview/worker.js'));
+  return `self.build = ${JSON.stringify(build)};\n${code}`;
 }

@@ -1,0 +1,2 @@
+/** A phone app is installed already. */
+export const InstallOffer = () => null;
