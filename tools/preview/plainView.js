@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import babel from '@babel/core';
+import {transformAsync} from '@babel/core';
 import {flattenObject, pick, pickBy} from 'es-toolkit';
 import esbuild from 'esbuild';
 
@@ -40,7 +40,7 @@ export const bundlePolyfills = () =>
 export async function plainScript({fonts, lyrics, ...files}) {
   const joined = await join('index.js', {format: 'esm'});
   // esbuild refuses what is not ES5, but cannot turn it into ES5.
-  const lowered = await babel.transformAsync(joined.code, {
+  const lowered = await transformAsync(joined.code, {
     configFile: false,
     cwd: ROOT,
     presets: [['@babel/preset-env', {loose: true, modules: false}]],
