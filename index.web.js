@@ -20,6 +20,8 @@ async function fetchTheRest() {
   keepOfflineFiles();
 }
 
+// By this the page tells a whole script from half an upload.
+window.hasAppRun = true;
 listenForInstallOffer();
 keepClearOfKeyboard();
 AppRegistry.registerComponent(name, () => App);

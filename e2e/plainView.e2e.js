@@ -204,11 +204,18 @@ onHost(
   async ({context, host}) => {
     for (const [alter, why] of [
       [only('app.', () => 'cut'), 'revise su conexión'],
-      [only('app.', half), 'revise su conexión'],
-      [only('book.', half), 'revise su conexión'],
-      [only('app.', () => '__r = 1; null.start'), 'falló'],
+      [only('app.', code => `${code} cannot be parsed`), 'revise su conexión'],
       [
-        only('app.', () => '__r = 1; bookBytes.then(() => null.start)'),
+        only('app.', code => `${code}`.replace(/\n__r\(.*/s, '')),
+        'revise su conexión',
+      ],
+      [only('book.', half), 'revise su conexión'],
+      [only('app.', () => 'hasAppRun = true; null.start'), 'falló'],
+      [
+        only(
+          'app.',
+          () => 'hasAppRun = true; bookBytes.then(() => null.start)',
+        ),
         'falló',
       ],
     ]) {

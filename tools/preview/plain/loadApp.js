@@ -14,8 +14,7 @@ function canParseApp() {
 const hasBuiltIns = () =>
   [].at && ''.at && [].findLast && [].findLastIndex && Object.hasOwn;
 
-// This is Metro's require.
-const hasAppRun = () => window.__r;
+const hasAppRun = () => window.hasAppRun;
 
 // A cache may hold what the host answered in the middle of an upload.
 export const uncached = name => `${name}?${Date.now()}`;
