@@ -1,0 +1,82 @@
+// The script that follows the first screen, with the libraries that it does not need.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import {collectionsOf, favoritesOf} from '../tools/book/userData.js';
+import {expect, test} from './support/app.js';
+import {folderOf} from './support/offline.js';
+
+const LATER_SCRIPT = /\/later\.\w+\.js/;
+const SAVED = {...collectionsOf({Culto: [3, 1]}), favorites: favoritesOf(12)};
+
+function builtFile(stem) {
+  const folder = folderOf('sample');
+  const name = fs.readdirSync(folder).find(file => file.startsWith(`${stem}.`));
+  return fs.readFileSync(path.join(folder, name), 'utf8');
+}
+
+test('Home, the pad, Search, a theme and their hymns do not wait for it', async ({
+  app,
+}) => {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await app.page.route(LATER_SCRIPT, route =>
+    released.then(() => route.continue()),
+  );
+  await app.launch(SAVED);
+  await app.tap('pad.open');
+  await app.page.keyboard.type('12');
+  await app.tap('pad.go');
+  await app.expectHymn(12);
+  await app.tap('nav.back');
+  await app.openHymn(45);
+  await app.tap('nav.back', 'tab.collections', 'collections.theme.1');
+  await app
+    .byId(/^theme\.row\.\d+$/)
+    .first()
+    .waitFor();
+
+  await app.tap('nav.back', 'collections.collection.1');
+  await expect(app.byId('later.waiting')).toBeVisible();
+  release();
+  await app.expectShown('collection.row', [3, 1]);
+});
+
+for (const [fault, answer] of Object.entries({
+  'no signal': route => route.abort(),
+  'half an upload': route =>
+    route.fulfill({body: builtFile('later').split('\n', 100).join('\n')}),
+})) {
+  test(`with ${fault} its pages say so, and Retry brings them`, async ({
+    app,
+  }) => {
+    await app.page.route(LATER_SCRIPT, answer);
+    await app.launch(SAVED);
+    await app.tap('tab.favorites');
+    await expect(app.text(/No se pudo descargar esta parte/)).toBeVisible();
+
+    // As if the browser had cached the failure under the plain address.
+    await app.page.route(/\.js\?/, route => route.continue());
+    await app.tap('later.retry');
+    await app.expectShown('favorites.row', [12]);
+  });
+}
+
+test('its libraries are not in the first script, and About has their licences', () => {
+  const licences = JSON.parse(builtFile('licences')).map(
+    ({name}) => name.split(' ')[0],
+  );
+  for (const [library, mark] of Object.entries({
+    'react-native-reanimated': '[Reanimated]',
+    'react-native-gesture-handler': 'NativeViewGestureHandler',
+    'react-native-draggable-flatlist': 'DraggableFlatList',
+    moment: '_isAMomentObject',
+    jsonrepair: 'Object key expected',
+  })) {
+    const scripts = ['app', 'later'].filter(stem =>
+      builtFile(stem).includes(mark),
+    );
+    expect(scripts, library).toEqual(['later']);
+    expect(licences).toContain(library);
+  }
+});
