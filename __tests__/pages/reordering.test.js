@@ -56,13 +56,17 @@ async function hold(number) {
   await wait();
 }
 
-async function drag(number, rows, ending = State.END) {
+async function carry(number, rows) {
   layOutRows();
   await pan('onBegin', State.BEGAN);
   await hold(number);
   expect(list().props.scrollEnabled).toBe(false);
   await pan('onStart', State.ACTIVE);
   await pan('onUpdate', State.ACTIVE, rows * ROW_HEIGHT);
+}
+
+async function drag(number, rows, ending = State.END) {
+  await carry(number, rows);
   await pan('onFinalize', ending);
 }
 
@@ -97,6 +101,28 @@ test('a drop shows while it is written, and is taken back if that fails', async 
   expect(shown()).toEqual(NUMBERS);
   expect(stored()).toEqual(NUMBERS);
   expect(screen.getByText(/could not save/i)).toBeVisible();
+});
+
+test.each([0, 50])('a drop is saved if its list goes %i ms later', async ms => {
+  await carry(1, 2.3);
+  act(() =>
+    listDetector().props.gesture.handlers.onFinalize({state: State.END}),
+  );
+  await wait(ms);
+  screen.unmount();
+  await wait();
+  expect(stored()).toEqual([2, 3, 1, 12, 45]);
+});
+
+test('a lifted row cannot be swiped until it is dropped', async () => {
+  const swipeable = () =>
+    list()
+      .findAllByType(GestureDetector)
+      .map(({props}) => props.gesture.config.enabled);
+  await carry(2, 0);
+  expect(swipeable()).toEqual([true, false, true, true, true]);
+  await pan('onFinalize', State.END);
+  expect(swipeable()).not.toContain(false);
 });
 
 test('a cancelled drag moves nothing, then or at the next swipe', async () => {

@@ -7,7 +7,7 @@ import {useEdgeScrolling} from './useEdgeScrolling';
 // Leaves a sideways swipe to the row.
 const DRAG_DISTANCE = 12;
 
-// A drop is saved once the row has settled, which the list's own spring draws out.
+// The list's own spring leaves rows moving long after they have been passed.
 const QUICK_SETTLING = {
   damping: 40,
   energyThreshold: 1e-3,

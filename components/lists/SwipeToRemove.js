@@ -35,11 +35,12 @@ function Underside({willRemove}) {
 /**
  * Calls `onRemove` after a deliberate swipe to the left. A row that is still
  * there when that has resolved slides back. `children` is a function, which is
- * told whether the row is being swiped.
+ * told whether the row is being swiped. One that `isLifted` cannot be, or a
+ * finger that drifted left would end its drag.
  *
  * Gesture Handler's own Swipeable adds speed to distance, so a flick opens it.
  */
-export function SwipeToRemove({onRemove, children}) {
+export function SwipeToRemove({onRemove, isLifted, children}) {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
   const [willRemove, setWillRemove] = useState(false);
@@ -52,6 +53,7 @@ export function SwipeToRemove({onRemove, children}) {
         ({finished}) => finished && setIsSwiping(false),
       );
     return Gesture.Pan()
+      .enabled(!isLifted)
       .runOnJS(true)
       .activeOffsetX(-SWIPE_START)
       .failOffsetY([-SCROLL_START, SCROLL_START])
@@ -67,7 +69,7 @@ export function SwipeToRemove({onRemove, children}) {
           close();
         }
       });
-  }, [translateX]);
+  }, [isLifted, translateX]);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

@@ -32,6 +32,7 @@ const Row = memo(function Item({id, number, drag, isLifted, onMove}) {
         handle={
           <DragHandle onDrag={drag} testID={`collection.handle.${number}`} />
         }
+        isLifted={isLifted}
         list={`collection:${id}`}
         listID="collection"
         number={number}

@@ -9,10 +9,10 @@ const NO_OPENING = {onPress() {}};
  * A hymn's row that a swipe removes. A screen reader gets that as an action,
  * with any others in `actions`, which maps names to functions.
  */
-export function RemovableRow({onRemove, actions, ...row}) {
+export function RemovableRow({onRemove, actions, isLifted, ...row}) {
   const all = {...actions, remove: onRemove};
   return (
-    <SwipeToRemove onRemove={onRemove}>
+    <SwipeToRemove isLifted={isLifted} onRemove={onRemove}>
       {isSwiping => (
         <OpeningRow
           accessibilityActions={Object.keys(all).map(name => ({
