@@ -216,6 +216,16 @@ test('notes and damaged text leave only in a copy with notes', async () => {
   expect(await save(false)).not.toContain('secreto');
 });
 
+test("among plain keys, another page's are not copied", async () => {
+  await startOn({
+    ...noteOn(1, 'Mía'),
+    'notes.1.title': 'sermón',
+    'damaged.pews': 'sermón',
+  });
+  expect(JSON.parse(await save(true)).notes).toHaveLength(1);
+  expect(await save(true)).not.toContain('sermón');
+});
+
 const [COLLECTION] = version1.collections;
 const withCollections = (...changes) =>
   edited({collections: changes.map(change => ({...COLLECTION, ...change}))});

@@ -15,8 +15,10 @@ import {
   setFavorite,
 } from '../../data/store/favorites';
 import {saveNote, selectNote} from '../../data/store/notes';
+import {takeUndo} from '../../data/store/notice';
 import {loadSaved} from '../../data/store/saved';
 import {disk} from '../../jest/disk';
+import {collectionsOf, favoritesOf} from '../../tools/book/userData';
 import version1 from './formatVersion1.json';
 
 const {noteRecord, draftRecord, COPIED_RECORDS, ...fixed} = records;
@@ -91,6 +93,38 @@ test.each(
     }
   },
 );
+
+test('a note that cannot be saved keeps its draft', async () => {
+  await disk.put('drafts.1', {body: 'En Re', updatedAt: '2027-01-03'});
+  disk.beforeWrite = key => key === 'notes.1' && disk.fail();
+  await createStore().dispatch(saveNote(1, 'En Re'));
+  expect(disk.get('drafts.1')).toMatchObject({body: 'En Re'});
+});
+
+test('Undo leaves alone a hymn that another window has put back', async () => {
+  const {dispatch} = await startOnVersion1();
+  await dispatch(removeFavorite(2));
+  await disk.put('favorites', favoritesOf(5, 2));
+  await dispatch(takeUndo());
+  expect(disk.get('favorites')).toEqual(favoritesOf(5, 2));
+});
+
+test('nothing is added to a collection that another window has deleted', async () => {
+  const {dispatch} = await startOnVersion1();
+  await createStore().dispatch(deleteCollection('a'));
+  const {phrase} = await dispatch(addToCollection('a', 4));
+  expect([phrase, disk.get('items')]).toEqual(['collections.gone', []]);
+});
+
+test('a collection that is stored with too many hymns can shrink, and not grow', async () => {
+  const all = Array.from({length: 634}, (_, index) => index + 1);
+  await disk.putAll(collectionsOf({Todos: all}));
+  const {dispatch} = createStore();
+  await dispatch(removeFromCollection('Todos', 1));
+  const {phrase} = await dispatch(addToCollection('Todos', 1));
+  expect(phrase).toBe('collections.full');
+  expect(disk.get('items')[0].hymnNumbers).toEqual(all.slice(1));
+});
 
 test("650 full notes and 100 full collections fit Android's row limit", async () => {
   const numbers = Array.from({length: 650}, (_, index) => index + 1);
