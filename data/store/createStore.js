@@ -1,4 +1,4 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {limitAsync} from 'es-toolkit/promise';
 
 import {audioSlice} from './audio';
@@ -7,22 +7,20 @@ import {launchSlice} from './launch';
 import {noticeSlice} from './notice';
 import {savedSlice} from './saved';
 
-const SLICES = [
+const reducer = combineSlices(
   audioSlice,
   launchSlice,
   notificationSlice,
   noticeSlice,
   savedSlice,
-];
+);
 
 /** Gives `enqueue(task)`, which runs tasks one at a time, in order. */
 const createQueue = () => limitAsync(task => task(), 1);
 
 export function createStore() {
   return configureStore({
-    reducer: Object.fromEntries(
-      SLICES.map(({name, reducer}) => [name, reducer]),
-    ),
+    reducer,
     middleware: defaults =>
       defaults({
         thunk: {

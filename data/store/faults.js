@@ -37,15 +37,10 @@ export const outcomeOf =
       }
       const {phrase, subject} = error;
       // Only storage's own faults have a subject. One may come as a page is left.
-      const notice = {
-        phrase,
-        subject,
-        isError: true,
-        follows: Boolean(subject),
-      };
+      const follows = Boolean(subject);
       if (!quiet && !(once && reported.has(subject))) {
         reported.add(subject);
-        dispatch(noticeShown(notice));
+        dispatch(noticeShown({phrase, subject, follows, isError: true}));
       }
       return {ok: false, phrase};
     }

@@ -49,12 +49,10 @@ export const takeUndo =
     const change = undos.get(notice);
     if (change) {
       dispatch(noticeClosed(notice));
-      const {ok, phrase} = await dispatch(change);
+      const {ok} = await dispatch(change);
       if (!ok) {
-        const error = selectNotice(getState());
-        dispatch(
-          offerUndo({...error, phrase, subject: notice.subject}, change),
-        );
+        const error = {...selectNotice(getState()), subject: notice.subject};
+        dispatch(offerUndo(error, change));
       }
     }
   };

@@ -10,8 +10,14 @@ import {findPrivateData, saveCopy} from '../../data/store/backup';
 import {fileOutlets} from '../../device/share';
 import {say} from '../../logic/localization';
 
+const ROWS = {
+  save: {glyph: 'save-alt', phrase: 'backup.title', idSuffix: ''},
+  send: {glyph: 'share', phrase: 'backup.send', idSuffix: '.send'},
+};
+
 // It shows its own outcome, since a damaged book has no Page.
-function OutletRow({outlet, glyph, title, testID}) {
+function OutletRow({outlet, glyph, phrase, idSuffix, testID}) {
+  const title = say(phrase);
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
   const [{detail, problem}, setStatus] = useState({});
@@ -40,7 +46,7 @@ function OutletRow({outlet, glyph, title, testID}) {
         label={title}
         onPress={start}
         problem={problem && say(problem)}
-        testID={testID}
+        testID={testID + idSuffix}
       />
       {isAsking && (
         <Sheet onClose={() => setIsAsking(false)} testID="backup" title={title}>
@@ -64,24 +70,7 @@ function OutletRow({outlet, glyph, title, testID}) {
 }
 
 /** "Save a copy", and "Send a copy" where the device does that another way. */
-export function BackupRow({testID}) {
-  const {save, send} = fileOutlets();
-  return (
-    <>
-      <OutletRow
-        glyph="save-alt"
-        outlet={save}
-        testID={testID}
-        title={say('backup.title')}
-      />
-      {send && (
-        <OutletRow
-          glyph="share"
-          outlet={send}
-          testID={`${testID}.send`}
-          title={say('backup.send')}
-        />
-      )}
-    </>
-  );
-}
+export const BackupRow = ({testID}) =>
+  Object.entries(fileOutlets()).map(([way, outlet]) => (
+    <OutletRow {...ROWS[way]} key={way} outlet={outlet} testID={testID} />
+  ));
