@@ -8,6 +8,9 @@ import {chromiumOptions} from '../tools/chromium.js';
 // work. It has no notifications and installs nothing, which these files need.
 const NEEDS_WHOLE_BROWSER = '{notification,offline}.e2e.js';
 
+// These install packages and build. Started last, they would leave the other cores idle.
+const LONGEST = '{lastRelease,package}.e2e.js';
+
 const whole = chromiumOptions();
 const shellPath = `${whole.executablePath}-headless-shell`;
 const shell = {
@@ -29,12 +32,14 @@ export default defineConfig({
   timeout: 90000,
   expect: {timeout: 10000},
   projects: [
-    {testIgnore: NEEDS_WHOLE_BROWSER, use: {launchOptions: shell}},
+    {testMatch: LONGEST},
     {testMatch: NEEDS_WHOLE_BROWSER, use: {launchOptions: whole}},
+    {testIgnore: [LONGEST, NEEDS_WHOLE_BROWSER]},
   ],
   use: {
     actionTimeout: 15000,
     hasTouch: true,
+    launchOptions: shell,
     locale: 'es-MX',
     // The tests of the offline copy allow them.
     serviceWorkers: 'block',
