@@ -6,22 +6,17 @@ import {expect, test} from './support/app.js';
 import {launchAt} from './support/scenes.js';
 import {isRepeatable, kindOf, SCENES} from './support/ways.js';
 
-/**
- * Runs in the page: the centre of each control that a finger can reach, among
- * those that are new since the last call, or else those with the `wanted` name.
- */
+// After these the page changes by itself: a tune plays, and an update reloads.
+const UNSTEADY = ['hymn.listen', 'settings.update'];
+
+/** Runs in the page: the centre of each control that a finger can reach, or of one. */
 function findControls(wanted) {
   const nameOf = control => control.dataset.testid ?? control.textContent;
-  const earlier = window.controls ?? [];
-  window.controls = [
-    ...document.querySelectorAll(
-      'button:enabled, a, [role=tab], [role=switch], [role=checkbox], [role=link]',
-    ),
-  ];
-  return window.controls
-    .filter(control =>
-      wanted ? nameOf(control) === wanted : !earlier.includes(control),
-    )
+  const controls = document.querySelectorAll(
+    'button:enabled, a, [role=tab], [role=switch], [role=checkbox], [role=link]',
+  );
+  return [...controls]
+    .filter(control => !wanted || nameOf(control) === wanted)
     .flatMap(control => {
       control.scrollIntoView({block: 'nearest'});
       const {left, top, width, height} = control.getBoundingClientRect();
@@ -84,15 +79,17 @@ for (const scene of SCENES) {
     }
 
     await page.addInitScript(recordExits);
+    const namesInReach = async () =>
+      (await page.evaluate(findControls)).map(({name}) => name);
+    let earlier = [];
     await launchAt(app, scene, {
-      onTheWay: () => page.evaluate(findControls),
+      onTheWay: async () => (earlier = await namesInReach()),
     });
-    const controls = await page.evaluate(findControls);
-    expect(controls).not.toEqual([]);
-    const names = controls
-      .map(({name}) => name)
-      // A tune opens nothing, and its bar changes by itself.
-      .filter(name => !isRepeatable(name) && name !== 'hymn.listen');
+    // The first is the way out, which has one name but leads elsewhere each time.
+    const names = (await namesInReach())
+      .filter((name, index) => index === 0 || !earlier.includes(name))
+      .filter(name => !isRepeatable(name) && !UNSTEADY.includes(name));
+    expect(names).not.toEqual([]);
 
     for (const [turn, name] of uniqBy(names, kindOf).entries()) {
       if (turn > 0) {

@@ -14,19 +14,21 @@ const SCREENS = [
 const QUESTIONS = {
   'deleting a collection': ['collection.delete', 'confirm.yes'],
   'deleting a note': ['note.delete', 'confirm.yes'],
+  'deleting a note after a failure': ['note.delete', 'confirm.yes'],
   'discarding a note': ['nav.back', 'confirm.yes'],
   'replacing a note': ['note.save', 'confirm.yes'],
   'clearing history': ['settings.clearHistory', 'confirm.yes'],
   "a Recent card's options": ['home.recent.card.12', 'home.options.remove'],
 };
 
-// These make the longest title and the longest message.
+// These make the longest title, the longest message and the widest counter.
 const LONGEST = {
   ...collectionsOf({['Domingo de resurrección '.repeat(3).slice(0, 60)]: [1]}),
   ...noteOn(12, 'En Sol. '.repeat(600)),
+  ...noteOn(45, 'En Sol. '.repeat(600)),
 };
 
-/** Runs in the page: the top and bottom of wherever scrolling could put a control. */
+/** Runs in the page: the box of wherever scrolling could put a control. */
 function reachOf(control) {
   let frame = control;
   for (let view = control; view; view = view.parentElement) {
@@ -57,3 +59,19 @@ for (const [scene, [asker, destroyer]] of Object.entries(QUESTIONS)) {
     }
   });
 }
+
+test('no number of slow taps on Eliminar deletes a collection', async ({
+  app,
+  page,
+}) => {
+  await launchAt(app, 'a collection');
+  const {x, y, width, height} = await app
+    .byId('collection.delete')
+    .boundingBox();
+  for (const questions of [1, 0, 1]) {
+    await page.waitForTimeout(600);
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await expect(app.byId('confirm')).toHaveCount(questions);
+  }
+  expect(await app.stored('collections')).toHaveLength(2);
+});

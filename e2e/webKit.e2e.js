@@ -70,10 +70,13 @@ test('a tour in WebKit, which ends with the host gone', async ({webKit}) => {
     await tap('hymn.addToCollection', 'addTo.new');
     await webKit.type('name.input', 'Domingo');
     await tap('name.save');
+    await expectText('notice', 'Domingo');
   });
 
   await test.step('a restart with the host gone', async () => {
-    await webKit.run(() => navigator.serviceWorker.ready.then(Boolean));
+    await webKit.open(host.url);
+    await tap('tab.settings');
+    await expectText('settings.offline', /Listo para|Ready/);
     await webKit.open('about:blank');
     host.close();
     await webKit.open(host.url);

@@ -19,8 +19,8 @@ import {notifications, shareSheet} from '../../jest/native';
 import {
   isRepeatable,
   kindOf,
+  PHONE_SCENES,
   SAVED,
-  SCENES,
   walkTo,
 } from '../../e2e/support/ways';
 import {HomePage} from '../../pages/Home/HomePage';
@@ -66,6 +66,9 @@ const user = {
     const {navigation} = screen.UNSAFE_getByType(HomePage).props;
     act(() => navigation.navigate('theme', {address}));
     return wait();
+  },
+  breakStorage() {
+    disk.beforeWrite = disk.fail;
   },
   breakTextFields() {
     TextInput.prototype.render = null;
@@ -124,7 +127,7 @@ async function launchAt(scene) {
 
 let uptime = 0;
 
-test.each(SCENES)(
+test.each(PHONE_SCENES)(
   'the second half of a double tap does nothing on %s',
   async scene => {
     await launchAt(scene);

@@ -24,6 +24,8 @@ export function driverFor(page, url) {
     const part = await byId(`hymn.stanza.${stanza}`).boundingBox();
     return Math.abs(part.y - (await byId('hymn.lyrics').boundingBox()).y);
   }
+  // A step back that the app has just asked for would cancel the first try.
+  const open = address => expect(() => page.goto(address)).toPass();
   const tapDeliberately = deliberateTapper(page);
 
   const app = {
@@ -38,10 +40,10 @@ export function driverFor(page, url) {
     /** Starts the app, after storing `saved`, an object of keys and values. */
     async launch(saved) {
       if (saved) {
-        await page.goto(`${url}blank`);
+        await open(`${url}blank`);
         await storeInBrowser(page, saved);
       }
-      await page.goto(url);
+      await open(url);
       await byId('home.daily').waitFor();
     },
     stored: key =>
@@ -50,6 +52,12 @@ export function driverFor(page, url) {
         const prefix = localStorage.firstFolder === folder ? '' : folder;
         return JSON.parse(localStorage.getItem(prefix + name))?.data;
       }, key),
+    breakStorage: () =>
+      page.evaluate(() => {
+        Storage.prototype.setItem = Storage.prototype.removeItem = () => {
+          throw new Error('Storage is broken');
+        };
+      }),
 
     async tap(...testIDs) {
       for (const testID of testIDs) {

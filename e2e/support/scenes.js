@@ -9,6 +9,15 @@ import {SAVED, walkTo} from './ways.js';
 
 export {SCENES} from './ways.js';
 
+/** Runs in the page: a worker that has saved another build. */
+function standInForNewWorker() {
+  const workers = navigator.serviceWorker;
+  const data = {offlineStatus: 'ready', buildID: 'new'};
+  const active = {postMessage: () => workers.onmessage({data, source: active})};
+  workers.register = async () => ({active, update: async () => {}});
+  dispatchEvent(new Event('online'));
+}
+
 const userOf = app => ({
   tap: app.tap,
   type: (testID, text) => app.byId(testID).fill(text),
@@ -16,11 +25,22 @@ const userOf = app => ({
   waitForRows: app.expectShown,
   showOptions: number => app.card(number).click({button: 'right'}),
   denyNotifications: () => setPermission(app.page, 'denied'),
+  breakStorage: app.breakStorage,
   openList: address => app.page.goto(app.url + address),
   breakTextFields: () =>
     app.page.evaluate(() => {
       HTMLTextAreaElement.prototype.setAttribute = null;
     }),
+  offerUpdate: () => app.page.evaluate(standInForNewWorker),
+  offerInstall: () =>
+    app.page.evaluate(() => {
+      const prompt = () => window.exits.push('install');
+      dispatchEvent(Object.assign(new Event('beforeinstallprompt'), {prompt}));
+    }),
+  async reloadAsIPhone() {
+    await app.page.addInitScript('navigator.standalone = false');
+    await app.page.reload();
+  },
   async readOnTo(stanza) {
     await app.scrollToStanza(stanza);
     await expect

@@ -25,7 +25,7 @@ const until = testID => user => user.waitFor(testID);
 
 // Each way is the scene that it starts from, then steps. A step is a test id to
 // tap, or a function of a `user`, which Jest and the browser each supply.
-const WAYS = {
+const PHONE_WAYS = {
   Home: [null],
   "a Recent card's options": ['Home', user => user.showOptions(12)],
   'an offer to undo': ["a Recent card's options", 'home.options.remove'],
@@ -47,8 +47,15 @@ const WAYS = {
   ],
   'a note': ['a hymn', 'hymn.note'],
   'deleting a note': ['a note', 'note.delete'],
+  'deleting a note after a failure': [
+    'deleting a note',
+    user => user.breakStorage(),
+    'confirm.yes',
+    until('notice'),
+    'note.delete',
+  ],
   'discarding a note': ['a note', type('note.input', 'En La'), 'nav.back'],
-  'a hymn with a draft': ['Home', 'home.recent.card.12'],
+  'a hymn with a draft': ['a hymn', 'nav.back', 'home.recent.card.12'],
   'replacing a note': ['a hymn with a draft', 'hymn.note', 'note.save'],
   Search: [
     'Home',
@@ -101,6 +108,22 @@ const WAYS = {
   ],
 };
 
+const WAYS = {
+  ...PHONE_WAYS,
+  "Chrome's offer to install": ['Home', user => user.offerInstall()],
+  "an iPhone's steps to install": [
+    'Home',
+    user => user.reloadAsIPhone(),
+    until('home.install.backup'),
+  ],
+  'an update on offer': [
+    'Settings',
+    user => user.offerUpdate(),
+    until('settings.update'),
+  ],
+};
+
+export const PHONE_SCENES = Object.keys(PHONE_WAYS);
 export const SCENES = Object.keys(WAYS);
 
 /** Leads `user` from Home to `scene`. `onTheWay` runs at the scene before it. */
