@@ -4,7 +4,6 @@ import {AppState} from 'react-native';
 const appStateListeners = new Set();
 
 export const phone = {
-  language: 'en',
   uses24HourClock: false,
   isScreenHeldAwake: false,
 

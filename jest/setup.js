@@ -11,7 +11,7 @@ jest.mock(
   () => require('./phone').keepAwake,
 );
 jest.mock('react-native-localize', () => ({
-  getLocales: () => [{languageCode: require('./phone').phone.language}],
+  getLocales: () => [{languageCode: 'en'}],
   uses24HourClock: () => require('./phone').phone.uses24HourClock,
 }));
 jest.mock(
@@ -35,13 +35,14 @@ jest.mock('react-native-fs', () => ({
 }));
 
 // The stack navigator uses InteractionManager, and React Native says once that
-// it is deprecated. Get that out of the way.
+// it is deprecated. This can go when the navigator stops.
 const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
 require('react-native').InteractionManager;
 warn.mockRestore();
 
 // The draggable list passes Reanimated's hooks an argument that phones ignore.
-const DRAGGABLE_LIST_NOISE = 'Dependencies should only be used on the web';
+// This can go when it stops.
+const DRAG_NOISE = 'Dependencies should only be used on the web';
 const warnings = [];
 
 beforeEach(async () => {
@@ -55,14 +56,10 @@ beforeEach(async () => {
     jest
       .spyOn(console, level)
       .mockClear()
-      .mockImplementation((...words) => {
-        if (!String(words[0]).includes(DRAGGABLE_LIST_NOISE)) {
-          warnings.push(words);
-        }
-      });
+      .mockImplementation((...words) => warnings.push(words.join(' ')));
   }
 });
 
 afterEach(() => {
-  expect(warnings).toEqual([]);
+  expect(warnings.filter(text => !text.includes(DRAG_NOISE))).toEqual([]);
 });
