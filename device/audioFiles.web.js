@@ -52,7 +52,9 @@ export const audioFiles = {
   },
 
   async head(name, length) {
-    const bytes = await (await blobOf(name)).slice(0, length).arrayBuffer();
+    const start = (await blobOf(name)).slice(0, length);
+    // A Blob has arrayBuffer() only from iOS 14.5.
+    const bytes = await new Response(start).arrayBuffer();
     return String.fromCharCode(...new Uint8Array(bytes));
   },
   async rename(from, to) {
