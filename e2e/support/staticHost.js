@@ -27,7 +27,7 @@ export async function startHost(folder) {
       server.closeAllConnections();
     },
   };
-  const server = http.createServer((request, response) => {
+  const server = http.createServer(async (request, response) => {
     const {pathname} = new URL(request.url, host.url);
     const name = pathname.slice(SUB_FOLDER.length) || 'index.html';
     const file = path.join(host.folder, name);
@@ -35,7 +35,7 @@ export async function startHost(folder) {
       pathname.startsWith(SUB_FOLDER) &&
       fs.existsSync(file) &&
       fs.readFileSync(file);
-    const answer = bytes && host.alter(name, bytes);
+    const answer = bytes && (await host.alter(name, bytes));
     const body = gzipSync(answer === 'cut' ? bytes : answer || 'Not found');
     host.sent.push({name, size: body.length});
     response.writeHead(answer ? 200 : 404, {
