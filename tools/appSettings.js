@@ -6,18 +6,15 @@ import {ROOT} from './paths.cjs';
 const HTTPS = /^https:\/\/\S+$/;
 const LOOPBACK = /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/\S*)?$/;
 
-/** Links are this address with a fragment added, so it may have none itself. */
-function checkWebAddress(address = null) {
+export function appSettings() {
+  const settings = JSON.parse(fs.readFileSync(path.join(ROOT, 'app.json')));
+  const address = settings.webAddress ?? null;
+  // Links are this address with a fragment added, so it may have none itself.
   if (address !== null && (!HTTPS.test(address) || address.includes('#'))) {
     throw new Error(
       `app.json: webAddress must be null, or an https:// address with no "#", such as "https://example.org/himnario/", not "${address}".`,
     );
   }
-}
-
-export function appSettings() {
-  const settings = JSON.parse(fs.readFileSync(path.join(ROOT, 'app.json')));
-  checkWebAddress(settings.webAddress);
   return settings;
 }
 

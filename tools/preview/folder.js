@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import {attempt} from 'es-toolkit';
+
 import {shortHash} from '../book/pack.js';
 
 // The name and hash of each file that the last build wrote.
@@ -11,14 +13,6 @@ const hashOf = file =>
   fs.statSync(file).isFile() &&
   shortHash(fs.readFileSync(file));
 
-function readRecord(file) {
-  try {
-    return {...JSON.parse(fs.readFileSync(file))};
-  } catch {
-    return {};
-  }
-}
-
 /**
  * Writes `files`, an object of names and contents, into `out`, and removes what
  * is left of the last build there. A file that someone added or changed is never
@@ -26,7 +20,8 @@ function readRecord(file) {
  */
 export function writeBuild(out, files) {
   const inOut = name => path.join(out, name);
-  const earlier = readRecord(inOut(RECORD));
+  const [, record] = attempt(() => JSON.parse(fs.readFileSync(inOut(RECORD))));
+  const earlier = record ?? {};
   const isOurs = name => hashOf(inOut(name)) === earlier[name];
   const inTheWay = Object.keys(files).filter(
     name => fs.existsSync(inOut(name)) && !isOurs(name),

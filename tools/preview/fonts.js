@@ -7,7 +7,6 @@ import subsetFont from 'subset-font';
 import {ROOT} from '../paths.cjs';
 
 const ICONS = '@react-native-vector-icons/material-icons';
-const LITERATA = '@expo-google-fonts/literata';
 
 // What a Spanish or English keyboard can put in a collection's name.
 const TYPED = `${String.fromCharCode(...Array(256).keys())}‐–—‘’“”•…€`;
@@ -43,22 +42,18 @@ export const ICON_FONT = {
 };
 
 // Lyrics are drawn in a system font until theirs arrives. An icon cannot be.
+const literata = (style, face) => ({
+  family: 'Literata',
+  style,
+  display: 'swap',
+  source: `@expo-google-fonts/literata/${face}/Literata_${face}.ttf`,
+  characters: lettersUsed,
+});
+
 export const FONTS = [
   ICON_FONT,
-  {
-    family: 'Literata',
-    style: 'normal',
-    display: 'swap',
-    source: `${LITERATA}/400Regular/Literata_400Regular.ttf`,
-    characters: lettersUsed,
-  },
-  {
-    family: 'Literata',
-    style: 'italic',
-    display: 'swap',
-    source: `${LITERATA}/400Regular_Italic/Literata_400Regular_Italic.ttf`,
-    characters: lettersUsed,
-  },
+  literata('normal', '400Regular'),
+  literata('italic', '400Regular_Italic'),
 ];
 
 /** A font as WOFF2, cut down to what `content`, `{book, ownCode}`, can show. */

@@ -37,7 +37,7 @@ export const bundlePolyfills = () =>
   join('polyfills.js', {minify: true, target: 'es5'});
 
 /** The script, in ES5. It knows the build's files, and its phrases, as `BUILD`. */
-export async function plainScript({fonts, lyrics, ...files}) {
+export async function plainScript({lyrics, ...files}) {
   const joined = await join('index.js', {format: 'esm'});
   // esbuild refuses what is not ES5, but cannot turn it into ES5.
   const lowered = await transformAsync(joined.code, {
@@ -52,9 +52,6 @@ export async function plainScript({fonts, lyrics, ...files}) {
   });
   const build = {
     ...files,
-    fonts: fonts.map(font =>
-      pick(font, ['display', 'family', 'name', 'style']),
-    ),
     lyrics: pick(lyrics, ['hash', 'pieces']),
     phrases: {en: phrasesIn('en'), es: phrasesIn('es')},
   };
