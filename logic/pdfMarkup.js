@@ -36,19 +36,17 @@ const partMarkup = ({kind, index, lines}) =>
 
 const columnMarkup = parts => `<div>${parts.map(partMarkup).join('')}</div>`;
 
+const pageMarkup = (heading, {columns = [], credits = [], note}, noteLabel) =>
+  `<section><h1>${escape(heading)}</h1>` +
+  `<div class="columns">${columns.map(columnMarkup).join('')}</div>${paragraphs(credits)}` +
+  (note ? `<p class="note"><b>${noteLabel}:</b> ${escape(note)}</p>` : '') +
+  '</section>';
+
 function hymnMarkup({hymn, note}, labelOf) {
   const heading = hymnHeading(hymn);
   const credits = creditLines(hymn, labelOf);
-  const noteMarkup = text =>
-    text
-      ? `<p class="note"><b>${labelOf('note')}:</b> ${escape(text)}</p>`
-      : '';
-  const pageMarkup = page =>
-    `<section><h1>${escape(heading)}</h1>` +
-    `<div class="columns">${page.columns.map(columnMarkup).join('')}</div>` +
-    `${paragraphs(page.credits)}${noteMarkup(page.note)}</section>`;
   return pdfPages({heading, credits, note, parts: sungOrder(hymn)})
-    .map(pageMarkup)
+    .map(page => pageMarkup(heading, page, labelOf('note')))
     .join('');
 }
 

@@ -2,6 +2,7 @@
 // estimated heights, because iOS's print engine ignores CSS columns. All lengths
 // are in points.
 import {chunk} from 'es-toolkit/array/chunk';
+import {sum} from 'es-toolkit/math/sum';
 
 export const PAPER = {width: 595, height: 842, margin: 42};
 export const PRINT = {
@@ -20,16 +21,14 @@ export const PRINT = {
 // Each system prints in its own serif. This suits the widest of the usual ones.
 const EMS_PER_CHARACTER = 0.5;
 // A note may be all in capitals or emoji, which are wider.
-const EMS_PER_CAPITAL = 0.75;
+const MORE_EMS_PER_CAPITAL = 0.25;
 const NOT_CAPITALS = /[ -@a-zß-ÿ]/g;
 
 export const PAGE_WIDTH = PAPER.width - 2 * PAPER.margin;
 const PAGE_HEIGHT = PAPER.height - 2 * PAPER.margin;
 const COLUMN_WIDTH = (PAGE_WIDTH - PRINT.columnGap) / 2;
 // A note's label may push its words on by a row.
-const NOTE_LABEL_HEIGHT = PRINT.partGap + PRINT.lineHeight;
-
-const sum = values => values.reduce((total, value) => total + value, 0);
+const LABEL_HEIGHT = PRINT.partGap + PRINT.lineHeight;
 
 const rowsOf = (lines, width, fontSize = PRINT.fontSize) =>
   sum(
@@ -45,20 +44,20 @@ function heightOf({kind, lines}, width) {
   return rows * PRINT.lineHeight + PRINT.partGap;
 }
 
-/** Fills columns in turn, up to `room`. A part is never split between two. */
-function fillColumns(parts, room) {
-  const columns = [];
+/** Puts `items` in order into groups of up to `room`, and never splits one. */
+function fill(items, sizeOf, room) {
+  const groups = [];
   let used = Infinity;
-  for (const part of parts) {
-    const height = heightOf(part, COLUMN_WIDTH);
-    if (used + height > room) {
-      columns.push([]);
+  for (const item of items) {
+    const size = sizeOf(item);
+    if (used + size > room) {
+      groups.push([]);
       used = 0;
     }
-    columns[columns.length - 1].push(part);
-    used += height;
+    groups[groups.length - 1].push(item);
+    used += size;
   }
-  return columns;
+  return groups;
 }
 
 /** The one column or two in which `parts` fit within `room`, if any. */
@@ -79,35 +78,28 @@ function columnsWithin(parts, room) {
 /** The columns of each page. A hymn that two cannot hold goes on in full ones. */
 function lyricPages(parts, room) {
   const columns = parts.length === 1 ? [parts] : columnsWithin(parts, room);
-  return columns
-    ? [columns]
-    : chunk(fillColumns(parts, room), 2).map(([left, right = []]) => [
-        left,
-        right,
-      ]);
+  if (columns) {
+    return [columns];
+  }
+  const full = fill(parts, part => heightOf(part, COLUMN_WIDTH), room);
+  return chunk(full, 2).map(([left, right = []]) => [left, right]);
+}
+
+function emsOf(word) {
+  const capitals = word.replace(NOT_CAPITALS, '').length;
+  return word.length * EMS_PER_CHARACTER + capitals * MORE_EMS_PER_CAPITAL;
 }
 
 /** Cuts a note where the printer is likely to end its rows. */
-function noteRows(note) {
-  const rows = [];
-  let used = Infinity;
-  for (const word of note.match(/\S{1,40} ?|\s/gu) ?? []) {
-    const capitals = word.replace(NOT_CAPITALS, '').length;
-    const ems =
-      capitals * EMS_PER_CAPITAL + (word.length - capitals) * EMS_PER_CHARACTER;
-    if (used + ems > PAGE_WIDTH / PRINT.fontSize) {
-      rows.push('');
-      used = 0;
-    }
-    rows[rows.length - 1] += word;
-    used += word === '\n' ? Infinity : ems;
-  }
-  return rows;
-}
+const noteRows = note =>
+  (note?.match(/[^\n]*\n|[^\n]+/g) ?? [])
+    .map(line => line.match(/\S{1,40}\s?|\s/gu))
+    .flatMap(words => fill(words, emsOf, PAGE_WIDTH / PRINT.fontSize))
+    .map(words => words.join(''));
 
 /**
- * The pages of one hymn, as `{columns, credits, note}`, with up to two columns of
- * parts. A note that cannot share one page with its hymn follows on its own.
+ * The pages of one hymn, each with some of `{columns, credits, note}`, and up to two
+ * columns of parts. A note that cannot share its hymn's page follows on its own.
  */
 export function pdfPages({heading, parts, credits, note}) {
   const belowHeading =
@@ -115,24 +107,15 @@ export function pdfPages({heading, parts, credits, note}) {
     rowsOf([heading], PAGE_WIDTH, PRINT.headingSize) * PRINT.headingHeight -
     PRINT.headingGap;
   const room = belowHeading - rowsOf(credits, PAGE_WIDTH) * PRINT.lineHeight;
-  const rows = noteRows(note ?? '');
-  const noteHeight = NOTE_LABEL_HEIGHT + rows.length * PRINT.lineHeight;
+  const rows = noteRows(note);
+  const noteHeight = LABEL_HEIGHT + rows.length * PRINT.lineHeight;
   const aboveNote = note && columnsWithin(parts, room - noteHeight);
   if (aboveNote) {
     return [{columns: aboveNote, credits, note}];
   }
-  const rowsPerPage = Math.floor(
-    (belowHeading - NOTE_LABEL_HEIGHT) / PRINT.lineHeight,
-  );
-  return [
-    ...lyricPages(parts, room).map((columns, page, {length}) => ({
-      columns,
-      credits: page === length - 1 ? credits : [],
-    })),
-    ...chunk(rows, rowsPerPage).map(page => ({
-      columns: [],
-      credits: [],
-      note: page.join(''),
-    })),
-  ];
+  const noteRoom = belowHeading - LABEL_HEIGHT;
+  const notePages = fill(rows, () => PRINT.lineHeight, noteRoom);
+  const pages = lyricPages(parts, room).map(columns => ({columns}));
+  pages[pages.length - 1].credits = credits;
+  return pages.concat(notePages.map(page => ({note: page.join('')})));
 }

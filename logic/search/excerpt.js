@@ -47,17 +47,14 @@ function markPhrase({title, titleFolded, firstLine, firstLineFolded}, phrase) {
   return text === title ? {title: spans} : {line: spans, part: FIRST_STANZA};
 }
 
-function markOffsets(hymn, offsets) {
-  const lastOffset = Math.max(...offsets);
-  const marked = [];
-  for (const {part, pieces, offset} of indexedLines(hymn)) {
-    if (offset > lastOffset) {
-      break;
-    }
-    const isMatchAt = at => offsets.includes(offset + (at - 1) / 2);
-    marked.push({part, spans: markWords(pieces, isMatchAt)});
-  }
-  const [title, ...lyrics] = marked;
+function markLyrics(hymn, isMatchAt) {
+  const [title, ...lyrics] = Array.from(
+    indexedLines(hymn),
+    ({part, pieces, offset}) => ({
+      part,
+      spans: markWords(pieces, at => isMatchAt(offset + (at - 1) / 2)),
+    }),
+  );
   const lines = lyrics.filter(({spans}) => hasMatch(spans));
   // One label cannot name two stanzas, so the lines are of the first alone.
   const shown = lines.filter(({part}) => part === lines[0].part);
@@ -88,6 +85,6 @@ export function excerptOf(hymn, why) {
     title: [{text: hymn.title}],
     line: titleSaysFirstLine(hymn) ? null : [{text: hymn.firstLine}],
     ...(why?.phrase && markPhrase(hymn, why.phrase)),
-    ...(why?.offsets && markOffsets(hymn, why.offsets)),
+    ...(why?.isMatchAt && markLyrics(hymn, why.isMatchAt)),
   };
 }

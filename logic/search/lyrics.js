@@ -1,5 +1,5 @@
 // The forgiving search of all of a hymn's words. docs/search.md has its rules.
-import {bestPassage, lookupOf, termsIn, wordsOutside} from './passage.js';
+import {bestPassage, candidatesOf, lookupOf, wordsOutside} from './passage.js';
 import {termsOf} from './terms.js';
 
 const WORDS_FOR_EACH_WRONG_ONE = 3;
@@ -12,39 +12,31 @@ const SCATTERED_SHARE = 0.45;
 const weightOf = items => items.reduce((sum, {weight}) => sum + weight, 0);
 
 /** A match is a passage with nearly all the terms, or a hymn with every one. */
-function matchIn(hymn, lookup, least) {
-  const {terms} = lookup;
+function matchIn(hymn, position, lookup, least) {
+  const {terms, sets} = lookup;
   const passage = bestPassage(hymn, lookup);
-  if (passage.offsets.length >= least.count) {
-    return passage;
-  }
-  const others = wordsOutside(passage, hymn, lookup);
-  const offsets = passage.offsets.concat(others.map(word => word.offset));
+  const {start, end, count} = passage;
+  const isEnough = count >= least.count;
+  const others = isEnough ? [] : wordsOutside(passage, hymn, lookup);
+  const hasAll = count + others.length === terms.length;
   // "horario" is not asking for a hymn with "hora" here and "río" there.
-  if (offsets.length < terms.length || terms.some(term => term.isHalf)) {
+  if (!isEnough && (!hasAll || terms.some(term => term.isHalf))) {
     return null;
   }
   const scattered = SCATTERED_SHARE * weightOf(others);
   return {
-    offsets,
+    position,
+    start,
     score: passage.score + scattered,
     weight: passage.weight + scattered,
+    isMatchAt: offset =>
+      offset >= start && offset <= end
+        ? sets[hymn[offset]] > 0
+        : others.some(word => word.offset === offset),
   };
 }
 
-/** The hymns with enough of the terms to be worth reading, heaviest first. */
-function candidatesIn({hymns}, lookup, least) {
-  const candidates = [];
-  hymns.forEach((hymn, position) => {
-    const {count, weight} = termsIn(hymn, lookup);
-    if (count >= least.count) {
-      candidates.push({hymn, position, weight});
-    }
-  });
-  return candidates.sort((a, b) => b.weight - a.weight);
-}
-
-/** The hymns that match folded `words`, best first, as `{position, offsets}`. */
+/** The hymns that match folded `words`, best first, as `{position, isMatchAt(offset)}`. */
 export function findInLyrics(index, words) {
   const terms = termsOf(index, words);
   const least = {
@@ -56,20 +48,21 @@ export function findInLyrics(index, words) {
   };
   const lookup = lookupOf(index, terms);
   const matches = [];
-  for (const {hymn, position, weight} of candidatesIn(index, lookup, least)) {
-    const match = weight >= least.weight && matchIn(hymn, lookup, least);
+  for (const {position, weight} of candidatesOf(lookup, least.count)) {
+    if (weight < least.weight) {
+      break;
+    }
+    const match = matchIn(index.hymns[position], position, lookup, least);
     if (match) {
-      matches.push({position, ...match});
+      matches.push(match);
       least.weight = Math.max(least.weight, match.weight * LEAST_OF_BEST);
     }
   }
-  // An earlier offset breaks a tie, which puts a chorus before a stanza.
+  // An earlier start breaks a tie, which puts a chorus before a stanza.
   return matches
     .filter(match => match.weight >= least.weight)
     .sort(
       (a, b) =>
-        b.score - a.score ||
-        a.offsets[0] - b.offsets[0] ||
-        a.position - b.position,
+        b.score - a.score || a.start - b.start || a.position - b.position,
     );
 }

@@ -18,70 +18,64 @@ function linkScore(between, skipped) {
   return (isInOrder ? IN_ORDER : 0) + gap * WORD_BETWEEN;
 }
 
-/** Gives `{terms, sets}`, where `sets` has the terms that each code may stand for. */
-export function lookupOf({codeLimit}, terms) {
-  const sets = new Int32Array(codeLimit);
+/** Gives the `sets` of terms that each code may stand for, and those `inHymns`. */
+export function lookupOf({hymns, uses}, terms) {
+  const sets = new Int32Array(uses.length);
+  const inHymns = new Int32Array(hymns.length);
   terms.forEach(({shares}, term) =>
-    shares.forEach((_, code) => (sets[code] |= 1 << term)),
+    shares.forEach((_, code) => {
+      sets[code] |= 1 << term;
+      uses[code].forEach(position => (inHymns[position] |= 1 << term));
+    }),
   );
-  return {terms, sets};
+  return {terms, sets, inHymns};
 }
 
-/** The `count` and `weight` of the terms that `hymn` has anywhere. */
-export function termsIn(hymn, {terms, sets}) {
-  let found = 0;
-  for (let offset = 0; offset < hymn.length; offset++) {
-    found |= sets[hymn[offset]];
-  }
-  const total = {count: 0, weight: 0};
-  for (; found; found &= found - 1) {
-    total.count++;
-    total.weight += terms[firstOf(found)].weight;
-  }
-  return total;
+/** The hymns that have `leastCount` of the terms anywhere, the heaviest first. */
+export function candidatesOf({terms, inHymns}, leastCount) {
+  const candidates = [];
+  inHymns.forEach((set, position) => {
+    const candidate = {position, count: 0, weight: 0};
+    for (let left = set; left; left &= left - 1) {
+      candidate.count++;
+      candidate.weight += terms[firstOf(left)].weight;
+    }
+    if (candidate.count >= leastCount) {
+      candidates.push(candidate);
+    }
+  });
+  return candidates.sort((a, b) => b.weight - a.weight);
 }
 
 const weightOf = ({weight, shares}, code) => weight * shares.get(code);
 
 /**
- * The run of words that is most like the query, as `{offsets, weight, score}` and
- * the set of terms that it has `used`. No term or word counts twice.
+ * The words from `start` to `end` that are most like the query, with their `weight`
+ * and `score`, and the set and `count` of terms `used`. No term counts twice.
  */
 export function bestPassage(hymn, {terms, sets}) {
   let best = {score: 0};
   for (let start = 0; start < hymn.length; start++) {
-    if (!sets[hymn[start]]) {
-      continue;
-    }
-    const offsets = [];
     let bonus = start < FIRST_LYRIC_OFFSET ? IN_TITLE : 0;
     let weight = 0;
     let used = 0;
-    let last = start;
+    let count = 0;
+    let end = start;
     let lastTerm = -1;
-    for (
-      let at = start;
-      at < hymn.length && at - last - 1 <= MOST_WORDS_BETWEEN;
-      at++
-    ) {
-      const code = hymn[at];
-      const free = sets[code] & ~used;
+    for (let at = start, reach = start; at <= reach; at++) {
+      const free = sets[hymn.charCodeAt(at)] & ~used;
       if (free) {
         // Of the terms for one word, as in "santo santo", the query's next is taken.
         const term = firstOf(free & (-1 << (lastTerm + 1)) || free);
-        weight += weightOf(terms[term], code);
-        bonus += used ? linkScore(at - last - 1, term - lastTerm - 1) : 0;
+        weight += weightOf(terms[term], hymn.charCodeAt(at));
+        bonus += used ? linkScore(at - end - 1, term - lastTerm - 1) : 0;
         used |= 1 << term;
-        offsets.push(at);
-        last = at;
+        count++;
+        end = at;
         lastTerm = term;
+        reach = Math.min(at + MOST_WORDS_BETWEEN + 1, hymn.length - 1);
         if (weight + bonus > best.score) {
-          best = {
-            offsets: offsets.slice(),
-            score: weight + bonus,
-            used,
-            weight,
-          };
+          best = {start, end, count, used, weight, score: weight + bonus};
         }
       }
     }
@@ -89,17 +83,18 @@ export function bestPassage(hymn, {terms, sets}) {
   return best;
 }
 
-/** The first word of the hymn, as `{offset, weight}`, for each term that `passage` lacks. */
-export function wordsOutside(passage, hymn, {terms, sets}) {
+/** The first word outside a passage, as `{offset, weight}`, for each term that it lacks. */
+export function wordsOutside({start, end, used}, hymn, {terms, sets}) {
   const words = [];
-  let {used} = passage;
   for (let offset = 0; offset < hymn.length; offset++) {
-    const code = hymn[offset];
-    const free = sets[code] & ~used;
-    if (free && !passage.offsets.includes(offset)) {
+    const free = sets[hymn.charCodeAt(offset)] & ~used;
+    if (free && (offset < start || offset > end)) {
       const term = firstOf(free);
       used |= 1 << term;
-      words.push({offset, weight: weightOf(terms[term], code)});
+      words.push({
+        offset,
+        weight: weightOf(terms[term], hymn.charCodeAt(offset)),
+      });
     }
   }
   return words;

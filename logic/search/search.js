@@ -23,7 +23,7 @@ export function readQuery(query) {
 
 /**
  * Makes `search(query, wordIndex)`, which gives a Map, best first, from hymn
- * numbers to why each matched: `{phrase}`, `{offsets}`, or nothing for a number.
+ * numbers to why each matched: `{phrase}`, `{isMatchAt}`, or nothing for a number.
  * Without the index it searches numbers, titles and first lines. `numbers` is
  * sorted, and `text` is the `headingsText` of those hymns.
  */
@@ -35,7 +35,7 @@ export function createSearch(numbers, text) {
 
   const byWords = (words, wordIndex) =>
     (wordIndex ? findInLyrics(wordIndex, words) : []).map(
-      ({position, offsets}) => [numbers[position], {offsets}],
+      ({position, isMatchAt}) => [numbers[position], {isMatchAt}],
     );
 
   /** Every `[number, why]` in order, with a hymn as often as it matches. */

@@ -1,5 +1,5 @@
 // What each typed word may stand for in the book, and how much it tells.
-import {countUses, soundsStartingWith} from './wordIndex.js';
+import {soundsStartingWith} from './wordIndex.js';
 import {soundOf, soundsOfSlips, soundsOfUnfinished} from './words.js';
 
 // This many words name any hymn, so the rest of a pasted text is left unread.
@@ -40,7 +40,7 @@ function termOf(index, word, {isLast, words}) {
   allow([exact], 1);
 
   const meant = spoken.length > 0 ? spoken : [...shares.keys()];
-  const uses = meant.reduce((sum, code) => sum + countUses(index, code), 0);
+  const uses = meant.reduce((sum, code) => sum + index.uses[code].length, 0);
   return {
     shares,
     weight: Math.log(2 + (10 * index.hymns.length) / (uses + 10)),

@@ -43,20 +43,15 @@ const soundsOfLines = hymn =>
     foldedWords(pieces.join('')).map(soundOf),
   );
 
-/** The index as JSON: the sorted `sounds`, their `counts`, and the `hymns` in code. */
+/** The index as JSON: the sorted `sounds`, and the `hymns` in their codes. */
 export function wordIndexText(hymns) {
   const lines = hymns.map(soundsOfLines);
-  const counts = new Map();
-  for (const sound of lines.flat(2)) {
-    counts.set(sound, (counts.get(sound) ?? 0) + 1);
-  }
-  const sounds = [...counts.keys()].sort();
+  const sounds = [...new Set(lines.flat(2))].sort();
   const codes = codesOf(sounds);
   const inCode = line =>
     String.fromCharCode(...line.map(sound => codes.get(sound)));
   return JSON.stringify({
     sounds,
-    counts: sounds.map(sound => counts.get(sound)),
     hymns: lines.map(
       ([title, ...lyrics]) =>
         inCode(title).padEnd(FIRST_LYRIC_OFFSET) + lyrics.map(inCode).join(''),
@@ -70,27 +65,19 @@ function codesOf(sounds) {
   return codes;
 }
 
-function decode(text) {
-  const codes = new Uint16Array(text.length);
-  for (let offset = 0; offset < text.length; offset++) {
-    codes[offset] = text.charCodeAt(offset);
-  }
-  return codes;
-}
-
 /**
- * Gives the index in such a text. Each of its `hymns` is a list of codes, and
- * `codes` maps each sound to its own, which is below `codeLimit`.
+ * Gives the index in such a text, with a Map of the sounds' `codes`, and each
+ * code's `uses`: a hymn's position for every time that it has the sound.
  */
 export function readWordIndex(text) {
-  const stored = JSON.parse(text);
-  const codes = codesOf(stored.sounds);
-  return {
-    ...stored,
-    hymns: stored.hymns.map(decode),
-    codes,
-    codeLimit: FIRST_CODE + codes.size,
-  };
+  const {sounds, hymns} = JSON.parse(text);
+  const uses = Array.from({length: FIRST_CODE + sounds.length}, () => []);
+  hymns.forEach((hymn, position) => {
+    for (let offset = 0; offset < hymn.length; offset++) {
+      uses[hymn.charCodeAt(offset)].push(position);
+    }
+  });
+  return {sounds, hymns, uses, codes: codesOf(sounds)};
 }
 
 export const soundsStartingWith = ({sounds}, start) =>
@@ -98,5 +85,3 @@ export const soundsStartingWith = ({sounds}, start) =>
     firstAtLeast(sounds, start),
     firstAtLeast(sounds, `${start}\uffff`),
   );
-
-export const countUses = ({counts}, code) => counts[code - FIRST_CODE];
