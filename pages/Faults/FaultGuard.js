@@ -1,7 +1,10 @@
-import {useState} from 'react';
+import {NavigationContainerRefContext} from '@react-navigation/native';
+import {useContext, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 
+import {ActionButton} from '../../components/buttons/ActionButton';
 import {isBookSound} from '../../data/hymnal/soundness';
+import {say} from '../../logic/localization';
 import {DamagedBookPage} from './DamagedBookPage';
 import {FaultPage} from './FaultPage';
 
@@ -10,8 +13,22 @@ import {FaultPage} from './FaultPage';
 // fault that it would not mend.
 function Fallback({resetErrorBoundary}) {
   const [isSound] = useState(isBookSound);
+  const navigation = useContext(NavigationContainerRefContext);
+  // If the navigator itself has failed, drawing it again starts at Home.
+  const goHome = navigation
+    ? () => navigation.reset({routes: [{name: 'tabs'}]})
+    : resetErrorBoundary;
   return isSound ? (
-    <FaultPage onRedraw={resetErrorBoundary} />
+    <FaultPage
+      message={say('fault.message')}
+      testID="fault"
+      title={say('fault.title')}>
+      <ActionButton
+        label={say('fault.home')}
+        onPress={goHome}
+        testID="fault.home"
+      />
+    </FaultPage>
   ) : (
     <DamagedBookPage />
   );
