@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import {sampleBook} from '../tools/book/sample.js';
 import {collectionsOf, favoritesOf} from '../tools/book/userData.js';
 import {expect, test} from './support/app.js';
 import {folderOf} from './support/offline.js';
@@ -61,6 +62,18 @@ for (const [fault, answer] of Object.entries({
     await app.expectShown('favorites.row', [12]);
   });
 }
+
+test('a word index that the browser has cached in part is asked for again', async ({
+  app,
+}) => {
+  await app.page.route(/\/words\.\w+\.json$/, route =>
+    route.fulfill({body: builtFile('words').slice(0, 100)}),
+  );
+  await app.launch();
+  const {number, stanzas} = sampleBook().hymns[0];
+  await app.search(stanzas[1].split('\n')[1]);
+  await expect(app.byId(`search.row.${number}`)).toContainText('Estrofa 2');
+});
 
 test('its libraries are not in the first script, and About has their licences', () => {
   const licences = JSON.parse(builtFile('licences')).map(

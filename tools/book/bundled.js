@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import {BUILD, IMPORTED_BOOK} from '../paths.cjs';
-import {packForPhone, shortHash} from './pack.js';
+import {packBook, shortHash} from './pack.js';
 import {sampleBook} from './sample.js';
 
 /** The book that a build carries: an override, the imported one, or the sample. */
@@ -21,7 +21,8 @@ export function chosenBook(override = process.env.HYMNAL_BOOK) {
 }
 
 /** Writes a packed book's module and gives its path, which is unique to its text. */
-export function writeModule(source) {
+export function writeModule(packed) {
+  const source = `module.exports = ${JSON.stringify(packed)};\n`;
   const file = path.join(BUILD, 'books', `${shortHash(source)}.js`);
   if (!fs.existsSync(file)) {
     // Builds run side by side, and none may read a half-written module.
@@ -34,4 +35,4 @@ export function writeModule(source) {
 }
 
 /** The path of a book's module for a phone. */
-export const bookModule = book => writeModule(packForPhone(book));
+export const bookModule = book => writeModule(packBook(book));

@@ -17,19 +17,15 @@ export const shortHash = text =>
 export const integrityOf = contents =>
   `sha256-${createHash('sha256').update(contents).digest('base64')}`;
 
-const moduleOf = fields => `module.exports = ${literal(fields)};\n`;
-
 /** The texts are the headings that search reads, the themes, and then each hymn. */
-function takeApart(book) {
+export function packBook(book) {
   const hymns = (Array.isArray(book?.hymns) ? [...book.hymns] : []).sort(
     (a, b) => a?.number - b?.number,
   );
   return {
-    outline: {
-      hash: shortHash(literal(book)),
-      about: book?.about,
-      numbers: hymns.map(hymn => hymn?.number),
-    },
+    hash: shortHash(literal(book)),
+    about: book?.about,
+    numbers: hymns.map(hymn => hymn?.number),
     texts: [
       headingsText(hymns.map(Object)),
       literal(book?.themes),
@@ -39,32 +35,19 @@ function takeApart(book) {
   };
 }
 
-export function packForPhone(book) {
-  const {outline, texts, wordIndex} = takeApart(book);
-  return moduleOf({...outline, texts, wordIndex});
-}
-
 /**
- * A browser scans all of a script, so the texts go in `files`, which maps names
- * to bytes. The page fetches `launchFile` while the script loads, and the first
- * search by words fetches the other.
+ * A browser scans all of a script, so the texts go in files, by `add`. The page
+ * fetches `textsFile` while the script loads, and the first search by words
+ * fetches the other.
  */
-export function packForBrowser(book) {
-  const {outline, texts, wordIndex} = takeApart(book);
+export function packForBrowser(book, add) {
+  const {texts, wordIndex, ...outline} = packBook(book);
   const encoded = texts.map(text => Buffer.from(text));
   let offset = 0;
-  const offsets = [0, ...encoded.map(({length}) => (offset += length))];
-  const bytes = Buffer.concat(encoded);
-  // The script holds offsets into the file, so a cache must never mix two builds.
-  const launchFile = `book.${shortHash(bytes)}.txt`;
-  const wordIndexFile = `words.${shortHash(wordIndex)}.json`;
   return {
-    files: {[launchFile]: bytes, [wordIndexFile]: Buffer.from(wordIndex)},
-    launchFile,
-    source: moduleOf({
-      ...outline,
-      offsets,
-      wordIndexFile: {name: wordIndexFile, integrity: integrityOf(wordIndex)},
-    }),
+    ...outline,
+    offsets: [0, ...encoded.map(({length}) => (offset += length))],
+    textsFile: add('book', 'txt', Buffer.concat(encoded)),
+    wordIndexFile: add('words', 'json', wordIndex),
   };
 }

@@ -44,28 +44,25 @@ export async function buildPreview({
   fonts = FONTS,
   isLocal = false,
 }) {
-  const polyfills = await bundlePolyfills();
-  const packed = packForBrowser(book);
-  const app = await bundleForBrowser(entry, writeModule(packed.source));
-
-  const files = {...packed.files};
+  const files = {};
   // With its hash in its name, no cache can give one build another's file.
   function add(stem, extension, contents) {
     const name = `${stem}.${shortHash(contents)}.${extension}`;
     files[name] = contents;
-    return name;
+    const size = Buffer.byteLength(contents);
+    return {name, size, integrity: integrityOf(contents)};
   }
 
+  const packed = packForBrowser(book, add);
+  const app = await bundleForBrowser(entry, writeModule(packed));
+  const polyfills = await bundlePolyfills();
   const notices = licenceNotices([...polyfills.files, ...app.modules.keys()]);
   const content = {book, ownCode: codeOutsideLibraries(app)};
   // What the script needs to know, and only the finished bundle can tell.
   const globals = JSON.stringify({
     __GLYPHS__: iconsNamed(content),
-    __LATER_SCRIPT__: {
-      name: add('later', 'js', app.laterCode),
-      integrity: integrityOf(app.laterCode),
-    },
-    __LICENCES__: add('licences', 'json', JSON.stringify(notices)),
+    __LATER_SCRIPT__: add('later', 'js', app.laterCode),
+    __LICENCES__: add('licences', 'json', JSON.stringify(notices)).name,
   });
   const script = add(
     'app',
@@ -75,12 +72,12 @@ export async function buildPreview({
   const polyfillFile = add('polyfills', 'js', polyfills.code);
   const faces = [];
   for (const font of fonts) {
-    const name = add(font.family, 'woff2', await cutFont(font, content));
+    const {name} = add(font.family, 'woff2', await cutFont(font, content));
     faces.push({...font, name});
   }
   const icons = ICON_PIXELS.map(pixels => {
     const png = fs.readFileSync(path.join(ROOT, `assets/icon-${pixels}.png`));
-    return {pixels, name: add('icon', 'png', png)};
+    return {pixels, name: add('icon', 'png', png).name};
   });
   files[MANIFEST_FILE] = webManifest(icons);
 
@@ -88,13 +85,13 @@ export async function buildPreview({
   const pageWith = buildID =>
     previewPage({
       about: book.about,
-      book: {name: packed.launchFile, size: files[packed.launchFile].length},
+      book: packed.textsFile,
       buildID,
       fonts: faces,
       icon: icons[0].name,
       lyrics,
-      polyfills: polyfillFile,
-      script,
+      polyfills: polyfillFile.name,
+      script: script.name,
     });
   // The id names the build's offline files, so any change must change it.
   const buildID = shortHash(

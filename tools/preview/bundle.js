@@ -35,10 +35,9 @@ export async function bundleForBrowser(entry, bookPath) {
   let laterCode;
 
   function customSerializer(entryFile, prelude, graph, options) {
-    for (const [file, {output}] of graph.dependencies) {
-      modules.set(file, output[0].data.code);
+    for (const {path, output} of [...prelude, ...graph.dependencies.values()]) {
+      modules.set(path, output[0].data.code);
     }
-    prelude.forEach(({path, output}) => modules.set(path, output[0].data.code));
     const first = neededAtOnce(entryFile, graph);
     const isLater = ({path}) =>
       graph.dependencies.has(path) && !first.has(path);
