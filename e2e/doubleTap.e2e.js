@@ -87,8 +87,8 @@ for (const scene of SCENES) {
     });
     // The first is the way out, which has one name but leads elsewhere each time.
     const names = (await namesInReach())
-      .filter((name, index) => index === 0 || !earlier.includes(name))
-      .filter(name => !isRepeatable(name) && !UNSTEADY.includes(name));
+      .filter(name => !isRepeatable(name) && !UNSTEADY.includes(name))
+      .filter((name, index) => index === 0 || !earlier.includes(name));
     expect(names).not.toEqual([]);
 
     for (const [turn, name] of uniqBy(names, kindOf).entries()) {
