@@ -1,12 +1,12 @@
-import {memo, useCallback, useRef} from 'react';
+import {useRef} from 'react';
 import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
 
 import {say} from '../../logic/localization';
 import {CORNER, SPACE, TOUCH_TARGET} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {BAR_TEXT_GROWTH} from '../../styles/type';
-import {GlyphButton} from '../buttons/GlyphButton';
 import {Tappable} from '../buttons/Tappable';
+import {Glyph} from '../text/Glyph';
 import {useOverlappingTaps} from './useOverlappingTaps';
 
 // Keys take a share of the screen's height, between these limits.
@@ -21,20 +21,18 @@ function keyAt({pageX, pageY}, keys) {
   return row?.[Math.floor(((pageX - x) / width) * row.length)];
 }
 
-const Key = memo(function Digit({digit, onPress, minHeight, testID}) {
+function KeyFace({name}) {
   const styles = useStyles();
-  return (
-    <Tappable
-      isRepeatable
-      onPress={() => onPress(digit)}
-      style={[styles.key, {minHeight}]}
-      testID={`${testID}.key.${digit}`}>
-      <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={styles.digit}>
-        {digit}
-      </Text>
-    </Tappable>
+  return name === 'erase' ? (
+    <Glyph name="backspace" size={28} style={styles.erase} />
+  ) : (
+    <Text
+      maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+      style={name === 'go' ? styles.goLabel : styles.digit}>
+      {name === 'go' ? say('actions.open') : name}
+    </Text>
   );
-});
+}
 
 /**
  * A telephone's keys, with Erase and Open on either side of the 0. `onChange` is
@@ -44,52 +42,43 @@ export function DigitKeys({canGo, erasesAll, onChange, onGo, style, testID}) {
   const styles = useStyles();
   const minHeight = keyHeight(useWindowDimensions().height);
   const keys = useRef();
-  const erase = () => onChange(typed => (erasesAll ? '' : typed.slice(0, -1)));
-  const add = useCallback(
-    digit => onChange(typed => typed + digit),
-    [onChange],
-  );
-  // Open is left out: its hymn's title has not been seen yet.
+
+  function press(name) {
+    if (name === 'go') {
+      onGo();
+    } else if (name === 'erase') {
+      onChange(typed => (erasesAll ? '' : typed.slice(0, -1)));
+    } else {
+      onChange(typed => typed + name);
+    }
+  }
   const {isOverlapping, touchProps} = useOverlappingTaps(touch => {
-    const key = keyAt(touch, keys.current);
-    if (key === 'erase') {
-      erase();
-    } else if (key && key !== 'go') {
-      add(key);
+    const name = keyAt(touch, keys.current);
+    // Open is left out: its hymn's title has not been seen yet.
+    if (name && name !== 'go') {
+      press(name);
     }
   });
-  const onPress = useCallback(
-    digit => isOverlapping() || add(digit),
-    [add, isOverlapping],
-  );
-  const keyFor = digit => (
-    <Key digit={digit} key={digit} {...{minHeight, onPress, testID}} />
-  );
+  const labels = {erase: say(erasesAll ? 'pad.eraseAll' : 'pad.erase')};
+
   return (
     <View
       ref={keys}
       style={[styles.keys, style]}
       testID={`${testID}.keys`}
       {...touchProps}>
-      {[...'123456789'].map(keyFor)}
-      <GlyphButton
-        glyph="backspace"
-        isRepeatable
-        label={say(erasesAll ? 'pad.eraseAll' : 'pad.erase')}
-        onPress={() => isOverlapping() || erase()}
-        style={styles.key}
-        testID={`${testID}.erase`}
-      />
-      {keyFor('0')}
-      <Tappable
-        disabled={!canGo}
-        onPress={() => isOverlapping() || onGo()}
-        style={[styles.key, styles.go]}
-        testID={`${testID}.go`}>
-        <Text maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={styles.goLabel}>
-          {say('actions.open')}
-        </Text>
-      </Tappable>
+      {ROWS.flat().map(name => (
+        <Tappable
+          aria-label={labels[name]}
+          disabled={name === 'go' && !canGo}
+          isRepeatable={name !== 'go'}
+          key={name}
+          onPress={() => isOverlapping() || press(name)}
+          style={[styles.key, {minHeight}, name === 'go' && styles.go]}
+          testID={`${testID}.${name.replace(/\d/, 'key.$&')}`}>
+          <KeyFace name={name} />
+        </Tappable>
+      ))}
     </View>
   );
 }
@@ -121,6 +110,7 @@ const useStyles = themed(palette =>
       lineHeight: 36,
       userSelect: 'none',
     },
+    erase: {color: palette.deepAccent},
     go: {backgroundColor: palette.accent},
     goLabel: {color: palette.onAccent, fontSize: 22, fontWeight: '600'},
   }),

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 
 const COUNTED = 'counted';
 
@@ -14,10 +14,7 @@ const COUNTED = 'counted';
 export function useOverlappingTaps(onTap) {
   // The fingers on this view, each with its touch until that has been counted.
   const [fingers] = useState(() => new Map());
-  const isOverlapping = useCallback(
-    () => [...fingers.values()].includes(COUNTED),
-    [fingers],
-  );
+  const isOverlapping = () => [...fingers.values()].includes(COUNTED);
 
   function land({nativeEvent: {changedTouches, touches}}) {
     // Fingers that land together are each reported once for each of their targets.

@@ -1,4 +1,4 @@
-import {useCallback, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {DigitKeys} from '../../components/inputs/DigitKeys';
@@ -30,10 +30,7 @@ export function NumberPad({firstDigits = '', onClose}) {
     cardsHeight.current = nativeEvent.layout.height;
   };
 
-  const change = useCallback(
-    edit => setDigits(typed => asDialled(edit(typed))),
-    [],
-  );
+  const change = edit => setDigits(typed => asDialled(edit(typed)));
   const go = () => openHymn(number, {from: 'pad'});
 
   return (
