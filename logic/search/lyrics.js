@@ -31,7 +31,7 @@ function matchIn(hymn, position, lookup, least) {
     weight: passage.weight + scattered,
     isMatchAt: offset =>
       offset >= start && offset <= end
-        ? sets[hymn[offset]] > 0
+        ? sets[hymn.charCodeAt(offset)] > 0
         : others.some(word => word.offset === offset),
   };
 }
