@@ -1,13 +1,13 @@
 import {dayOf} from '../logic/notificationPlan';
 import {STORAGE_PREFIX} from './storagePrefix.web';
 
-/** A browser has no alarms, so the page's own timers stand in for them. */
+/** A browser has no alarms, so the page's own timer stands in for them. */
 export const NOTIFIES_ONLY_WHILE_OPEN = true;
 
-// A longer delay overflows, and the timer fires at once.
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
+const MINUTE_MS = 60000;
 
-const timers = new Map();
+const scheduled = new Map();
+let timer;
 let openHandler = null;
 
 async function permissionFrom(ask) {
@@ -32,38 +32,40 @@ async function show(title, options) {
   }
 }
 
-/** Sets this window's timer for `day`. With no notification, it only clears it. */
-function setTimer(day, notification) {
-  clearTimeout(timers.get(day));
-  timers.delete(day);
-  if (notification) {
-    const {date, title, ...options} = notification;
-    const delay = date - Date.now();
-    const next = () => {
-      // A device that has slept for days fires all of their timers as it wakes.
-      const isToday = day === dayOf(new Date());
-      if (delay > LONGEST_TIMER_MS) {
-        setTimer(day, notification);
-      } else if (isToday) {
-        show(title, {...options, tag: STORAGE_PREFIX + day});
-      }
-    };
-    timers.set(day, setTimeout(next, Math.min(delay, LONGEST_TIMER_MS)));
+// A timer cannot tell how long the device has slept, so this reads the clock at
+// each minute, and never looks at any day but today.
+function showIfDue() {
+  const day = dayOf(new Date());
+  const {date, title, ...options} = scheduled.get(day) ?? {};
+  if (date <= Date.now()) {
+    scheduled.delete(day);
+    show(title, {...options, tag: STORAGE_PREFIX + day});
+  }
+  clearTimeout(timer);
+  if (scheduled.size > 0) {
+    timer = setTimeout(showIfDue, MINUTE_MS - (Date.now() % MINUTE_MS));
   }
 }
 
-// Every open window keeps the same timers, so that turning it off in one stops
+/** With no notification, it only clears the day. */
+function setDay({day, notification}) {
+  scheduled.delete(day);
+  if (notification) {
+    scheduled.set(day, notification);
+    showIfDue();
+  }
+}
+
+// Every open window keeps the same schedule, so that turning it off in one stops
 // them all. Their notifications share a tag, and so show as one. Safari has no
 // channel before 15.4, and there a window catches up when it is returned to.
 const otherWindows =
   window.BroadcastChannel &&
   new window.BroadcastChannel(`${STORAGE_PREFIX}notifications`);
-otherWindows?.addEventListener('message', ({data}) =>
-  setTimer(data.day, data.notification),
-);
+otherWindows?.addEventListener('message', ({data}) => setDay(data));
 
-function setTimerInEveryWindow(day, notification) {
-  setTimer(day, notification);
+function setInEveryWindow(day, notification) {
+  setDay({day, notification});
   otherWindows?.postMessage({day, notification});
 }
 
@@ -74,10 +76,10 @@ export const notifier = {
   mayBeLate: async () => false,
 
   schedule: async (date, title, body, data) =>
-    setTimerInEveryWindow(dayOf(date), {date, title, body, data}),
-  scheduledDays: async () => [...timers.keys()],
-  cancel: async days => days.forEach(day => setTimerInEveryWindow(day, null)),
-  cancelAll: () => notifier.cancel([...timers.keys()]),
+    setInEveryWindow(dayOf(date), {date, title, body, data}),
+  scheduledDays: async () => [...scheduled.keys()],
+  cancel: async days => days.forEach(day => setInEveryWindow(day, null)),
+  cancelAll: () => notifier.cancel([...scheduled.keys()]),
 
   onOpen(handler) {
     const onWorkerMessage = ({data}) =>
