@@ -1,4 +1,4 @@
-import {delay, Mutex, withTimeout} from 'es-toolkit/promise';
+import {delay, limitAsync, withTimeout} from 'es-toolkit/promise';
 import {NativeModules} from 'react-native';
 
 // The library's other states are ignored, because they would mislead the button:
@@ -13,7 +13,8 @@ const STATUSES = {
 const SET_UP_RETRY_MS = 400;
 const LONGEST_SET_UP_MS = 15000;
 
-const turns = new Mutex();
+// Calls go one at a time, because if two set-ups overlap, one never settles.
+const inTurn = limitAsync(call => call(), 1);
 let library = null;
 let isSetUp = false;
 let wantedUri = null;
@@ -89,16 +90,6 @@ async function setUp(retries = 2) {
     progressUpdateEventInterval: 0.5,
   });
   isSetUp = true;
-}
-
-/** Calls go one at a time, because if two set-ups overlap, one never settles. */
-async function inTurn(call) {
-  await turns.acquire();
-  try {
-    return await call();
-  } finally {
-    turns.release();
-  }
 }
 
 const onceSetUp = command => inTurn(() => (isSetUp ? command() : undefined));
