@@ -1,5 +1,6 @@
 // The page's side of tools/preview/worker.js, which keeps the app on the device.
 import {debounce} from 'es-toolkit/function';
+import {useSyncExternalStore} from 'react';
 
 import {onAppReturn} from './appState';
 
@@ -23,17 +24,18 @@ function change(changes) {
   listeners.forEach(listener => listener());
 }
 
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 /**
  * `status` is 'unsupported', 'saving', 'failed' or 'ready'. `hasUpdate` means
  * that a reload brings a new build. `install` opens the browser's own dialog, if
  * it offers one.
  */
-export const offlineState = () => state;
-
-export function onOfflineChange(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const useOfflineState = () =>
+  useSyncExternalStore(subscribe, () => state);
 
 const ownBuild = () => document.querySelector('[data-build]').dataset.build;
 
@@ -67,17 +69,15 @@ function follow(registration) {
 }
 
 /** Saves the app, or checks what is saved and looks for a newer build. */
-export async function checkOfflineFiles() {
-  const registration = await workers
+export function checkOfflineFiles() {
+  workers
     ?.register('sw.js')
+    .then(registration => {
+      follow(registration);
+      // With no signal, the files that are saved are as good as they were.
+      return registration.active && registration.update().catch(() => {});
+    })
     .catch(() => change({status: 'failed'}));
-  if (registration) {
-    follow(registration);
-  }
-  if (registration?.active) {
-    // With no signal, the files that are saved are as good as they were.
-    await registration.update().catch(() => {});
-  }
 }
 
 /** Checks now, and whenever that may succeed. */

@@ -50,7 +50,7 @@ test('on an iPhone, only someone with data of their own is led to save a copy fi
   await page.addInitScript(() => (navigator.standalone = false));
   await app.launch({history: historyOf(7)});
   await expect(app.byId('home.install')).toContainText(
-    /Compartir.*puede borrar/,
+    /puede borrar[^]*Compartir/,
   );
   await expect(app.byId('home.install.backup')).toBeHidden();
 

@@ -1,16 +1,14 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 
 import {MenuRow} from '../../components/lists/MenuRow';
 import {
   checkOfflineFiles,
-  offlineState,
-  onOfflineChange,
   takeUpdate,
+  useOfflineState,
 } from '../../device/offlineFiles.web';
 import {say} from '../../logic/localization';
-import {InstallRows} from '../shared/InstallRows.web';
+import {useInstallSteps} from '../shared/useInstallSteps.web';
 
 const GLYPHS = {
   unsupported: 'cloud-off',
@@ -19,16 +17,10 @@ const GLYPHS = {
   ready: 'offline-pin',
 };
 
-function check() {
-  checkOfflineFiles();
-}
-
 export function OfflineSetting() {
-  const {status, hasUpdate} = useSyncExternalStore(
-    onOfflineChange,
-    offlineState,
-  );
-  useFocusEffect(check);
+  const {status, hasUpdate} = useOfflineState();
+  const {row} = useInstallSteps();
+  useFocusEffect(checkOfflineFiles);
   return (
     <View>
       <MenuRow
@@ -48,7 +40,7 @@ export function OfflineSetting() {
           testID="settings.update"
         />
       )}
-      <InstallRows testID="settings.install" />
+      {row && <MenuRow {...row} testID="settings.install" />}
     </View>
   );
 }

@@ -90,8 +90,8 @@ export function SettingsPage({navigation}) {
       <ScrollView contentContainerStyle={useStyles().column}>
         {!NOTIFIES_ONLY_WHILE_OPEN && <NotificationSetting />}
         <TextSizeSetting />
-        <OfflineSetting />
         {WEB_ADDRESS && <InviteRow />}
+        <OfflineSetting />
         <View>
           <BackupRow testID="settings.backup" />
           <RestoreRow />
