@@ -19,6 +19,21 @@ const notificationsIn = page =>
     window.notifications.map(({title, body}) => ({title, body})),
   );
 
+/** A window refills the schedule soon after its launch, and sends the others each day. */
+async function launchAndRefill(page, url) {
+  await page.addInitScript(() => {
+    window.daysSent = 0;
+    window.BroadcastChannel = class extends BroadcastChannel {
+      postMessage(message) {
+        super.postMessage(message);
+        window.daysSent++;
+      }
+    };
+  });
+  await page.goto(url);
+  await expect.poll(() => page.evaluate(() => window.daysSent)).toBe(30);
+}
+
 async function setTime(app, time) {
   await app.byId('settings.notifyTime').fill(time);
   await expect
@@ -136,11 +151,9 @@ test.describe('with permission granted', () => {
     page,
   }) => {
     await setTime(app, '21:15');
-    await app.launch();
+    await launchAndRefill(page, app.url);
     await app.tap('tab.settings');
     await expect(app.byId('settings.notifyTime')).toHaveValue('21:15');
-    // The schedule is refilled just after the first paint.
-    await page.clock.runFor(1000);
     await page.clock.fastForward('15:00:00');
     for (let day = 1; day <= 31; day++) {
       expect(await notificationsIn(page)).toHaveLength(Math.min(day, 30));
@@ -162,9 +175,7 @@ test.describe('with permission granted', () => {
     page,
   }) => {
     const other = await context.newPage();
-    await other.goto(page.url());
-    await other.getByTestId('tab.settings').waitFor();
-    await page.clock.runFor(1000);
+    await launchAndRefill(other, app.url);
     await page.clock.fastForward('02:00:00');
     await expect.poll(() => notificationsIn(other)).toHaveLength(1);
 

@@ -231,6 +231,8 @@ test('no order of uploads, reloads, windows and lost signal costs a build a file
       skips: chance => (browser.putsOffSkips = chance === 0),
     };
 
+    // Of the user's data, a worker can reach only the tunes.
+    browser.caches.set('/himnario/audio', new Map());
     at.upload(BUILDS[0]);
     // Each step starts while those since the last wait are still under way.
     for (const [action, ...args] of [...steps, ['wait']]) {
@@ -257,6 +259,7 @@ test('no order of uploads, reloads, windows and lost signal costs a build a file
     [...running].forEach(close);
     await at.visit();
     expect(at.keptBuilds()).toEqual([last]);
+    expect(browser.caches.has('/himnario/audio')).toBe(true);
   }
 
   await fc.assert(fc.asyncProperty(someSteps, aPause, live), {
