@@ -32,7 +32,7 @@ async function openWindows() {
 async function findKept(address) {
   const newestFirst = (await buildCaches()).reverse();
   // Chromium can keep a worker waiting that has asked not to, and its build
-  // must not wait with it.
+  // must not wait with it. This can go once Chromium always skips at once.
   const mayBeAnyBuild = isHashed(address) || registration.waiting;
   for (const cacheName of mayBeAnyBuild ? newestFirst : [OWN_CACHE]) {
     const response = await caches.match(address, {cacheName});
