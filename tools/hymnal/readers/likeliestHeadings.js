@@ -1,5 +1,5 @@
 // Finds the reading of a book's numbered lines that costs least in all, by a
-// beam search. A reading's `headings` and `doubts` are lists linked backwards.
+// beam search. A reading leads back to the one that ended the hymn `before`.
 import {
   endingCost,
   headingCost,
@@ -16,44 +16,31 @@ const HOPELESS_LEAD = 20;
 
 const byCost = (a, b) => a.cost - b.cost;
 
-function toArray(list) {
-  const items = [];
-  for (let link = list; link; link = link.before) {
-    items.push(link.item);
-  }
-  return items.reverse();
-}
-
-// The first line that only one of two lists of headings has.
+// The first line that only one of two readings takes for a heading.
 function partingLine(a, b) {
   let line;
-  while (a !== b) {
-    [a, b] = a.item.index > b.item.index ? [a, b] : [b, a];
-    [line, a] = [a.item, a.before];
+  while (a.hymn !== b.hymn) {
+    [a, b] = a.hymn.index > b.hymn.index ? [a, b] : [b, a];
+    [line, a] = [a.hymn, a.before];
   }
   return line;
 }
 
-function bestOf(readings) {
-  const [best, rival] = readings.sort(byCost);
+// The best reading in which to end the open hymn, with any `doubt` about it.
+function bestOf(readings, costOf) {
+  const [best, rival] = readings
+    .map(reading => ({...reading, cost: reading.cost + costOf(reading)}))
+    .sort(byCost);
   const lead = rival?.cost - best.cost;
-  if (!(lead <= DOUBTFUL_LEAD)) {
-    return best;
-  }
-  const item = {line: partingLine(best.headings, rival.headings), lead};
-  return {...best, doubts: {item, before: best.doubts}};
+  return lead <= DOUBTFUL_LEAD
+    ? {...best, doubt: {line: partingLine(best, rival), lead}}
+    : best;
 }
 
 // Readings that start a hymn at the same line go on alike, so one is enough.
 function asHeading(line, readings, first) {
-  const {cost, headings, doubts} = bestOf(
-    readings.map(reading => ({
-      ...reading,
-      cost: reading.cost + headingCost(line, reading, first),
-    })),
-  );
-  const linked = {item: line, before: headings};
-  return {hymn: line, stanza: null, cost, headings: linked, doubts};
+  const before = bestOf(readings, reading => headingCost(line, reading, first));
+  return {hymn: line, stanza: null, cost: before.cost, before};
 }
 
 const asStanza = (line, reading, first) => ({
@@ -67,9 +54,7 @@ const asStanza = (line, reading, first) => ({
  * each a `line` and the `lead` of the chosen reading over its rival there.
  */
 export function likeliestHeadings([first, ...lines]) {
-  let readings = [
-    {hymn: first, stanza: null, cost: 0, headings: {item: first}},
-  ];
+  let readings = [{hymn: first, stanza: null, cost: 0}];
   for (const line of lines) {
     const next = [
       asHeading(line, readings, first),
@@ -79,8 +64,13 @@ export function likeliestHeadings([first, ...lines]) {
       .slice(0, MOST_READINGS)
       .filter(({cost}) => cost <= next[0].cost + HOPELESS_LEAD);
   }
-  const {headings, doubts} = bestOf(
-    readings.map(each => ({...each, cost: each.cost + endingCost(each)})),
-  );
-  return {headings: toArray(headings), doubts: toArray(doubts)};
+  const ended = [];
+  for (let each = bestOf(readings, endingCost); each; each = each.before) {
+    ended.push(each);
+  }
+  ended.reverse();
+  return {
+    headings: ended.map(({hymn}) => hymn),
+    doubts: ended.flatMap(({doubt}) => doubt ?? []),
+  };
 }
