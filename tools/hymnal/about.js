@@ -1,5 +1,4 @@
 import {cleanLine} from './cleanText.js';
-import {groupBy} from './groupBy.js';
 
 const NO_RIGHTS = /^(public domain|dominio público)\.?$/i;
 const HYMNS_NOTICE = /^.* \(n\.º [\d, ]+\)$/gm;
@@ -13,7 +12,7 @@ function copyrightNotices(hymns) {
   const owned = hymns
     .filter(({copyright}) => copyright && !NO_RIGHTS.test(copyright))
     .sort((a, b) => a.number - b.number);
-  return [...groupBy(owned, hymn => hymn.copyright)].map(
+  return [...Map.groupBy(owned, hymn => hymn.copyright)].map(
     ([notice, group]) =>
       `${notice} (n.º ${group.map(hymn => hymn.number).join(', ')})`,
   );

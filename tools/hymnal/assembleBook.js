@@ -1,9 +1,8 @@
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 
 import {bookProblems, hymnProblems} from '../../logic/bookValidation.js';
 import {isHymnNumber} from '../../logic/shapes.js';
 import {aboutRecord} from './about.js';
-import {groupBy} from './groupBy.js';
 import {hymnRecord, lyricsOf} from './hymnRecord.js';
 import {checkLimit} from './limits.js';
 import {properNames} from './properNames.js';
@@ -28,13 +27,13 @@ function checkedRecord(hymn, names, report) {
 // The hymns whose numbers are whole. A book with lettered ones has many of them.
 function wellNumbered(hymns, report) {
   const [sound, odd] = partition(hymns, hymn => isHymnNumber(hymn.number));
-  for (const group of groupBy(odd, hymn => hymn.origin.file).values()) {
+  for (const group of Map.groupBy(odd, hymn => hymn.origin.file).values()) {
     report.problem(
       group[0].origin,
       `hymn numbers are whole numbers from 1, and these are not: ${listOf(group.map(hymn => hymn.number))}`,
     );
   }
-  for (const [first, ...later] of groupBy(
+  for (const [first, ...later] of Map.groupBy(
     sound,
     hymn => hymn.number,
   ).values()) {

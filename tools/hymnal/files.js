@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
-import {attempt} from 'es-toolkit/util';
+import {attempt} from 'es-toolkit/util/attempt';
 
 import {cleanLine} from './cleanText.js';
 import {checkLimit} from './limits.js';

@@ -1,4 +1,4 @@
-import {mapValues} from 'es-toolkit/object';
+import {mapValues} from 'es-toolkit/object/mapValues';
 
 import {fold} from '../../logic/fold.js';
 import {isString} from '../../logic/shapes.js';

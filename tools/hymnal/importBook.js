@@ -1,3 +1,6 @@
+// Map.groupBy, for the whole importer. It can go with the support for Node 20.
+import 'core-js/modules/es.map.group-by.js';
+
 import {assembleBook} from './assembleBook.js';
 import {withAudio} from './audio.js';
 import {nameInWords, statOf} from './files.js';

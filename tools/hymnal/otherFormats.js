@@ -1,8 +1,7 @@
 // Formats that people bring and the importer does not read.
-import {maxBy} from 'es-toolkit/array';
+import {maxBy} from 'es-toolkit/array/maxBy';
 
 import {headOf} from './files.js';
-import {groupBy} from './groupBy.js';
 import {refuse} from './report.js';
 
 const AS_TEXT = 'save it as plain text (.txt), and import that';
@@ -42,7 +41,8 @@ function formatOf(file) {
 
 /** Refuses a source in one of these formats: of a folder's `files`, the commonest. */
 export function checkFormat(source, files = [source]) {
-  const found = groupBy(files.map(formatOf).filter(Boolean), format => format);
+  const formats = files.map(formatOf).filter(Boolean);
+  const found = Map.groupBy(formats, format => format);
   if (found.size > 0) {
     const [[name, advice]] = maxBy([...found], ([, group]) => group.length);
     refuse({file: source}, `the importer does not read ${name}; ${advice}`);

@@ -1,6 +1,5 @@
 // What looks wrong in a finished book, whatever format it came in.
 import {fold} from '../../logic/fold.js';
-import {groupBy} from './groupBy.js';
 import {lyricsOf} from './hymnRecord.js';
 import {chordsIn} from './readers/chords.js';
 import {isAside} from './readers/directions.js';
@@ -75,7 +74,7 @@ function hymnDoubts({stanzas, chorus, title, titleFolded}) {
 
 /** Lists the doubts about sound Hymn records. `origins` maps a number to its origin. */
 export function proofread(hymns, origins, report) {
-  const byFirstLine = groupBy(hymns, hymn => hymn.firstLineFolded);
+  const byFirstLine = Map.groupBy(hymns, hymn => hymn.firstLineFolded);
   for (const hymn of hymns) {
     const origin = origins.get(hymn.number);
     for (const doubt of [...hymnDoubts(hymn), ...lineDoubts(hymn)]) {

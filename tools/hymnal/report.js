@@ -1,5 +1,3 @@
-import {groupBy} from './groupBy.js';
-
 const MOST_OF_A_KIND = 10;
 const MOST_ORIGINS = 5;
 const MOST_LISTED = 20;
@@ -26,11 +24,11 @@ function describe(alike, namesEachFile) {
 
 /** The findings as "file:line: cause". A repeated one is told once, and counted. */
 export const describeAll = (findings, {namesEachFile} = {}) =>
-  [...groupBy(findings, kindOf).values()]
+  [...Map.groupBy(findings, kindOf).values()]
     .flatMap(kind =>
       kind.length > MOST_OF_A_KIND
         ? [kind]
-        : [...groupBy(kind, finding => finding.cause).values()],
+        : [...Map.groupBy(kind, finding => finding.cause).values()],
     )
     .map(alike => describe(alike, namesEachFile))
     .join('\n');

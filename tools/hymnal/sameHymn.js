@@ -1,7 +1,6 @@
 // Which hymns are those of an earlier import, give or take corrections. Each is
 // `{number, title, firstLine, file}`, with its `lyrics` if those were kept.
 import {fold} from '../../logic/fold.js';
-import {groupBy} from './groupBy.js';
 
 // How a hymn is known again after a correction or a move, the surest way first.
 const LIKENESSES = [
@@ -48,8 +47,8 @@ export function recognise(earlier, hymns) {
   const free = new Set(earlier);
   for (const traits of LIKENESSES) {
     const keyOf = hymn => traits.map(name => fold(hymn[name])).join();
-    const earlierByKey = groupBy(earlier, keyOf);
-    for (const [key, group] of groupBy(hymns, keyOf)) {
+    const earlierByKey = Map.groupBy(earlier, keyOf);
+    for (const [key, group] of Map.groupBy(hymns, keyOf)) {
       const alike = earlierByKey.get(key) ?? [];
       // One trait that several hymns share does not say which of them is meant.
       if (traits.length === 1 && (group.length > 1 || alike.length > 1)) {

@@ -2,7 +2,6 @@
 // name. "100 LA BARCA" is hymn 100 only in a book that numbers its titles so.
 import {fold} from '../../logic/fold.js';
 import {cleanLine} from './cleanText.js';
-import {groupBy} from './groupBy.js';
 import {firstLineOf} from './hymnRecord.js';
 import {numberedTitle} from './readers/numberedTitle.js';
 
@@ -38,7 +37,7 @@ function leadingNumber(typed = '') {
 // Each name as `{number, title, counts}`, or undefined if no number leads it.
 function leadingNumbers(names) {
   const all = names.map(leadingNumber);
-  const series = groupBy(all.filter(Boolean), ({word = ''}) => fold(word));
+  const series = Map.groupBy(all.filter(Boolean), ({word = ''}) => fold(word));
   const taken = new Set(all.map(each => each?.isSure && each.number));
   for (const [word, found] of series) {
     const bare = found.filter(each => each.isBare);
@@ -91,7 +90,7 @@ export function withStatedNumbers(hymns, report) {
   const inTitles = leadingNumbers(hymns.map(hymn => hymn.title));
   const inNames = leadingNumbers(hymns.map(hymn => hymn.fileName));
   // A song may be in several songbooks. This book is the one that most songs name.
-  const named = groupBy(
+  const named = Map.groupBy(
     hymns.flatMap(hymn => hymn.songbooks ?? []),
     songbook => songbook.source,
   );
@@ -102,7 +101,7 @@ export function withStatedNumbers(hymns, report) {
       ? claimsOf(title, songbooks.sort(byShare), inTitles[at], inNames[at])
       : [],
   );
-  const claimants = groupBy(allClaims, ([first]) => first?.number);
+  const claimants = Map.groupBy(allClaims, ([first]) => first?.number);
   const byName = inNames.filter(each => each?.counts).map(each => each.number);
   const areNamesDistinct = new Set(byName).size === byName.length;
 

@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import {groupBy} from './groupBy.js';
 import {listOf} from './report.js';
 
 const gapsIn = hymns =>
@@ -12,10 +11,7 @@ const gapsIn = hymns =>
     return from === to ? `${from}` : `${from}-${to}`;
   });
 
-const kindsOf = files =>
-  [...groupBy(files, file => path.extname(file).toLowerCase() || 'other')].map(
-    ([kind, group]) => `${group.length} ${kind}`,
-  );
+const kindOf = file => path.extname(file).toLowerCase() || 'other';
 
 /** What an import gave, as lines for the person who ran it. */
 export function summaryOf({book, warnings, madeUp, fields, skipped = []}) {
@@ -23,6 +19,9 @@ export function summaryOf({book, warnings, madeUp, fields, skipped = []}) {
   const count = test => hymns.filter(test).length;
   const sizes = themes.map(
     ({name, hymnNumbers}) => `${name} (${hymnNumbers.length})`,
+  );
+  const kinds = [...Map.groupBy(skipped, kindOf)].map(
+    ([kind, files]) => `${files.length} ${kind}`,
   );
   return [
     about.title,
@@ -36,7 +35,7 @@ export function summaryOf({book, warnings, madeUp, fields, skipped = []}) {
     fields && `  Fields read: ${fields.read.join(', ')}`,
     fields && `  Fields left out: ${listOf(fields.leftOut)}`,
     skipped.length > 0 &&
-      `  Other files skipped: ${skipped.length} (${listOf(kindsOf(skipped))})`,
+      `  Other files skipped: ${skipped.length} (${listOf(kinds)})`,
     `  Left out or worth checking: ${warnings.length > 0 ? `${warnings.length}, listed above` : 'nothing'}`,
   ]
     .filter(Boolean)

@@ -1,6 +1,5 @@
 import {fold} from '../../logic/fold.js';
 import {cleanLine} from './cleanText.js';
-import {groupBy} from './groupBy.js';
 
 // Names that differ only in case or accents are one theme, named as first typed.
 const themeId = ({name}) => fold(name).replace(/ /g, '-');
@@ -9,7 +8,7 @@ function taggedThemes(hymns) {
   const tags = hymns.flatMap(({number, tags: names = []}) =>
     names.filter(fold).map(name => ({name, number})),
   );
-  return [...groupBy(tags, themeId).values()].map(group => ({
+  return [...Map.groupBy(tags, themeId).values()].map(group => ({
     name: group[0].name,
     hymnNumbers: group.map(tag => tag.number).sort((a, b) => a - b),
   }));
@@ -23,7 +22,7 @@ export function collectThemes({themes, hymns}, report) {
       report.problem(origin, `theme ${name}: there is no hymn ${number}`);
     }
   }
-  const groups = groupBy([...themes, ...taggedThemes(hymns)], themeId);
+  const groups = Map.groupBy([...themes, ...taggedThemes(hymns)], themeId);
   return [...groups].map(([id, group]) => ({
     id: group[0].id ?? id,
     name: cleanLine(group[0].name),

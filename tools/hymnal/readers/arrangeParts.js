@@ -1,5 +1,3 @@
-import {groupBy} from '../groupBy.js';
-
 const textOf = parts => parts.flatMap(part => part.lines).join('\n');
 
 /**
@@ -31,9 +29,9 @@ export function arrangeParts(parts, isExact) {
 
   // From the count of stanzas before a chorus to its text.
   const choruses = new Map(
-    [...groupBy(written, part => (part.isFinal ? 'final' : part.after))].map(
-      ([after, group]) => [after, textOf(group)],
-    ),
+    [
+      ...Map.groupBy(written, part => (part.isFinal ? 'final' : part.after)),
+    ].map(([after, group]) => [after, textOf(group)]),
   );
   const final = choruses.get('final');
   choruses.delete('final');

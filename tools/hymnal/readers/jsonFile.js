@@ -1,5 +1,4 @@
 import {originFinder, readText} from '../files.js';
-import {groupBy} from '../groupBy.js';
 import {jsonParser} from '../libraries.cjs';
 import {checkLimit} from '../limits.js';
 import {refuse} from '../report.js';
@@ -7,7 +6,7 @@ import {jsonFieldNamed} from './songFields.js';
 
 // Only one of two equal keys could be meant.
 function checkKeys(items) {
-  for (const [name, [, second]] of groupBy(items, item => item.name)) {
+  for (const [name, [, second]] of Map.groupBy(items, item => item.name)) {
     if (name && second) {
       refuse(second.origin, `"${name}" is given twice`);
     }

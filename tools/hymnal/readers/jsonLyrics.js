@@ -1,5 +1,5 @@
 // Lyrics of any shape in JSON, as the text that a person would have typed.
-import {partition, uniqBy} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 
 import {refuse} from '../report.js';
 import {kindNamed, spelledOut} from './labels.js';
@@ -31,7 +31,7 @@ export function wordsIn({items, origin}, report) {
   const [choruses, others] = partition(items.filter(holdsWords), isChorus);
   const rivals = others.filter(item => item.field === 'lyrics');
   // "estrofa1" and "estrofa2" are one field.
-  if (uniqBy(rivals, ({name}) => name.replace(/\d/g, '')).length > 1) {
+  if (new Set(rivals.map(({name}) => name.replace(/\d/g, ''))).size > 1) {
     refuse(origin, `${namesOf(rivals)} could each be the lyrics; rename one`);
   }
   if (choruses.length > 1) {

@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import {uniqBy} from 'es-toolkit/array';
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 
 import {isShown, listFolder, nameInWords, statOf} from '../files.js';
 import {checkLimit, withinDepth} from '../limits.js';
@@ -73,7 +72,7 @@ export function readSongFiles(source, options, report) {
   readAll(shown.filter(isSongFile));
   // Beside OpenLyrics or ChordPro, text files are notes, unless they are the most.
   const texts = shown.filter(isTextSong);
-  if (uniqBy(texts, nameInWords).length > hymns.length) {
+  if (new Set(texts.map(nameInWords)).size > hymns.length) {
     readAll(texts);
   }
   if (skipped.size === files.length) {

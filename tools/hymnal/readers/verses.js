@@ -1,6 +1,5 @@
 // OpenLyrics names verses "v1", "c" and so on, and the pieces of one "v1a", "v1b".
 import {linesAt} from '../files.js';
-import {groupBy} from '../groupBy.js';
 import {checkLimit} from '../limits.js';
 import {withDirection} from './blocks.js';
 import {readHymnBody} from './hymnBody.js';
@@ -14,9 +13,9 @@ const isPiece = name => /^[a-z]\d*[a-z]$/.test(name);
 
 // The verses in the order of `names`, then any that it omits.
 function inVerseOrder(verses, names, warn) {
-  const byName = groupBy(verses, verse => verse.name);
-  const byWhole = groupBy(verses, verse => wholeOf(verse.name));
-  const mentions = groupBy([...names.keys()], index => names[index]);
+  const byName = Map.groupBy(verses, verse => verse.name);
+  const byWhole = Map.groupBy(verses, verse => wholeOf(verse.name));
+  const mentions = Map.groupBy([...names.keys()], index => names[index]);
   const ordered = names.flatMap((name, index) => {
     const found =
       byName.get(name) ?? (!isPiece(name) && byWhole.get(wholeOf(name)));
@@ -77,7 +76,7 @@ export function readVerses(verses, report, order) {
     if (!order) {
       return {blocks: withPiecesJoined(blocks)};
     }
-    const byVerse = groupBy(blocks, block => block.verse);
+    const byVerse = Map.groupBy(blocks, block => block.verse);
     const sung = inVerseOrder([...byVerse.keys()], order.names, cause =>
       report.warn(order.origin, cause),
     );
