@@ -43,6 +43,11 @@ test('directives give the number, credits and themes', () => {
   expect(book.about.credits).toBe('2001 Editorial de prueba (n.º 45)');
 });
 
+test('directives may be typed in capitals', () => {
+  const {book} = read('{META: NUMBER 45}/{Meta: Tune Brocal}/a');
+  expect(book.hymns).toMatchObject([{number: 45, credits: {tune: 'Brocal'}}]);
+});
+
 test('whatever has words and is left out is told', () => {
   expect(
     causesOf(

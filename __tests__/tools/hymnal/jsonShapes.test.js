@@ -144,6 +144,12 @@ test.each([
   ]);
 });
 
+test('a song may be keyed "themes"', () => {
+  expect(read({themes: {titulo, letra}}).book.hymns).toMatchObject([
+    {title: titulo},
+  ]);
+});
+
 test('any JSON with the usual names gives a sound book or a refusal', () => {
   const names =
     'numero id titulo nombre letra estrofas coro tipo autor tags 1 about themes name hymnNumbers credits chorusAfter firstLine __proto__';

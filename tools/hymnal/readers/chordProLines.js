@@ -7,6 +7,9 @@ import {labelOf} from './labels.js';
 // Bar lines, rests and the like, which stand between brackets as chords do.
 const CHORD_SIGN = /^(N\.?C\.?|[^\p{L}]*)$/iu;
 
+// The parser knows names such as "soc" and "meta" in lower case only.
+const DIRECTIVE_NAME = /(?<!\\)\{ ?(meta[: ]+)?[^ :}]+/gi;
+
 function lyricsOf(item, origin, report) {
   const {ChordLyricsPair, Comment} = chordSheet();
   if (item instanceof Comment) {
@@ -38,9 +41,10 @@ export function parseChordProLine(line, report) {
   }
 
   const {ChordProParser, Tag} = chordSheet();
+  const typed = text.replace(DIRECTIVE_NAME, name => name.toLowerCase());
   let items;
   try {
-    items = new ChordProParser().parse(text).lines.flatMap(each => each.items);
+    items = new ChordProParser().parse(typed).lines.flatMap(each => each.items);
   } catch (error) {
     const column = error.location?.start.column ?? 1;
     report.problem(
@@ -59,8 +63,7 @@ export function parseChordProLine(line, report) {
     .filter(item => item instanceof Tag)
     .map(tag => ({
       origin,
-      // A tag knows its short names, such as "soc", in lower case only.
-      name: new Tag(tag.name.toLowerCase()).name,
+      name: tag.name,
       value: cleanLine(tag.attributes.label ?? tag.value),
     }));
   const ends = ({name}) => name.startsWith('end_of_');

@@ -24,8 +24,8 @@ function songsIn(list) {
   }
   for (const song of items) {
     const field = /^\d+$/.test(song.name) ? 'id' : 'key';
-    song.items.unshift({name: 'each key', field, text: song.name, items: []});
-    song.isSong = true;
+    const key = {name: 'each key', field, text: song.name, items: []};
+    Object.assign(song, {isSong: true, items: [key, ...song.items]});
   }
   return items;
 }
@@ -59,13 +59,13 @@ export function readJson(file, {encoding}, report) {
   const [about, themes] = ['about', 'themes'].map(key =>
     root.items.find(({name, text}) => name === key && !text),
   );
+  const hasNumbers = theme => valueOf(theme)?.hymnNumbers;
+  const listed = themes?.items.some(hasNumbers) ? themes.items : [];
   const songs = songsIn(root);
   checkLimit('hymns', songs.length, {file});
   if (areNumberedById(songs)) {
     songs.forEach(song => (itemFor(song, 'id').field = 'number'));
   }
-  const hasNumbers = theme => valueOf(theme)?.hymnNumbers;
-  const listed = themes?.items.some(hasNumbers) ? themes.items : [];
   const draft = {
     origin: (about ?? root).origin,
     about: about && valueOf(Object.assign(about, {readAs: 'about'})),
