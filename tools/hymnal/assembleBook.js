@@ -33,10 +33,8 @@ function wellNumbered(hymns, report) {
       `hymn numbers are whole numbers from 1, and these are not: ${listOf(group.map(hymn => hymn.number))}`,
     );
   }
-  for (const [first, ...later] of Map.groupBy(
-    sound,
-    hymn => hymn.number,
-  ).values()) {
+  const byNumber = Map.groupBy(sound, hymn => hymn.number);
+  for (const [first, ...later] of byNumber.values()) {
     const {file} = first.origin;
     for (const {number, origin} of later) {
       const where = origin.file === file ? '' : `, first in ${file}`;
@@ -55,7 +53,7 @@ function wellNumbered(hymns, report) {
 export function assembleBook(draft, report) {
   const names = properNames(draft.hymns.flatMap(lyricsOf));
   const hymns = wellNumbered(draft.hymns, report).flatMap(hymn =>
-    report.attempt(() => checkedRecord(hymn, names, report), []),
+    report.attempt(() => checkedRecord(hymn, names, report)),
   );
   const book = {
     about: aboutRecord(draft),

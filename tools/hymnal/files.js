@@ -143,11 +143,9 @@ export function writeJsonFiles(pairs) {
           throw new Error(CAUSES.EISDIR);
         }
         fs.mkdirSync(path.dirname(file), {recursive: true});
-        drafts.set(file, `${file}.${process.pid}.draft`);
-        fs.writeFileSync(
-          drafts.get(file),
-          `${JSON.stringify(value, null, 2)}\n`,
-        );
+        const draft = `${file}.${process.pid}.draft`;
+        drafts.set(file, draft);
+        fs.writeFileSync(draft, `${JSON.stringify(value, null, 2)}\n`);
       });
     }
     drafts.forEach((draft, file) =>

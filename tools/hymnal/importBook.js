@@ -41,7 +41,7 @@ export function importBook(source, options = {}) {
   const stated = withStatedNumbers(draft.hymns, report);
   const {hymns, ...numbering} = giveNumbers(stated, source, options, report);
   const readThemes = () => readThemesFile(themes, {encoding, hymns}, report);
-  const added = themes ? report.attempt(readThemes, []) : [];
+  const added = themes ? report.attempt(readThemes) : [];
   draft.themes = [...(draft.themes ?? []), ...added];
   draft.about = {title: nameInWords(source), ...draft.about, ...options.about};
   const book = assembleBook({...draft, hymns}, report);

@@ -22,7 +22,7 @@ export const numbersBeside = source => `${path.resolve(source)}.numbers.json`;
  * Only with `renumber` may the source take a number that was given to another song.
  */
 export function giveNumbers(hymns, source, options, report) {
-  const {numbers: file = numbersBeside(source), renumber} = options;
+  const file = options.numbers ?? numbersBeside(source);
   const saved = fs.existsSync(file) ? savedJson(file) : [];
   if (!isListOf(saved, isEntry)) {
     refuse({file}, 'this is not a sound numbers file; restore an earlier one');
@@ -34,9 +34,7 @@ export function giveNumbers(hymns, source, options, report) {
     file: path.relative(source, origin.file).replaceAll(path.sep, '/'),
   }));
   const {known, displaced} = recognise(saved, songs);
-  if (!renumber) {
-    checkNumbersKept(file, displaced, report);
-  }
+  checkNumbersKept(file, displaced, options, report);
 
   // The entry of a song that has gone stays, so that its number is not reused.
   const entries = new Map(saved.map(entry => [entry.number, entry]));

@@ -32,9 +32,7 @@ export function checkReplacement(file, book, options) {
   }
   const report = createReport();
   const [old, now] = [before.hymns, book.hymns].map(comparable);
-  if (!options.renumber) {
-    checkNumbersKept(file, recognise(old, now).displaced, report);
-  }
+  checkNumbersKept(file, recognise(old, now).displaced, options, report);
   for (const [name, what, amountIn] of ADDITIONS) {
     // A few themes that the source has of its own must not hide a forgotten file.
     const isGiven = options[name] && amountIn(book);

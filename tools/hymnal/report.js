@@ -62,8 +62,8 @@ export function createReport() {
     warnings,
     problem: (origin, cause) => problems.push({...origin, cause}),
     warn: (origin, cause) => warnings.push({...origin, cause}),
-    /** Gives what `read` gives, or notes its failure and gives `fallback`. */
-    attempt(read, fallback) {
+    /** Gives what `read` gives, or notes its failure and gives an empty list. */
+    attempt(read) {
       try {
         return read();
       } catch (error) {
@@ -71,7 +71,7 @@ export function createReport() {
           throw error;
         }
         error.problems.forEach(problem => problems.push(problem));
-        return fallback;
+        return [];
       }
     },
     failOnProblems() {

@@ -71,21 +71,17 @@ export function recognise(earlier, hymns) {
   return {known, displaced: new Map(displaced)};
 }
 
-/** Fails the import if any hymn that `file` records is `displaced`. */
-export function checkNumbersKept(file, displaced, report) {
-  const changes = [...displaced].sort(([a], [b]) => a.number - b.number);
-  const examples = changes.map(
-    ([old, {title}]) =>
-      `  ${old.number} was "${old.title}", and would be "${title}"`,
-  );
-  if (changes.length > 0) {
-    report.problem(
-      {file},
-      [
-        `these numbers would name a different hymn: ${changes.map(([old]) => old.number).join(', ')}`,
-        ...examples.slice(0, MOST_EXAMPLES),
-        "People's notes, favorites and collections stay with the number. --renumber goes ahead.",
-      ].join('\n'),
-    );
+/** Fails the import if a hymn in `file` is `displaced`, unless told to `renumber`. */
+export function checkNumbersKept(file, displaced, {renumber}, report) {
+  const moved = [...displaced.keys()].sort((a, b) => a.number - b.number);
+  const example = old =>
+    `  ${old.number} was "${old.title}", and would be "${displaced.get(old).title}"`;
+  if (moved.length > 0 && !renumber) {
+    const lines = [
+      `these numbers would name a different hymn: ${moved.map(old => old.number).join(', ')}`,
+      ...moved.slice(0, MOST_EXAMPLES).map(example),
+      "People's notes, favorites and collections stay with the number. --renumber goes ahead.",
+    ];
+    report.problem({file}, lines.join('\n'));
   }
 }

@@ -66,9 +66,8 @@ export function creditsIn(typed, firstRole) {
 /** A Hymn record's credits, from `[role, name]` pairs. */
 export function joinCredits(pairs) {
   const credits = {};
-  for (const [role, name] of pairs.filter(
-    pair => !NO_ONE.test(fold(pair[1])),
-  )) {
+  const known = pairs.filter(([, name]) => !NO_ONE.test(fold(name)));
+  for (const [role, name] of known) {
     const isAnother = credits[role] && credits[role] !== name;
     credits[role] = isAnother ? `${credits[role]}; ${name}` : name;
   }

@@ -47,7 +47,8 @@ function withChorusesRecalled(blocks, report) {
 }
 
 // The app numbers stanzas itself, so a skipped number may hide a missing stanza.
-function checkStanzas(stanzas, report) {
+function checkStanzas(parts, report) {
+  const stanzas = parts.filter(part => part.kind !== 'chorus');
   for (const {lines, origin} of stanzas) {
     if (lines.length === 0) {
       report.warn(origin, 'this stanza is empty, and is left out');
@@ -91,16 +92,11 @@ export function readHymnBody(lines, report, inOrder = blocks => ({blocks})) {
     .map(withDirection)
     // An introduction that was only chords leaves nothing to show.
     .filter(part => part.lines.length > 0 || part.kind === 'stanza');
-  checkStanzas(
-    parts.filter(part => part.kind !== 'chorus'),
-    report,
-  );
+  checkStanzas(parts, report);
 
+  const filled = parts.filter(part => part.lines.length > 0);
   return {
-    ...arrangeParts(
-      parts.filter(part => part.lines.length > 0),
-      isExact,
-    ),
+    ...arrangeParts(filled, isExact),
     credits: joinCredits([
       ...creditPairs,
       ...linesUnder('lyricist').map(name => ['lyricist', name]),

@@ -70,7 +70,7 @@ export function readJson(file, {encoding}, report) {
     origin: (about ?? root).origin,
     about: about && valueOf(Object.assign(about, {readAs: 'about'})),
     hymns: songs.map(song => readJsonSong(song, report)),
-    themes: listed.flatMap(theme => report.attempt(() => themeOf(theme), [])),
+    themes: listed.flatMap(theme => report.attempt(() => themeOf(theme))),
   };
 
   const [read, leftOut] = [new Set(), new Set()];

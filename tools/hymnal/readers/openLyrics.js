@@ -55,14 +55,10 @@ function languageChoice(root, verses, warn) {
   const isKept = verse =>
     isChosen(verse) ||
     (!verse.attributes.lang && !names.has(verse.attributes.name));
-  const others = new Set(
-    verses.filter(verse => !isKept(verse)).map(languageOf),
-  );
-  if (others.size > 0) {
-    warn(
-      `the verses in other languages are left out: ${[...others].map(each => each || 'unnamed').join(', ')}`,
-      verses[0],
-    );
+  const others = verses.filter(verse => !isKept(verse)).map(languageOf);
+  if (others.length > 0) {
+    const list = [...new Set(others)].map(each => each || 'unnamed').join(', ');
+    warn(`the verses in other languages are left out: ${list}`, verses[0]);
   }
   return {
     verses: verses.filter(isKept),
@@ -86,7 +82,7 @@ export function readOpenLyrics(file, {encoding}, report) {
     return null;
   }
   const origin = originOf(root);
-  const warn = (cause, node = root) => report.warn(originOf(node), cause);
+  const warn = (cause, node) => report.warn(originOf(node), cause);
   const property = (...names) => elementsAt(root, 'properties', ...names);
 
   const written = elementsAt(root, 'lyrics')

@@ -16,8 +16,8 @@ const INDEX =
 
 const hasWords = line => !isSpacing(line);
 
-function readOpening(lines, report) {
-  const [title, ...others] = lines.filter(hasWords);
+function readOpening(lines, fields, report) {
+  const [first, ...others] = lines.filter(hasWords);
   if (others.length >= MOST_OPENING_LINES) {
     report.problem(others[0].origin, NO_HYMN);
   } else if (others.length > 0) {
@@ -27,8 +27,9 @@ function readOpening(lines, report) {
     );
   }
   const words = line => line.text.replace(/^#+ ?/, '');
+  const title = titleIn(fields) ?? (first && words(first));
   return {
-    ...(title && {title: words(title)}),
+    ...(title !== undefined && {title}),
     ...(others.length > 0 && {credits: others.map(words).join('\n')}),
   };
 }
@@ -83,13 +84,6 @@ export function readPlainText(file, {encoding}, report) {
     const below = untilRule(lines.slice(titleIndex + 1, end), report);
     return {origin, number, title, ...readTypedBody(below, report)};
   });
-  const title = titleIn(fields);
-  return {
-    origin: {file, line: 1},
-    about: {
-      ...readOpening(lines.slice(0, headings[0]?.index), report),
-      ...(title && {title}),
-    },
-    hymns,
-  };
+  const about = readOpening(lines.slice(0, headings[0]?.index), fields, report);
+  return {origin: {file, line: 1}, about, hymns};
 }

@@ -60,7 +60,7 @@ export function readSongFiles(source, options, report) {
     checkLimit('hymns', chosen.length, origin);
     checkLimit('bytes', sumBy(chosen, sizeOf), origin);
     for (const file of chosen) {
-      const songs = report.attempt(() => songsIn(file, options, report), []);
+      const songs = report.attempt(() => songsIn(file, options, report));
       if (songs) {
         skipped.delete(file);
         checkLimit('hymns', hymns.push(...songs), origin);

@@ -25,11 +25,7 @@ export function readXml(file, encoding) {
 export const nameOf = node => node.name?.replace(/^.*:/, '');
 
 /** The elements reached from `element` by a path such as "titles", "title". */
-export const elementsAt = (element, ...names) =>
-  names.reduce(
-    (found, name) =>
-      found.flatMap(each =>
-        each.children.filter(node => nameOf(node) === name),
-      ),
-    [element],
-  );
+export function elementsAt(element, name, ...deeper) {
+  const found = element.children.filter(node => nameOf(node) === name);
+  return deeper[0] ? found.flatMap(node => elementsAt(node, ...deeper)) : found;
+}
