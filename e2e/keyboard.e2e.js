@@ -51,7 +51,7 @@ for (const [name, leaveInView] of Object.entries(KEYBOARDS)) {
     await page.keyboard.press('Escape');
 
     await app.tap('hymn.note');
-    await app.breakStorage();
+    await app.failToWriteNotes();
     await app.byId('note.input').fill('En La');
     await app.tap('note.save');
     await expectAboveKeyboard('nav.back', 'note.input', 'note.save', 'notice');

@@ -1,4 +1,9 @@
-import {collectionsOf, noteOn, textSize} from '../tools/book/userData.js';
+import {
+  collectionsOf,
+  noteOn,
+  storeInBrowser,
+  textSize,
+} from '../tools/book/userData.js';
 import {expect, test} from './support/app.js';
 import {launchAt} from './support/scenes.js';
 
@@ -43,8 +48,14 @@ for (const [scene, [asker, destroyer]] of Object.entries(QUESTIONS)) {
     app,
     page,
   }) => {
+    await launchAt(app, scene, {saved: LONGEST});
     for (const size of ['S', 'M', 'L', 'XL']) {
-      await launchAt(app, scene, {saved: {...LONGEST, ...textSize(size)}});
+      // As another window would change it, which leaves the question open.
+      await storeInBrowser(page, textSize(size));
+      await page.evaluate(() =>
+        dispatchEvent(new StorageEvent('storage', {key: 'settings'})),
+      );
+      await app.settle();
       for (const [width, height] of SCREENS) {
         await page.setViewportSize({width, height});
         await expect(app.byId(destroyer)).toBeInViewport({ratio: 1});
@@ -57,6 +68,10 @@ for (const [scene, [asker, destroyer]] of Object.entries(QUESTIONS)) {
         expect(gap, `${size}, ${width}×${height}`).toBeGreaterThanOrEqual(0);
       }
     }
+    // The sizes did reach the app.
+    await expect(
+      page.getByTestId('home.recent.card.12').getByText('12'),
+    ).toHaveCSS('font-size', '44px');
   });
 }
 

@@ -67,7 +67,7 @@ const user = {
     act(() => navigation.navigate('theme', {address}));
     return wait();
   },
-  breakStorage() {
+  failToWriteNotes() {
     disk.beforeWrite = disk.fail;
   },
   breakTextFields() {
@@ -131,7 +131,14 @@ test.each(PHONE_SCENES)(
   'the second half of a double tap does nothing on %s',
   async scene => {
     await launchAt(scene);
-    const names = controlsInFront().filter(isEnabled).map(nameOf);
+    const names = controlsInFront()
+      .filter(isEnabled)
+      .map(nameOf)
+      // Between them, these two lead to every tab.
+      .filter(
+        name =>
+          !name.startsWith('tab.') || ['Home', 'Favorites'].includes(scene),
+      );
     expect(names).not.toEqual([]);
 
     for (const [turn, name] of uniqBy(names, kindOf).entries()) {

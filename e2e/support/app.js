@@ -52,11 +52,17 @@ export function driverFor(page, url) {
         const prefix = localStorage.firstFolder === folder ? '' : folder;
         return JSON.parse(localStorage.getItem(prefix + name))?.data;
       }, key),
-    breakStorage: () =>
+    failToWriteNotes: () =>
       page.evaluate(() => {
-        Storage.prototype.setItem = Storage.prototype.removeItem = () => {
-          throw new Error('Storage is broken');
-        };
+        for (const method of ['setItem', 'removeItem']) {
+          const write = localStorage[method].bind(localStorage);
+          Storage.prototype[method] = (key, value) => {
+            if (key.includes('notes.')) {
+              throw new Error('Storage is broken');
+            }
+            write(key, value);
+          };
+        }
       }),
 
     async tap(...testIDs) {

@@ -8,7 +8,8 @@ import {REAL_BOOKS} from '../../tools/paths.cjs';
 
 export const hasRealBooks = existsSync(REAL_BOOKS);
 
-const realBook = source => () => importBook(path.join(REAL_BOOKS, source)).book;
+export const realBook = source =>
+  importBook(path.join(REAL_BOOKS, source)).book;
 
 function damagedBook() {
   const book = generateBook(300);
@@ -21,9 +22,5 @@ export const BOOKS = {
   sample: sampleBook,
   generated: () => generateBook(650),
   damaged: damagedBook,
-  ...(hasRealBooks && {
-    real: realBook('text/himnario-majestuoso.txt'),
-    chordPro: realBook('chordpro'),
-    openLyrics: realBook('openlyrics'),
-  }),
+  ...(hasRealBooks && {real: () => realBook('text/himnario-majestuoso.txt')}),
 };

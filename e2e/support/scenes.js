@@ -25,7 +25,7 @@ const userOf = app => ({
   waitForRows: app.expectShown,
   showOptions: number => app.card(number).click({button: 'right'}),
   denyNotifications: () => setPermission(app.page, 'denied'),
-  breakStorage: app.breakStorage,
+  failToWriteNotes: app.failToWriteNotes,
   openList: address => app.page.goto(app.url + address),
   breakTextFields: () =>
     app.page.evaluate(() => {

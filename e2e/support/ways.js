@@ -49,7 +49,7 @@ const PHONE_WAYS = {
   'deleting a note': ['a note', 'note.delete'],
   'deleting a note after a failure': [
     'deleting a note',
-    user => user.breakStorage(),
+    user => user.failToWriteNotes(),
     'confirm.yes',
     until('notice'),
     'note.delete',
