@@ -44,14 +44,15 @@ async function findKept(address) {
 
 async function download({name, integrity}, cache) {
   const response = await fetch(addressOf(name), {cache, integrity});
-  const body = await response.blob();
+  const body = await response.clone().blob();
   // The browser checks every other file against its hash. Some hosts add to the
   // HTML that they serve, so the page is known by the id at its end.
   if (!response.ok || !(integrity || (await body.text()).includes(buildID))) {
     throw new Error(`The host lacks this build's ${name}`);
   }
-  // A browser would refuse the original as a page, if it came by a redirect.
-  return new Response(body, {headers: response.headers});
+  // Chromium keeps a script's compiled code only with an original response. The
+  // page's is made anew, since a browser refuses one that came by a redirect.
+  return integrity ? response : new Response(body, {headers: response.headers});
 }
 
 async function missingFiles() {
