@@ -44,15 +44,18 @@ async function findKept(address) {
 
 async function download({name, integrity}, cache) {
   const response = await fetch(addressOf(name), {cache, integrity});
-  const body = await response.clone().blob();
-  // The browser checks every other file against its hash. Some hosts add to the
-  // HTML that they serve, so the page is known by the id at its end.
-  if (!response.ok || !(integrity || (await body.text()).includes(buildID))) {
+  // The browser has checked it against its hash. Chromium keeps a script's
+  // compiled code only with an original response.
+  if (response.ok && integrity) {
+    return response;
+  }
+  // Some hosts add to the HTML that they serve, so the page is known by the id at its end.
+  const body = await response.blob();
+  if (!response.ok || !(await body.text()).includes(buildID)) {
     throw new Error(`The host lacks this build's ${name}`);
   }
-  // Chromium keeps a script's compiled code only with an original response. The
-  // page's is made anew, since a browser refuses one that came by a redirect.
-  return integrity ? response : new Response(body, {headers: response.headers});
+  // A browser would refuse the original as a page, if it came by a redirect.
+  return new Response(body, {headers: response.headers});
 }
 
 async function missingFiles() {
