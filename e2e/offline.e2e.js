@@ -21,6 +21,12 @@ test('after one visit it can be installed, and starts cold with the server stopp
   expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({
     installabilityErrors: [],
   });
+  // With any other type of response, each launch would compile the app again.
+  const keptType = await app.page.evaluate(async () => {
+    const {src} = document.querySelector('script[src]');
+    return (await caches.match(src, {ignoreVary: true})).type;
+  });
+  expect(keptType).toBe('basic');
   await app.tap('tab.search', 'search.row.1', 'hymn.listen');
   await expect(app.byId('hymn.listen')).toContainText('Pausa');
   await app.clearHttpCache();
