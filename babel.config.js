@@ -1,7 +1,7 @@
-// Metro defers only named imports. These libraries import by default what the
-// app never uses: components, and the formatting of numbers.
+// Metro defers only named imports, and libraries import by default much that
+// Home does not use: components, lists, colour sums and number formats.
 const RUN_WHEN_USED =
-  /^\.\/(exports\/|components\/Animated)|^lodash\/|^bignumber\.js$/;
+  /^\.\/exports\/|\/exports\/\w+List$|^(bignumber\.js|color|lodash\/\w+)$/;
 
 module.exports = api => {
   const isWeb = api.caller(caller => caller?.platform === 'web');
