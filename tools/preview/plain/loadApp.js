@@ -21,11 +21,11 @@ export const uncached = name => `${name}?${Date.now()}`;
 const insist = (load, name) => load(name).catch(() => load(uncached(name)));
 
 // An answer of another size is a host's error page or half an upload, and must
-// not pass for a damaged book.
+// not pass for a damaged book. A blob is gathered off the thread that loads the app.
 const fetchBytes = (address, size) =>
   fetch(address)
-    .then(response => response.arrayBuffer())
-    .then(bytes => (bytes.byteLength === size ? bytes : Promise.reject()));
+    .then(response => response.blob())
+    .then(blob => (blob.size === size ? blob.arrayBuffer() : Promise.reject()));
 
 const runScript = (address, hasRun) =>
   new Promise((resolve, reject) => {
