@@ -5,11 +5,19 @@ import {themed} from '../../styles/theme';
 import {Tappable} from './Tappable';
 
 /** A button with words. `kind` is 'main', 'danger' or 'quiet'. */
-export function ActionButton({label, kind = 'main', style, ...props}) {
+export function ActionButton({
+  label,
+  kind = 'main',
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <Tappable style={[styles.button, styles[kind], style]} {...props}>
-      <Text style={[styles.label, kind === 'quiet' && styles.quietLabel]}>
+      <Text
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.label, kind === 'quiet' && styles.quietLabel]}>
         {label}
       </Text>
     </Tappable>

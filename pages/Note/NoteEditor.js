@@ -82,18 +82,20 @@ export function NoteEditor({number, navigation}) {
           testID="note.counter">
           {`${text.length} / ${LONGEST_NOTE}`}
         </Prose>
-        {/* They wrap together: a row higher is where their questions confirm. */}
+        {/* Both fit the lowest row: one higher is where their questions confirm. */}
         <View style={styles.buttons}>
           {saved !== '' && (
             <ActionButton
               kind="quiet"
               label={say('actions.delete')}
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
               onPress={() => setSheet('delete')}
               testID="note.delete"
             />
           )}
           <ActionButton
             label={say('actions.save')}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
             onPress={() =>
               draft.isStale ? setSheet('replace') : finishWith(text)
             }
