@@ -8,10 +8,10 @@ let frame;
 export function createPdf(html) {
   frame?.remove();
   const latest = Object.assign(document.createElement('iframe'), {
-    srcdoc: html,
+    // Printing lays the pages out afresh, so the screen is spared doing it first.
+    srcdoc: `${html}<style media="screen">body{display:none}</style>`,
   });
-  // In a frame of no width each letter would take a line, which is slow to lay out.
-  latest.style.cssText = `position:fixed;width:${PAPER.width}pt;height:0;border:0;visibility:hidden`;
+  latest.style.cssText = 'position:fixed;height:0;border:0;visibility:hidden';
   frame = latest;
   return new Promise(resolve => {
     latest.onload = () => resolve(latest);
