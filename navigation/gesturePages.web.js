@@ -1,23 +1,18 @@
 // The libraries for swiping and dragging are a third of the app's code, so a
 // browser gets these pages after the first screen.
 import {say} from '../logic/localization';
-import {LaterPage} from '../pages/shared/LaterPage';
+import {laterPage} from '../pages/shared/laterPage';
 
-const loadCollection = async () =>
-  (await import('../pages/Collections/CollectionPage')).CollectionPage;
-
-const loadFavorites = async () =>
-  (await import('../pages/FavoritesPage')).FavoritesPage;
-
-export const CollectionPage = props => (
-  <LaterPage
-    load={loadCollection}
-    onBack={props.navigation.goBack}
-    title={say('hymn.collection')}
-    {...props}
-  />
+export const CollectionPage = laterPage(
+  async () =>
+    (await import('../pages/Collections/CollectionPage')).CollectionPage,
+  ({navigation}) => ({
+    onBack: navigation.goBack,
+    title: say('hymn.collection'),
+  }),
 );
 
-export const FavoritesPage = () => (
-  <LaterPage load={loadFavorites} title={say('tabs.favorites')} />
+export const FavoritesPage = laterPage(
+  async () => (await import('../pages/FavoritesPage')).FavoritesPage,
+  () => ({title: say('tabs.favorites')}),
 );
