@@ -9,6 +9,8 @@ const PROPERTIES = '<rootDir>/jest/properties.js';
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  // Each look-up of a global would otherwise cross Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'String', 'Symbol'],
   testRegex: '/__tests__/.*\\.test\\.js$',
 };
 
@@ -21,6 +23,16 @@ module.exports = {
       displayName: 'node',
       roots: PLAIN_NODE,
       setupFiles: [PROPERTIES],
+      // These run in Node as they are written, so only their imports are compiled.
+      transform: {
+        '\\.js$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
+          },
+        ],
+      },
       transformIgnorePatterns: ['node_modules/(?!@exodus/bytes)'],
     },
     {

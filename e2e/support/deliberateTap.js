@@ -12,9 +12,12 @@ export function deliberateTapper(page) {
     }
   }
   async function tap(locator) {
-    // Unlike a plain scroll into view, this tries again if the element is redrawn.
-    await locator.click({trial: true});
-    const box = await locator.boundingBox();
+    let box;
+    // There is none if the element has just been redrawn.
+    while (!box) {
+      await locator.click({trial: true});
+      box = await locator.boundingBox();
+    }
     const spot = {x: box.x + box.width / 2, y: box.y + box.height / 2};
     await waitToTap(spot);
     await locator.click();
