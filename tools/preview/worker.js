@@ -50,8 +50,8 @@ async function download({name, integrity}, cache) {
     return response;
   }
   // Some hosts add to the HTML that they serve, so the page is known by the id at its end.
-  const body = await response.blob();
-  if (!response.ok || !(await body.text()).includes(buildID)) {
+  const body = await response.text();
+  if (!response.ok || !body.includes(buildID)) {
     throw new Error(`The host lacks this build's ${name}`);
   }
   // A browser would refuse the original as a page, if it came by a redirect.

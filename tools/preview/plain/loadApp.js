@@ -25,7 +25,9 @@ const insist = (load, name) => load(name).catch(() => load(uncached(name)));
 const fetchBytes = (address, size) =>
   fetch(address)
     .then(response => response.blob())
-    .then(blob => (blob.size === size ? blob.arrayBuffer() : Promise.reject()));
+    .then(blob =>
+      blob.size === size ? new Response(blob).arrayBuffer() : Promise.reject(),
+    );
 
 const runScript = (address, hasRun) =>
   new Promise((resolve, reject) => {
