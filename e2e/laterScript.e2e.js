@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import {listAddress} from '../logic/addresses.js';
 import {sampleBook} from '../tools/book/sample.js';
 import {collectionsOf, favoritesOf} from '../tools/book/userData.js';
 import {expect, test} from './support/app.js';
@@ -16,7 +17,7 @@ function builtFile(stem) {
   return fs.readFileSync(path.join(folder, name), 'utf8');
 }
 
-test('Home, the pad, Search, a theme and their hymns do not wait for it', async ({
+test('Home, the pad, Search, a shared list, a theme and their hymns do not wait for it', async ({
   app,
 }) => {
   let release;
@@ -31,6 +32,8 @@ test('Home, the pad, Search, a theme and their hymns do not wait for it', async 
   await app.expectHymn(12);
   await app.tap('nav.back');
   await app.openHymn(45);
+  await app.page.goto(app.url + listAddress({name: 'Hoy', hymnNumbers: [7]}));
+  await app.expectShown('theme.row', [7]);
   await app.tap('nav.back', 'tab.collections', 'collections.theme.1');
   await app
     .byId(/^theme\.row\.\d+$/)
@@ -41,6 +44,17 @@ test('Home, the pad, Search, a theme and their hymns do not wait for it', async 
   await expect(app.byId('later.waiting')).toBeVisible();
   release();
   await app.expectShown('collection.row', [3, 1]);
+
+  // Once it has come, nothing stands in for its pages, even for a frame.
+  await app.tap('nav.back');
+  await app.page.evaluate(() => {
+    new MutationObserver(() => {
+      window.hasWaited ||= document.body.innerHTML.includes('later.waiting');
+    }).observe(document, {childList: true, subtree: true});
+  });
+  await app.tap('collections.collection.1');
+  await app.expectShown('collection.row', [3, 1]);
+  expect(await app.page.evaluate('hasWaited')).toBe(false);
 });
 
 for (const [fault, answer] of Object.entries({

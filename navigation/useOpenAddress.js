@@ -14,12 +14,6 @@ import {
 import {placeOfPart, sungOrder} from '../logic/hymnLayout';
 import {useOpenHymn} from '../pages/shared/useOpenHymn';
 
-function placeOf(number, {kind, index}) {
-  const parts = sungOrder(getHymn(number));
-  const isIt = part => part.kind === kind && part.index === index;
-  return placeOfPart(parts, parts.findIndex(isIt));
-}
-
 /**
  * Gives `openAddress(address, {number, part, resume})`, which shows the address's
  * hymn or list, or says on Home why it cannot. `number` and `part` are what was
@@ -54,7 +48,8 @@ export function useOpenAddress() {
         list = linked.hymnNumbers.includes(number) ? `link:${address}` : null;
       }
       if (hasHymn(number)) {
-        const place = part ? placeOf(number, part) : {resume};
+        const place =
+          part > 0 ? placeOfPart(sungOrder(getHymn(number)), part) : {resume};
         openHymn(number, {from: 'outside', list, ...place});
       } else if (number !== null) {
         refuse('pad.missing', {number});

@@ -5,17 +5,21 @@ import {ActionButton} from '../../components/buttons/ActionButton';
 import {Tappable} from '../../components/buttons/Tappable';
 import {LyricLines} from '../../components/text/LyricLines';
 import {Prose} from '../../components/text/Prose';
+import {hymnOfTheDay} from '../../data/hymnal/book';
 import {selectTextSize} from '../../data/store/settings';
+import {msUntilTomorrow} from '../../logic/dailyHymn';
 import {say} from '../../logic/localization';
 import {raisedCard, SPACE} from '../../styles/metrics';
 import {themed} from '../../styles/theme';
 import {SERIF} from '../../styles/type';
 import {useOpenHymn} from '../shared/useOpenHymn';
-import {useHymnOfTheDay} from './useHymnOfTheDay';
+import {useRedrawAfter} from '../shared/useRedrawAfter';
 
 export function DailyCard() {
   const styles = useStyles();
-  const hymn = useHymnOfTheDay();
+  const now = new Date();
+  const hymn = hymnOfTheDay(now);
+  useRedrawAfter(msUntilTomorrow(now));
   const size = useSelector(selectTextSize);
   const openHymn = useOpenHymn();
   const open = () => openHymn(hymn.number);

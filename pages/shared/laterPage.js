@@ -7,24 +7,6 @@ import {Busy} from '../../components/text/Busy';
 import {say} from '../../logic/localization';
 import {Page} from './Page';
 
-const Waiting = ({hasFailed, onRetry, ...titleBar}) => (
-  <Page {...titleBar}>
-    {hasFailed ? (
-      <ScrollView>
-        <EmptyState glyph="cloud-off" message={say('laterScript.failed')}>
-          <ActionButton
-            label={say('actions.retry')}
-            onPress={onRetry}
-            testID="later.retry"
-          />
-        </EmptyState>
-      </ScrollView>
-    ) : (
-      <Busy message={say('laterScript.waiting')} testID="later.waiting" />
-    )}
-  </Page>
-);
-
 /**
  * Gives a page that stands in for the one that `load` resolves to, until that has
  * come. `titleBarOf(props)` gives its title bar meanwhile.
@@ -47,11 +29,21 @@ export function laterPage(load, titleBarOf) {
     return status === 'loaded' ? (
       <Loaded {...props} />
     ) : (
-      <Waiting
-        hasFailed={status === 'failed'}
-        onRetry={() => setStatus('loading')}
-        {...titleBarOf(props)}
-      />
+      <Page {...titleBarOf(props)}>
+        {status === 'loading' ? (
+          <Busy message={say('laterScript.waiting')} testID="later.waiting" />
+        ) : (
+          <ScrollView>
+            <EmptyState glyph="cloud-off" message={say('laterScript.failed')}>
+              <ActionButton
+                label={say('actions.retry')}
+                onPress={() => setStatus('loading')}
+                testID="later.retry"
+              />
+            </EmptyState>
+          </ScrollView>
+        )}
+      </Page>
     );
   };
 }

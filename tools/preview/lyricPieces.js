@@ -14,7 +14,7 @@ function partMarkup({kind, index, lines}) {
   const paragraphs = withEchoesMarked(lines)
     .map(runs => `<p>${runs.map(runMarkup).join('')}</p>`)
     .join('\n');
-  return `<section class="${kind}" data-index="${index}"><h2>${label}</h2>\n${paragraphs}</section>`;
+  return `<section class="${kind}"><h2>${label}</h2>\n${paragraphs}</section>`;
 }
 
 const entryOf = hymn => [

@@ -90,21 +90,18 @@ export function startReader(book) {
 
   function partBeingRead() {
     const tops = [].map.call(lyrics.children, part => part.offsetTop);
-    const position = partAt(tops, {
+    return partAt(tops, {
       offset: frame.scrollTop,
       height: frame.clientHeight,
       pageHeight: frame.scrollHeight,
     });
-    const part = lyrics.children[position];
-    return part && wanted === shown
-      ? {kind: part.className, index: Number(part.dataset.index)}
-      : undefined;
   }
 
   return () => {
     const isTyping = field.value !== '' || document.activeElement === field;
     const digits = isTyping ? field.value : undefined;
-    const activity = {number: wanted, part: partBeingRead(), digits};
+    const part = wanted === shown ? partBeingRead() : undefined;
+    const activity = {number: wanted, part, digits};
     // Lyrics that arrive after this must not change the app's address.
     wanted = undefined;
     window.removeEventListener('hashchange', followAddress);
