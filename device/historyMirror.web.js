@@ -47,10 +47,14 @@ export function mirrorInHistory({getLayers, goBack, reopen, open}) {
     const before = depth;
     // An entry with no state is new: a link in this window.
     depth = history.state?.depth ?? before + 1;
-    if (isRewinding) {
-      isRewinding = false;
-    } else if (depth < before) {
-      goBack(before - depth);
+    const isOurOwnStep = isRewinding && history.state;
+    isRewinding = false;
+    if (isOurOwnStep) {
+      return update();
+    }
+    if (depth < before) {
+      // Entries past the last layer were only waiting to be rewound.
+      goBack(Math.min(before, getLayers().length - 1) - depth);
     } else if (history.state && entries[depth]) {
       entries.slice(before + 1, depth + 1).forEach(reopen);
     } else {

@@ -91,3 +91,22 @@ test.describe("a hymn's address", () => {
     await expect(page).toHaveURL(app.url);
   });
 });
+
+test('a link that arrives while the app is tidying its history still opens', async ({
+  app,
+  page,
+}) => {
+  await launchAt(app, 'a hymn');
+  await page.evaluate(() => {
+    // The link comes first, and the browser drops the step that the app asked for.
+    history.go = () => {
+      delete history.go;
+      location.hash = '#/himno/300';
+    };
+  });
+  await app.tap('nav.back');
+  await app.expectHymn(300);
+  await app.settle();
+  await page.goBack();
+  await app.expectRecent([300, 45, 12]);
+});
